@@ -1,0 +1,38 @@
+const preset = require('jest-expo/jest-preset');
+
+const transformIgnorePatterns = preset.transformIgnorePatterns.map((pattern) =>
+  pattern.replace('(?!(', '(?!(@shopify|@exodus/bytes|'),
+);
+const nodeProject = {
+  moduleNameMapper: preset.moduleNameMapper,
+  transform: preset.transform,
+  transformIgnorePatterns,
+};
+
+module.exports = {
+  testTimeout: 120_000, // The first route test includes the Babel transform when the cache is empty.
+  projects: [
+    { ...nodeProject, displayName: 'lib', testMatch: ['<rootDir>/**/*.test.ts'] },
+    {
+      // iOS binds every number as REAL, as the lib project does. Android binds whole numbers as INTEGER.
+      ...nodeProject,
+      displayName: 'android-binding',
+      testMatch: ['<rootDir>/lib/{db,services}/**/*.test.ts'],
+      testPathIgnorePatterns: ['\\.property\\.test\\.ts$'],
+      globals: { BINDS_INTEGERS: true },
+    },
+    {
+      displayName: 'app',
+      testMatch: ['<rootDir>/**/*.test.tsx'],
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFiles: [
+        '@shopify/flash-list/jestSetup',
+        '@shopify/react-native-skia/jestSetup',
+        '<rootDir>/test/setUpNativeMocks.ts',
+      ],
+      setupFilesAfterEnv: ['<rootDir>/test/setUpRouteTests.ts'],
+      transformIgnorePatterns,
+    },
+  ],
+};

@@ -1,0 +1,25 @@
+export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  const length = Math.ceil(items.length / chunkSize);
+  return Array.from({ length }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
+
+/** Equivalent to `Map.groupBy`, which Hermes lacks. */
+export function groupItems<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}

@@ -1,0 +1,48 @@
+import { createMoneyFormatter } from './moneyFormatter';
+
+const US_LOCALE = { languageTag: 'en-US', decimalSeparator: '.' };
+
+it.each([
+  ['USD', -1234_50, '−$1,234.50'],
+  ['USD', 0, '$0.00'],
+  ['USD', Number.MAX_SAFE_INTEGER, '$90,071,992,547,409.91'],
+  ['JPY', 83_350, '¥83,350'],
+  ['KWD', 12_340, 'KWD\u00a012.340'],
+])('formats %s %d as %s', (currency, amount, expected) => {
+  expect(createMoneyFormatter(currency, US_LOCALE).formatMoney(amount)).toBe(expected);
+});
+
+it('follows the locale for separators and symbol position', () => {
+  const { formatMoney } = createMoneyFormatter('EUR', {
+    languageTag: 'de-DE',
+    decimalSeparator: ',',
+  });
+
+  expect(formatMoney(1234_50)).toBe('1.234,50\u00a0€');
+});
+
+it('never groups digits with the decimal separator of the region', () => {
+  const { formatMoney } = createMoneyFormatter('EUR', {
+    languageTag: 'en-US',
+    decimalSeparator: ',',
+  });
+
+  expect(formatMoney(1234_50)).toBe('€1.234,50');
+});
+
+it('adds a plus sign to a signed inflow', () => {
+  expect(createMoneyFormatter('USD', US_LOCALE).formatSignedMoney(5_00)).toBe('+$5.00');
+});
+
+it.each([
+  [500_00, '$500'],
+  [2500_00, '$2.5k'],
+  [-4000_00, '−$4k'],
+  [120_000_000_00, '$120M'],
+])('abbreviates %d as %s', (amount, expected) => {
+  expect(createMoneyFormatter('USD', US_LOCALE).formatCompactMoney(amount)).toBe(expected);
+});
+
+it('keeps a trailing separator in partly typed text', () => {
+  expect(createMoneyFormatter('USD', US_LOCALE).formatTypedMoney('1234.')).toBe('$1,234.');
+});

@@ -1,0 +1,74 @@
+import type { DeviceLocale } from '../deviceLocale';
+import { getMinorUnitDigits } from './currencies';
+import { divideRounded, toDecimalText, type MinorUnits } from './money';
+
+export const MINUS_SIGN = '−';
+
+const COMPACT_UNITS = [
+  { exponent: 12, suffix: 'T' },
+  { exponent: 9, suffix: 'B' },
+  { exponent: 6, suffix: 'M' },
+  { exponent: 3, suffix: 'k' },
+];
+
+export type MoneyFormatter = {
+  /** "−$45.50" or "$45.50". */
+  formatMoney: (amount: MinorUnits) => string;
+  /** "−$45.50" or "+$45.50". Zero has no sign. */
+  formatSignedMoney: (amount: MinorUnits) => string;
+  /** "$2.5k", for chart axes. */
+  formatCompactMoney: (amount: MinorUnits) => string;
+  /** Adds the symbol and grouping to unsigned, partly typed text: "1234." is "$1,234.". */
+  formatTypedMoney: (text: string) => string;
+};
+
+/** Takes the symbol and grouping from Intl, and the decimals from digit strings. */
+export function createMoneyFormatter(currency: string, locale: DeviceLocale): MoneyFormatter {
+  const minorUnitDigits = getMinorUnitDigits(currency);
+  const integerFormat = new Intl.NumberFormat(`${locale.languageTag}-u-nu-latn`, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: 0,
+    maximumFractionDigits: 0,
+  });
+  // On iOS the region's decimal separator can be the character that languageTag groups with.
+  const alternateGroupSeparator = locale.decimalSeparator === '.' ? ',' : '.';
+
+  function formatDecimalText(text: string, suffix = ''): string {
+    const [integerDigits, fractionDigits] = text.split(/[.,]/);
+    const fraction = fractionDigits === undefined ? '' : locale.decimalSeparator + fractionDigits;
+    return integerFormat
+      .format(Number(integerDigits))
+      .replace(
+        /\d(.*\d)?/,
+        (groupedDigits) =>
+          groupedDigits.replaceAll(locale.decimalSeparator, alternateGroupSeparator) +
+          fraction +
+          suffix,
+      );
+  }
+
+  function formatMoney(amount: MinorUnits): string {
+    const sign = amount < 0 ? MINUS_SIGN : '';
+    return sign + formatDecimalText(toDecimalText(Math.abs(amount), minorUnitDigits));
+  }
+
+  function formatCompactMoney(amount: MinorUnits): string {
+    const sign = amount < 0 ? MINUS_SIGN : '';
+    const magnitude = Math.abs(amount);
+    const unit = COMPACT_UNITS.find(
+      ({ exponent }) => magnitude >= 10 ** (exponent + minorUnitDigits),
+    );
+    const text = unit
+      ? toDecimalText(divideRounded(magnitude, 10 ** (unit.exponent + minorUnitDigits - 1)), 1)
+      : toDecimalText(magnitude, minorUnitDigits);
+    return sign + formatDecimalText(text.replace(/\.0+$/, ''), unit?.suffix);
+  }
+
+  return {
+    formatMoney,
+    formatSignedMoney: (amount) => (amount > 0 ? '+' : '') + formatMoney(amount),
+    formatCompactMoney,
+    formatTypedMoney: (text) => formatDecimalText(text),
+  };
+}
