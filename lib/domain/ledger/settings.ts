@@ -35,3 +35,7 @@ export function createDefaultSettings(currency: string, today: IsoDate): Setting
     backupReminderBaseDate: today,
   };
 }
+
+export function usesPercentages(method: BudgetMethod): boolean {
+  return method === 'fiftyThirtyTwenty' || method === 'custom';
+}

@@ -1,0 +1,111 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '@/constants/layout';
+import { playHaptic } from '@/hooks/ui/haptics';
+import { normalizeSearchText } from '@/lib/domain/searchText';
+import { SelectionMark } from '../controls/SelectionMark';
+import { RowGroup, RowGroupItem } from '../layout/Card';
+import { Row } from '../layout/Row';
+import { EmptyState } from '../states/EmptyState';
+import type { IconName } from '../text/Icon';
+import { SearchField } from './SearchField';
+
+export type Option<Value> = {
+  /** Compared with ===, so it is a primitive or null. */
+  value: Value;
+  label: string;
+  description?: string;
+  icon?: IconName;
+  /** Further words that a search matches. */
+  keywords?: string;
+};
+
+export type OptionListProps<Value> = {
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+};
+
+type OptionRowProps<Value> = Omit<OptionListProps<Value>, 'options'> & { option: Option<Value> };
+
+function OptionRow<Value>({ option, value, onChange }: OptionRowProps<Value>) {
+  const isSelected = option.value === value;
+
+  function selectOption() {
+    playHaptic('selection');
+    onChange(option.value);
+  }
+
+  return (
+    <Row
+      role="radio"
+      aria-checked={isSelected}
+      title={option.label}
+      subtitle={option.description}
+      icon={option.icon}
+      trailing={<SelectionMark isSelected={isSelected} />}
+      onPress={selectOption}
+    />
+  );
+}
+
+/** A card of choices, of which one is selected. */
+export function OptionList<Value>({ options, ...selection }: OptionListProps<Value>) {
+  return (
+    <RowGroup role="radiogroup">
+      {options.map((option) => (
+        <OptionRow key={String(option.value)} option={option} {...selection} />
+      ))}
+    </RowGroup>
+  );
+}
+
+/** A search field above a virtualized OptionList. It fills its parent and adds the gutters. */
+export function SearchableOptionList<Value>({
+  options,
+  searchPlaceholder,
+  ...selection
+}: OptionListProps<Value> & { searchPlaceholder: string }) {
+  const [searchText, setSearchText] = useState('');
+  const searchTerm = normalizeSearchText(searchText);
+  const matchingOptions = options.filter(({ label, description = '', keywords = '' }) =>
+    normalizeSearchText(`${label} ${description} ${keywords}`).includes(searchTerm),
+  );
+  return (
+    <View style={styles.container}>
+      <View style={styles.search}>
+        <SearchField
+          placeholder={searchPlaceholder}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </View>
+      <FlashList
+        data={matchingOptions}
+        keyExtractor={(option) => String(option.value)}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-outline"
+            title="No matches"
+            message="Check the spelling or try another word."
+          />
+        }
+        renderItem={({ item, index }) => (
+          <RowGroupItem isFirst={index === 0} isLast={index === matchingOptions.length - 1}>
+            <OptionRow option={item} {...selection} />
+          </RowGroupItem>
+        )}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  list: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});

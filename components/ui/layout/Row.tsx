@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { Pressable, View, type PressableProps } from 'react-native';
+import type { ColorName } from '@/constants/colors';
+import { SIZES, SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
+import { Icon, type IconName } from '../text/Icon';
+import { Text } from '../text/Text';
+import { IconTile } from './Tiles';
+
+export type RowProps = Omit<PressableProps, 'style' | 'children'> & {
+  title: string;
+  titleColor?: ColorName;
+  /** A string is shown as a muted label. */
+  subtitle?: ReactNode;
+  icon?: IconName;
+  /** Shown instead of an icon tile. */
+  leading?: ReactNode;
+  /** Stacked and aligned right. Moves below the title when both do not fit. */
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+};
+
+export function Row({
+  title,
+  titleColor,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  hasChevron,
+  ...pressableProps
+}: RowProps) {
+  const styles = useStyles();
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} /> : leading}
+      <View style={styles.columns}>
+        <View style={styles.textColumn}>
+          <Text variant="row" color={titleColor} numberOfLines={2}>
+            {title}
+          </Text>
+          {typeof subtitle === 'string' ? (
+            <Text variant="label" color="textMuted">
+              {subtitle}
+            </Text>
+          ) : (
+            subtitle
+          )}
+        </View>
+        {trailing ? <View style={styles.trailingColumn}>{trailing}</View> : null}
+      </View>
+      {hasChevron && <Icon name="chevron-forward" size={16} color="textMuted" />}
+    </>
+  );
+
+  if (!pressableProps.onPress)
+    return (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    );
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      {...pressableProps}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    minHeight: SIZES.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SIZES.rowPaddingHorizontal,
+    paddingVertical: SPACING.md,
+  },
+  pressed: { backgroundColor: colors.pressedOverlay },
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+    rowGap: 2,
+  },
+  textColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 88, gap: 2 },
+  trailingColumn: { maxWidth: '100%', alignItems: 'flex-end', gap: 2 },
+}));

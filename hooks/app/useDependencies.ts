@@ -1,0 +1,10 @@
+import { createContext, use } from 'react';
+import type { Dependencies } from '@/lib/services/dependencies';
+
+export const DependenciesContext = createContext<Dependencies | undefined>(undefined);
+
+export function useDependencies(): Dependencies {
+  const dependencies = use(DependenciesContext);
+  if (!dependencies) throw new Error('useDependencies must be called inside ServicesProvider');
+  return dependencies;
+}

@@ -1,0 +1,36 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useRef } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { playHaptic } from './haptics';
+
+/**
+ * Returns the function that validates `form` and saves it through `mutation`. A call made while a
+ * save is in progress is ignored. A failed save leaves the form's values as they are.
+ */
+export function useFormSubmit<Values extends FieldValues, Input, Result>(
+  form: UseFormReturn<Values, unknown, Input>,
+  mutation: Pick<UseMutationResult<Result, Error, NoInfer<Input>>, 'mutate'>,
+  onSaved: (result: Result, input: Input) => void,
+): () => void {
+  const isSubmittingRef = useRef(false);
+
+  function endSubmission() {
+    isSubmittingRef.current = false;
+  }
+
+  function saveInput(input: Input) {
+    mutation.mutate(input, {
+      onSuccess: (result) => {
+        playHaptic('save');
+        onSaved(result, input);
+      },
+      onSettled: endSubmission,
+    });
+  }
+
+  return function submitForm() {
+    if (isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
+    void form.handleSubmit(saveInput, endSubmission)();
+  };
+}
