@@ -1,0 +1,20 @@
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+
+const mockStoreResets = new Set<() => void>();
+
+// zustand stores are module state, so each test starts by restoring their initial values.
+jest.mock('zustand', () => {
+  const zustand = jest.requireActual('zustand');
+  function createResettableStore(initializer) {
+    const store = zustand.create(initializer);
+    mockStoreResets.add(() => store.setState(store.getInitialState(), true));
+    return store;
+  }
+  return { ...zustand, create: createResettableStore };
+});
+
+notifyManager.setNotifyFunction((notifyObserver) => void act(notifyObserver));
+configure({ asyncUtilTimeout: 3000 });
+
+beforeEach(() => mockStoreResets.forEach((resetStore) => resetStore()));

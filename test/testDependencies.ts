@@ -9,7 +9,7 @@ import type { Dependencies } from '@/lib/services/dependencies';
 import type { DeviceAuthentication } from '@/lib/services/ports/deviceAuthentication';
 import { openNodeConnection } from './database/nodeConnection';
 import { createFakeFiles } from './doubles/fakeFiles';
-import { createFakeNotifications } from './doubles/fakeNotifications';
+import { createFakeNotifications } from '@/dev/fakeNotifications';
 import { nodeCrypto } from './doubles/nodeCrypto';
 
 type Options = { today?: IsoDate; locale?: Partial<DeviceLocale>; connection?: SqlConnection };

@@ -1,0 +1,54 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  Stack,
+  ThemeProvider,
+  type NativeStackNavigationOptions,
+} from 'expo-router';
+import { THEMES } from '@/constants/colors';
+import { DURATIONS_MS } from '@/constants/motion';
+import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
+import { useThemeName } from '@/hooks/ui/useTheme';
+
+/** The routes that need a ledger. A link to one before onboarding opens onboarding. */
+const LEDGER_ROUTE_NAMES = ['(tabs)'];
+
+const SCREEN_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
+
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  ...SCREEN_OPTIONS,
+  presentation: 'transparentModal',
+  animation: 'fade',
+  animationDuration: DURATIONS_MS.fade,
+  contentStyle: { backgroundColor: 'transparent' },
+};
+
+const NAVIGATION_THEMES = {
+  dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: THEMES.dark.background } },
+  light: {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: THEMES.light.background },
+  },
+};
+
+export function RootNavigator() {
+  const { settings } = useAppEnvironment();
+  return (
+    <ThemeProvider value={NAVIGATION_THEMES[useThemeName()]}>
+      <Stack
+        screenOptions={({ route }) =>
+          route.name.startsWith('(sheets)/') ? SHEET_OPTIONS : SCREEN_OPTIONS
+        }
+      >
+        <Stack.Protected guard={settings.onboarded}>
+          {LEDGER_ROUTE_NAMES.map((routeName) => (
+            <Stack.Screen key={routeName} name={routeName} />
+          ))}
+        </Stack.Protected>
+        <Stack.Protected guard={!settings.onboarded}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+import { RowGroup } from '@/components/ui/layout/Card';
+import { ContentScrollView } from '@/components/ui/layout/ContentScrollView';
+import { Row } from '@/components/ui/layout/Row';
+import { IconTile } from '@/components/ui/layout/Tiles';
+import { Headline } from '@/components/ui/text/Headline';
+import { Text } from '@/components/ui/text/Text';
+import { SPACING } from '@/constants/layout';
+
+const PRIVACY_FACTS = [
+  {
+    icon: 'phone-portrait-outline',
+    title: 'It all stays on this phone',
+    subtitle: 'No sign-in, no server, no tracking and no ads.',
+  },
+  {
+    icon: 'document-text-outline',
+    title: 'No bank passwords',
+    subtitle: 'Import your bank’s CSV file, or type as you spend.',
+  },
+  {
+    icon: 'cloud-offline-outline',
+    title: 'No cloud backup either',
+    subtitle: 'Save your own backup in Settings, in case you lose your phone.',
+  },
+] as const;
+
+export function PrivacyStep() {
+  return (
+    <ContentScrollView>
+      <View style={styles.content}>
+        <Text variant="heading" color="positive">
+          Welcome to Tallyfern
+        </Text>
+        <Headline
+          firstLine="Your money,"
+          secondLine="yours alone."
+          description="Budget each month, see a year ahead, and know before an account runs low."
+        />
+        <RowGroup style={styles.facts}>
+          {PRIVACY_FACTS.map(({ icon, title, subtitle }) => (
+            <Row
+              key={title}
+              leading={<IconTile icon={icon} tone="positive" />}
+              title={title}
+              subtitle={subtitle}
+            />
+          ))}
+        </RowGroup>
+      </View>
+    </ContentScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm },
+  facts: { marginTop: SPACING.lg },
+});
