@@ -1,7 +1,7 @@
 const preset = require('jest-expo/jest-preset');
 
 const transformIgnorePatterns = preset.transformIgnorePatterns.map((pattern) =>
-  pattern.replace('(?!(', '(?!(@shopify|@exodus/bytes|'),
+  pattern.replace('(?!(', '(?!(@shopify|@exodus/bytes|d3-|internmap|'),
 );
 const nodeProject = {
   moduleNameMapper: preset.moduleNameMapper,
