@@ -1,3 +1,4 @@
+import { groupItems } from '../collections';
 import { addDays, addMonths, countDaysBetween, type IsoDate } from '../dates/dates';
 import type { Frequency, RecurringRule } from '../ledger/recurringRule';
 
@@ -41,4 +42,18 @@ export function listOccurrences(
     if (date > lastDate) return dates;
     dates.push(date);
   }
+}
+
+export type RuleOccurrence = { rule: RecurringRule; date: IsoDate };
+
+/** Returns the active rules' occurrences through `maxDate`, by date and then in rule order. */
+export function listRuleOccurrences(
+  rules: readonly RecurringRule[],
+  maxDate: IsoDate,
+): RuleOccurrence[] {
+  const occurrences = rules
+    .filter(({ active }) => active)
+    .flatMap((rule) => listOccurrences(rule, maxDate).map((date) => ({ rule, date })));
+  const occurrencesByDate = groupItems(occurrences, ({ date }) => date);
+  return [...occurrencesByDate.keys()].sort().flatMap((date) => occurrencesByDate.get(date) ?? []);
 }
