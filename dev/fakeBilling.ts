@@ -1,17 +1,70 @@
 import type { Entitlement, PurchaseResult } from '@/lib/domain/premium/billingResults';
 import type { Billing } from '@/lib/services/ports/billing';
 
-export type FakeBilling = Billing & { result: PurchaseResult; entitlement: Entitlement };
+/** "slow" succeeds, but every answer arrives after the verification timeout. */
+export const FAKE_BILLING_RESULTS = [
+  'success',
+  'cancelled',
+  'offline',
+  'refused',
+  'pending',
+  'slow',
+] as const;
 
-export function createFakeBilling(): FakeBilling {
+type FakeBillingResult = (typeof FAKE_BILLING_RESULTS)[number];
+
+export type FakeBilling = Billing & {
+  result: FakeBillingResult;
+  /** Starts as "unknown", so a stored purchase survives a reload of the preview. */
+  entitlement: Entitlement;
+  /** The number of calls that would have contacted the store. */
+  callCount: number;
+  /** Simulates an approval or a refund. */
+  emitEntitlement: (entitlement: Entitlement) => void;
+};
+
+const SLOW_RESPONSE_MS = 15_000;
+
+export function createFakeBilling(result: FakeBillingResult = 'success'): FakeBilling {
+  const listeners = new Set<(entitlement: Entitlement) => void>();
+
+  async function callStore(): Promise<PurchaseResult> {
+    fake.callCount += 1;
+    if (fake.result !== 'slow') return fake.result;
+    await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS));
+    return 'success';
+  }
+
   const fake: FakeBilling = {
-    result: 'success',
+    result,
     entitlement: 'unknown',
-    getPrice: async () => ({ localizedPrice: '$14.99' }),
-    purchasePremium: async () => fake.result,
-    restore: async () => fake.result,
-    isPremium: async () => fake.entitlement,
-    subscribeToEntitlement: () => () => undefined,
+    callCount: 0,
+    emitEntitlement(entitlement) {
+      fake.entitlement = entitlement;
+      listeners.forEach((listener) => listener(entitlement));
+    },
+    async getPrice() {
+      return (await callStore()) === 'offline'
+        ? { error: 'offline' }
+        : { localizedPrice: '$14.99' };
+    },
+    async purchasePremium() {
+      const storeResult = await callStore();
+      if (storeResult === 'success') fake.entitlement = 'owned';
+      return storeResult;
+    },
+    async restore() {
+      const storeResult = await callStore();
+      if (storeResult !== 'success') return storeResult;
+      return fake.entitlement === 'owned' ? 'success' : 'nothingToRestore';
+    },
+    async isPremium() {
+      return (await callStore()) === 'offline' ? 'unknown' : fake.entitlement;
+    },
+    subscribeToEntitlement(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
   };
   return fake;
 }
