@@ -1,0 +1,38 @@
+import { addDays, listDates, type DateRange, type IsoDate } from '../dates/dates';
+import { sumAmounts, type MinorUnits } from '../money/money';
+
+export const HISTORY_DAY_COUNT = 30;
+
+/** `outflow` is zero or negative. */
+export type DailyCashFlow = { date: IsoDate; inflow: MinorUnits; outflow: MinorUnits };
+
+export type BalanceHistory = {
+  /** The balance before the first day, then each day's closing balance. */
+  balances: MinorUnits[];
+  inflow: MinorUnits;
+  outflow: MinorUnits;
+};
+
+export function getHistoryRange(today: IsoDate): DateRange {
+  return { startDate: addDays(today, 1 - HISTORY_DAY_COUNT), endDate: today };
+}
+
+/** `closingBalance` is the balance on `endDate`. `cashFlows` omits days without a transaction. */
+export function buildBalanceHistory(
+  closingBalance: MinorUnits,
+  cashFlows: readonly DailyCashFlow[],
+  { startDate, endDate }: DateRange,
+): BalanceHistory {
+  const inflow = sumAmounts(cashFlows.map((cashFlow) => cashFlow.inflow));
+  const outflow = sumAmounts(cashFlows.map((cashFlow) => cashFlow.outflow));
+  const changeByDate = new Map(
+    cashFlows.map((cashFlow) => [cashFlow.date, cashFlow.inflow + cashFlow.outflow]),
+  );
+  let balance = closingBalance - inflow - outflow;
+  const balances = [balance];
+  for (const date of listDates(startDate, endDate)) {
+    balance += changeByDate.get(date) ?? 0;
+    balances.push(balance);
+  }
+  return { balances, inflow, outflow };
+}
