@@ -1,4 +1,4 @@
-import { createContext, useCallback, useRef, type ReactNode } from 'react';
+import { createContext, useCallback, useRef, type ReactNode, type RefObject } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/layout';
 
@@ -7,26 +7,35 @@ export const FocusedFieldContext = createContext<((field: View | null) => void) 
   undefined,
 );
 
-type Props = { children: ReactNode; bottomPadding?: number };
+type Props = {
+  children: ReactNode;
+  bottomPadding?: number;
+  /** For a caller that scrolls it, such as a drag list. */
+  ref?: RefObject<ScrollView | null>;
+};
 
 /** The scrolling body of a screen or sheet, with gutters and a gap between its children. */
-export function ContentScrollView({ children, bottomPadding = SPACING.lg }: Props) {
-  const scrollViewRef = useRef<ScrollView>(null);
+export function ContentScrollView({ children, bottomPadding = SPACING.lg, ref }: Props) {
+  const ownScrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = ref ?? ownScrollViewRef;
   const contentRef = useRef<View>(null);
   const focusedFieldRef = useRef<View>(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
 
-  const revealField = useCallback((field: View | null) => {
-    focusedFieldRef.current = field;
-    if (!field || !contentRef.current) return;
-    field.measureLayout(contentRef.current, (_left, fieldTop, _width, fieldHeight) => {
-      const { offset, height } = viewportRef.current;
-      const minOffset = fieldTop + fieldHeight + SPACING.sm - height;
-      const maxOffset = Math.max(0, fieldTop - SPACING.sm);
-      const nextOffset = Math.min(Math.max(offset, minOffset), maxOffset);
-      if (height > 0 && nextOffset !== offset) scrollViewRef.current?.scrollTo({ y: nextOffset });
-    });
-  }, []);
+  const revealField = useCallback(
+    (field: View | null) => {
+      focusedFieldRef.current = field;
+      if (!field || !contentRef.current) return;
+      field.measureLayout(contentRef.current, (_left, fieldTop, _width, fieldHeight) => {
+        const { offset, height } = viewportRef.current;
+        const minOffset = fieldTop + fieldHeight + SPACING.sm - height;
+        const maxOffset = Math.max(0, fieldTop - SPACING.sm);
+        const nextOffset = Math.min(Math.max(offset, minOffset), maxOffset);
+        if (height > 0 && nextOffset !== offset) scrollViewRef.current?.scrollTo({ y: nextOffset });
+      });
+    },
+    [scrollViewRef],
+  );
 
   return (
     <ScrollView

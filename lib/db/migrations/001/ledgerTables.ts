@@ -55,6 +55,8 @@ export const LEDGER_TABLES = `
     ON transactions (account_id, is_included_in_opening_balance, amount)
     WHERE is_included_in_opening_balance = 1;
   CREATE INDEX transactions_by_bank_date ON transactions (bank_date) WHERE bank_date IS NOT NULL;
+  CREATE INDEX transactions_by_bank_payee ON transactions (bank_payee_key, date)
+    WHERE bank_payee_key <> payee_key;
   CREATE INDEX transactions_by_link  ON transactions (linked_transaction_id)
     WHERE linked_transaction_id IS NOT NULL;
   CREATE INDEX transactions_by_batch ON transactions (import_batch_id)
