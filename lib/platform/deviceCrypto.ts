@@ -20,9 +20,9 @@ export const deviceCrypto: Crypto = {
     return sealedData.combined();
   },
   async decryptBytes(sealedBytes, key) {
-    return aesDecryptAsync(
-      AESSealedData.fromCombined(sealedBytes),
-      await AESEncryptionKey.import(key),
-    );
+    const sealedData = AESSealedData.fromCombined(sealedBytes);
+    const plaintext = await aesDecryptAsync(sealedData, await AESEncryptionKey.import(key));
+    // Android returns its whole output buffer, whose size is only an upper bound.
+    return plaintext.subarray(0, sealedBytes.length - sealedData.ivSize - sealedData.tagSize);
   },
 };

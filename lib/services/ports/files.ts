@@ -11,6 +11,6 @@ export type Files = {
   readIncomingFile: (uri: string, maxByteCount: number) => Promise<FileReadResult>;
   /** Opens the share sheet. Resolves the same way when the user cancels it. */
   shareFile: (file: OutgoingFile) => Promise<void>;
-  /** Deletes every cached statement, export and backup. */
-  deleteTemporaryFiles: () => Promise<void>;
+  /** Deletes every cached statement, export and backup, except the file at `retainedUri`. */
+  deleteTemporaryFiles: (retainedUri?: string) => Promise<void>;
 };

@@ -1,0 +1,4 @@
+import { createDeviceDependencies } from '@/lib/platform/deviceDependencies';
+import { registerApp } from './registerApp';
+
+registerApp(createDeviceDependencies);
