@@ -1,4 +1,6 @@
 import { createFakeBilling } from '@/dev/fakeBilling';
+import { createFakeDeviceAuthentication } from '@/dev/fakeDeviceAuthentication';
+import { createFakeNotifications } from '@/dev/fakeNotifications';
 import { createDatabase } from '@/lib/db/database';
 import type { SqlConnection } from '@/lib/db/sqlConnection';
 import { upsertSettings } from '@/lib/db/repositories/ledger/settings';
@@ -6,10 +8,8 @@ import type { IsoDate } from '@/lib/domain/dates/dates';
 import type { DeviceLocale } from '@/lib/domain/deviceLocale';
 import { createDefaultSettings, type Settings } from '@/lib/domain/ledger/settings';
 import type { Dependencies } from '@/lib/services/dependencies';
-import type { DeviceAuthentication } from '@/lib/services/ports/deviceAuthentication';
 import { openNodeConnection } from './database/nodeConnection';
 import { createFakeFiles } from './doubles/fakeFiles';
-import { createFakeNotifications } from '@/dev/fakeNotifications';
 import { nodeCrypto } from './doubles/nodeCrypto';
 
 type Options = { today?: IsoDate; locale?: Partial<DeviceLocale>; connection?: SqlConnection };
@@ -30,10 +30,6 @@ export function createTestDependencies({
   connection = openNodeConnection(),
 }: Options = {}) {
   let currentDate = today;
-  const deviceAuthentication: DeviceAuthentication = {
-    isAvailable: async () => true,
-    authenticateUser: async () => 'success',
-  };
   const clock = {
     getToday: () => currentDate,
     getTimestamp: () => `${currentDate}T12:00:00.000Z`,
@@ -48,7 +44,7 @@ export function createTestDependencies({
     files: createFakeFiles(),
     notifications: createFakeNotifications(),
     billing: createFakeBilling(),
-    deviceAuthentication,
+    deviceAuthentication: createFakeDeviceAuthentication(),
     getLocale: () => ({ ...DEFAULT_LOCALE, ...locale }),
   } satisfies Dependencies;
   return { ...dependencies, connection };

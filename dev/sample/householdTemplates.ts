@@ -29,10 +29,10 @@ type PurchaseTemplate = {
 };
 
 export const ACCOUNT_TEMPLATES: Record<AccountKey, AccountTemplate> = {
-  checking: { name: 'Checking', type: 'checking', openingBalance: 2150_00, minThreshold: 500_00 },
+  checking: { name: 'Checking', type: 'checking', openingBalance: 2350_00, minThreshold: 500_00 },
   savings: { name: 'Savings', type: 'savings', openingBalance: 4200_00, minThreshold: 1000_00 },
   wallet: { name: 'Wallet', type: 'cash', openingBalance: 80_00, minThreshold: null },
-  card: { name: 'Everyday Visa', type: 'credit', openingBalance: -640_00, minThreshold: null },
+  card: { name: 'Everyday Visa', type: 'credit', openingBalance: -1240_00, minThreshold: null },
 };
 
 // prettier-ignore
@@ -42,9 +42,9 @@ export const RULE_TEMPLATES: RuleTemplate[] = [
   { payee: 'City Power', amount: -128_00, account: 'checking', frequency: 'monthly', day: 14, category: 'Utilities' },
   { payee: 'Northline Fiber', amount: -59_99, account: 'checking', frequency: 'monthly', day: 5, category: 'Utilities' },
   { payee: 'Harbor Auto Insurance', amount: -135_50, account: 'checking', frequency: 'monthly', day: 20, category: 'Insurance' },
-  { payee: 'Lakeside Cabins', amount: -2280_00, account: 'checking', frequency: 'yearly', day: 2, monthOffset: 4, category: 'Vacation' },
+  { payee: 'Lakeside Cabins', amount: -1380_00, account: 'checking', frequency: 'yearly', day: 2, monthOffset: 16, category: 'Vacation' },
   { payee: 'Streamly', amount: -15_99, account: 'card', frequency: 'monthly', day: 11, category: 'Subscriptions' },
-  { payee: 'Monthly saving', amount: -660_00, account: 'checking', frequency: 'monthly', day: 7, transferAccount: 'savings' },
+  { payee: 'Monthly saving', amount: -840_00, account: 'checking', frequency: 'monthly', day: 7, transferAccount: 'savings' },
   { payee: 'Visa payment', amount: -1380_00, account: 'checking', frequency: 'monthly', day: 22, transferAccount: 'card' },
   { payee: 'Cash withdrawal', amount: -40_00, account: 'checking', frequency: 'monthly', day: 16, transferAccount: 'wallet' },
 ];
@@ -70,7 +70,7 @@ export const PURCHASE_TEMPLATES: PurchaseTemplate[] = [
 
 export const MONTHLY_ASSIGNMENTS: Record<string, MinorUnits> = {
   Housing: 1450_00,
-  Groceries: 610_00,
+  Groceries: 620_00,
   Utilities: 230_00,
   Transport: 170_00,
   Health: 75_00,
@@ -79,6 +79,6 @@ export const MONTHLY_ASSIGNMENTS: Record<string, MinorUnits> = {
   Shopping: 160_00,
   Subscriptions: 16_00,
   Fun: 90_00,
-  'Emergency fund': 660_00,
-  Vacation: 200_00,
+  'Emergency fund': 780_00,
+  Vacation: 80_00,
 };
