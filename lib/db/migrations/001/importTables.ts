@@ -1,29 +1,46 @@
 export const IMPORT_TABLES = `
   CREATE TABLE bank_profiles (
-    id          TEXT    PRIMARY KEY,
-    name        TEXT    NOT NULL CHECK (length(trim(name)) BETWEEN 1 AND 40),
-    account_id  TEXT    REFERENCES accounts (id) ON DELETE SET NULL,
-    date_col    INTEGER NOT NULL,
-    amount_col  INTEGER,
-    debit_col   INTEGER,
-    credit_col  INTEGER,
-    payee_col   INTEGER NOT NULL,
-    memo_col    INTEGER,
-    date_format TEXT    NOT NULL,
-    decimal_sep TEXT    NOT NULL CHECK (decimal_sep IN ('.', ',')),
-    has_header  INTEGER NOT NULL CHECK (has_header IN (0, 1)),
-    encoding    TEXT    NOT NULL
+    id            TEXT    PRIMARY KEY,
+    name          TEXT    NOT NULL CHECK (length(trim(name)) BETWEEN 1 AND 40),
+    account_id    TEXT    REFERENCES accounts (id) ON DELETE SET NULL,
+    -- A JSON array with one name per column, for editing the mapping without a file.
+    column_names  TEXT    NOT NULL CHECK (json_type(column_names) = 'array'),
+    encoding      TEXT    NOT NULL,
+    layout_key    TEXT    NOT NULL,
+    has_header    INTEGER NOT NULL CHECK (has_header IN (0, 1)),
+    date_col      INTEGER NOT NULL,
+    date_format   TEXT    NOT NULL CHECK (date_format IN ('DMY', 'MDY', 'YMD')),
+    amount_col    INTEGER,
+    debit_col     INTEGER,
+    credit_col    INTEGER,
+    decimal_sep   TEXT    NOT NULL CHECK (decimal_sep IN ('.', ',')),
+    sign_rule     TEXT    NOT NULL
+                  CHECK (sign_rule IN ('negativeIsOutflow', 'positiveIsOutflow', 'unsignedIsOutflow')),
+    direction_col INTEGER,
+    inflow_label  TEXT,
+    fee_col       INTEGER,
+    payee_col     INTEGER NOT NULL,
+    payer_col     INTEGER,
+    memo_col      INTEGER,
+    balance_col   INTEGER,
+    balance_kind  TEXT    NOT NULL CHECK (balance_kind IN ('afterRow', 'beforeRow', 'amountOwed')),
+    status_col    INTEGER,
+    currency_col  INTEGER
   ) STRICT;
 
   CREATE TABLE import_batches (
-    sequence      INTEGER PRIMARY KEY,
-    id            TEXT    NOT NULL UNIQUE,
-    profile_id    TEXT    REFERENCES bank_profiles (id) ON DELETE SET NULL,
-    account_id    TEXT    NOT NULL REFERENCES accounts (id) ON DELETE CASCADE,
-    file_name     TEXT    NOT NULL,
-    imported_at   TEXT    NOT NULL,
-    rows_imported INTEGER NOT NULL CHECK (rows_imported >= 0),
-    rows_skipped  INTEGER NOT NULL CHECK (rows_skipped >= 0)
+    sequence                 INTEGER PRIMARY KEY,
+    id                       TEXT    NOT NULL UNIQUE,
+    profile_id               TEXT    REFERENCES bank_profiles (id) ON DELETE SET NULL,
+    account_id               TEXT    NOT NULL REFERENCES accounts (id) ON DELETE CASCADE,
+    file_name                TEXT    NOT NULL,
+    imported_at              TEXT    NOT NULL,
+    -- The device's local date at imported_at.
+    import_date              TEXT    NOT NULL,
+    rows_imported            INTEGER NOT NULL CHECK (rows_imported >= 0),
+    rows_skipped             INTEGER NOT NULL CHECK (rows_skipped >= 0),
+    -- Null unless the import replaced the account's opening balance.
+    previous_opening_balance INTEGER CHECK (abs(previous_opening_balance) <= 999999999999)
   ) STRICT;
 
   -- The values that an import replaced in an existing transaction, for undoing the import.
@@ -31,6 +48,7 @@ export const IMPORT_TABLES = `
     import_batch_id                TEXT    NOT NULL REFERENCES import_batches (id) ON DELETE CASCADE,
     -- Not a foreign key: the row must outlive a deletion that is then undone.
     transaction_id                 TEXT    NOT NULL,
+    change_type                    TEXT    NOT NULL CHECK (change_type IN ('match', 'transferLink')),
     date                           TEXT    NOT NULL,
     amount                         INTEGER NOT NULL,
     kind                           TEXT    NOT NULL,
@@ -38,11 +56,14 @@ export const IMPORT_TABLES = `
     PRIMARY KEY (import_batch_id, transaction_id)
   ) STRICT;
 
-  -- The next_date that an import replaced in a rule, for undoing the import.
+  -- A rule whose next occurrence an import created early, for undoing the import.
   CREATE TABLE import_rule_changes (
-    import_batch_id   TEXT NOT NULL REFERENCES import_batches (id) ON DELETE CASCADE,
-    recurring_rule_id TEXT NOT NULL REFERENCES recurring_rules (id) ON DELETE CASCADE,
-    next_date         TEXT NOT NULL,
+    import_batch_id    TEXT NOT NULL REFERENCES import_batches (id) ON DELETE CASCADE,
+    recurring_rule_id  TEXT NOT NULL REFERENCES recurring_rules (id) ON DELETE CASCADE,
+    -- The occurrence's row. Not a foreign key, for the same reason as above.
+    transaction_id     TEXT NOT NULL,
+    previous_next_date TEXT NOT NULL,
+    advanced_next_date TEXT NOT NULL,
     PRIMARY KEY (import_batch_id, recurring_rule_id)
   ) STRICT;
 
