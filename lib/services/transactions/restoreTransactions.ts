@@ -1,0 +1,46 @@
+import { insertSplitParts } from '@/lib/db/repositories/ledger/splitParts';
+import { insertTransactions } from '@/lib/db/repositories/ledger/transactions';
+import {
+  removeDeletedFingerprints,
+  selectReferenceableIds,
+} from '@/lib/db/repositories/transactions/deletion';
+import { commitChange } from '../commitChange';
+import type { Dependencies } from '../dependencies';
+import type { DeletedRows } from './deleteTransactions';
+
+function keepExistingId(id: string | null, existingIds: ReadonlySet<string>): string | null {
+  return id !== null && existingIds.has(id) ? id : null;
+}
+
+/**
+ * Undoes a deletion. Whatever was deleted since has the effect that it would have had on the rows:
+ * they go with their account, and lose their category, rule, import or link.
+ */
+export function restoreTransactions(
+  dependencies: Dependencies,
+  deletedRows: DeletedRows,
+): Promise<void> {
+  return commitChange(dependencies, async (connection) => {
+    const existingIds = await selectReferenceableIds(connection);
+    const rows = deletedRows.transactions.filter(({ accountId }) => existingIds.has(accountId));
+    const restoredIds = new Set(rows.map(({ id }) => id));
+
+    await insertTransactions(
+      connection,
+      rows.map((row) => ({
+        ...row,
+        categoryId: keepExistingId(row.categoryId, existingIds),
+        recurringRuleId: keepExistingId(row.recurringRuleId, existingIds),
+        importBatchId: keepExistingId(row.importBatchId, existingIds),
+        linkedTransactionId: keepExistingId(row.linkedTransactionId, restoredIds),
+      })),
+    );
+    await insertSplitParts(
+      connection,
+      deletedRows.splitParts
+        .filter(({ transactionId }) => restoredIds.has(transactionId))
+        .map((part) => ({ ...part, categoryId: keepExistingId(part.categoryId, existingIds) })),
+    );
+    await removeDeletedFingerprints(connection, [...restoredIds]);
+  });
+}
