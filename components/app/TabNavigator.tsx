@@ -3,6 +3,7 @@ import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { DURATIONS_MS } from '@/constants/motion';
+import { useNotificationTaps } from '@/hooks/alerts/useNotificationTaps';
 import { IsScreenVisibleContext } from '@/hooks/app/useServiceQuery';
 import { TabBar, TABS } from './TabBar';
 
@@ -13,6 +14,7 @@ function TabVisibilityProvider({ routeKey, children }: { routeKey: string; child
 }
 
 export function TabNavigator() {
+  useNotificationTaps();
   const isMotionReduced = useReducedMotion();
   return (
     <Tabs

@@ -20,6 +20,7 @@ import {
   type RuleTemplate,
 } from './householdTemplates';
 import { createSeededRandom } from './seededRandom';
+import { buildVacationRule } from './vacationRule';
 
 export type SampleLedger = {
   groups: CategoryGroup[];
@@ -59,17 +60,8 @@ function getRuleKind({ category, transferAccount }: RuleTemplate): RecurringRule
 }
 
 function buildRule(context: Context, template: RuleTemplate): RecurringRule {
-  const {
-    payee,
-    amount,
-    frequency,
-    account,
-    category,
-    transferAccount,
-    day,
-    monthOffset = 0,
-  } = template;
-  const startDate = addDays(addMonths(context.startDate, monthOffset), day - 1);
+  const { payee, amount, frequency, account, category, transferAccount, day } = template;
+  const startDate = addDays(context.startDate, day - 1);
   return {
     id: context.createId(),
     accountId: context.accountIds[account],
@@ -197,7 +189,7 @@ export function buildHousehold(
   };
   const rules = RULE_TEMPLATES.map((template) => buildRule(context, template));
   const recentRows = buildRecentRows(context);
-  return {
+  const ledger: SampleLedger = {
     groups: starterBudget.map(({ group }) => group),
     categories: categories.map((category) => ({
       ...category,
@@ -223,4 +215,9 @@ export function buildHousehold(
       })),
     ),
   };
+  const vacationRule = buildVacationRule(ledger, today, {
+    id: createId(),
+    categoryId: context.categoryIds.Vacation,
+  });
+  return { ...ledger, rules: [...rules, vacationRule] };
 }

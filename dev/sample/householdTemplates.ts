@@ -13,8 +13,6 @@ export type RuleTemplate = {
   frequency: Frequency;
   /** The day of the month of the first occurrence. */
   day: number;
-  /** Months from the household's first month to the first occurrence. */
-  monthOffset?: number;
   /** With neither this nor `transferAccount`, the rule is income. */
   category?: string;
   transferAccount?: AccountKey;
@@ -42,7 +40,6 @@ export const RULE_TEMPLATES: RuleTemplate[] = [
   { payee: 'City Power', amount: -128_00, account: 'checking', frequency: 'monthly', day: 14, category: 'Utilities' },
   { payee: 'Northline Fiber', amount: -59_99, account: 'checking', frequency: 'monthly', day: 5, category: 'Utilities' },
   { payee: 'Harbor Auto Insurance', amount: -135_50, account: 'checking', frequency: 'monthly', day: 20, category: 'Insurance' },
-  { payee: 'Lakeside Cabins', amount: -1380_00, account: 'checking', frequency: 'yearly', day: 2, monthOffset: 16, category: 'Vacation' },
   { payee: 'Streamly', amount: -15_99, account: 'card', frequency: 'monthly', day: 11, category: 'Subscriptions' },
   { payee: 'Monthly saving', amount: -840_00, account: 'checking', frequency: 'monthly', day: 7, transferAccount: 'savings' },
   { payee: 'Visa payment', amount: -1380_00, account: 'checking', frequency: 'monthly', day: 22, transferAccount: 'card' },
