@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
+import { closeScreen } from '@/hooks/ui/navigation';
+import { showToast } from '@/hooks/ui/toastStore';
 import type { PremiumReason } from '@/lib/domain/premium/premiumReason';
 
 type PremiumRequest = { reason: PremiumReason; resolve: (isOwned: boolean) => void };
@@ -21,12 +23,23 @@ export function requestPremium(reason: PremiumReason): Promise<boolean> {
   });
 }
 
-/** Returns why the Premium screen opened, and resolves that request when the screen unmounts. */
+/**
+ * Returns why the Premium screen opened, and resolves that request when the screen unmounts. A
+ * requested screen closes once `isOwned`, so that the interrupted action resumes.
+ */
 export function usePremiumRequest(isOwned: boolean): PremiumReason | undefined {
+  const request = usePremiumRequestStore((state) => state.request);
   const resolveRequest = useEffectEvent(() => {
-    usePremiumRequestStore.getState().request?.resolve(isOwned);
     usePremiumRequestStore.setState({ request: undefined });
+    request?.resolve(isOwned);
   });
   useEffect(() => () => resolveRequest(), []);
-  return usePremiumRequestStore((state) => state.request?.reason);
+
+  useEffect(() => {
+    if (!request || !isOwned) return;
+    closeScreen();
+    showToast({ message: 'Premium is unlocked. Thank you!' });
+  }, [request, isOwned]);
+
+  return request?.reason;
 }

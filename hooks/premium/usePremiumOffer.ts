@@ -1,0 +1,40 @@
+import { useRef, useState } from 'react';
+import { useServiceMutation } from '@/hooks/app/useServiceMutation';
+import { useServiceQuery } from '@/hooks/app/useServiceQuery';
+import { playHaptic } from '@/hooks/ui/haptics';
+import type { RestoreResult } from '@/lib/domain/premium/billingResults';
+import { purchasePremium, restorePremium } from '@/lib/services/premium/purchasePremium';
+
+const SAVE_ERROR_MESSAGE =
+  'Premium couldn’t be saved on this phone. If you paid, tap Restore purchase.';
+
+export function usePremiumOffer() {
+  const { data: price } = useServiceQuery(['premiumPrice'], ({ billing }) => billing.getPrice());
+  const purchase = useServiceMutation<RestoreResult>(purchasePremium, SAVE_ERROR_MESSAGE);
+  const restore = useServiceMutation(restorePremium, SAVE_ERROR_MESSAGE);
+  const [latestResult, setLatestResult] = useState<RestoreResult>();
+  const isRequestActiveRef = useRef(false);
+
+  function startRequest(mutation: typeof restore) {
+    if (isRequestActiveRef.current) return; // A double tap arrives before the buttons disable.
+    isRequestActiveRef.current = true;
+    mutation.mutate(undefined, {
+      onSettled: (result) => {
+        isRequestActiveRef.current = false;
+        setLatestResult(result);
+        if (result === 'success') playHaptic('save');
+      },
+    });
+  }
+
+  const priceError = price && 'error' in price ? price.error : undefined;
+  return {
+    localizedPrice: price && 'localizedPrice' in price ? price.localizedPrice : undefined,
+    /** The latest answer from the store. Undefined while a request is in progress. */
+    result: purchase.isPending || restore.isPending ? undefined : (latestResult ?? priceError),
+    isPurchasing: purchase.isPending,
+    isRestoring: restore.isPending,
+    startPurchase: () => startRequest(purchase),
+    startRestore: () => startRequest(restore),
+  };
+}
