@@ -10,15 +10,18 @@ import type { CsvRow } from './csvRow';
 export const SIGN_RULES = ['negativeIsOutflow', 'positiveIsOutflow', 'unsignedIsOutflow'] as const;
 export type SignRule = (typeof SIGN_RULES)[number];
 
+export const DATE_FORMATS = ['DMY', 'MDY', 'YMD'] as const satisfies DateOrder[];
+
 /** `amountOwed` is a balance after the row that states debt as a positive number. */
 export type BalanceKind = 'afterRow' | 'beforeRow' | 'amountOwed';
 
 /** How to read one bank's files. Column indexes count from 0. */
 export type CsvMapping = {
   encoding: CsvEncoding;
-  /** Identifies the layout: the header's names, or the column count of a file without a header. */
-  layoutKey: string;
   hasHeader: boolean;
+  /** Empty without a header. Together with `columnCount`, identifies the layout. */
+  headerNames: string[];
+  columnCount: number;
   dateCol: number;
   dateFormat: DateOrder;
   /** Null when the file has `debitCol` and `creditCol`. */
