@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { FREQUENCY_LABELS } from '@/components/recurring/frequencyDisplay';
+import { Chip } from '@/components/ui/controls/Chip';
+import { RowGroup } from '@/components/ui/layout/Card';
+import { Row } from '@/components/ui/layout/Row';
+import { Section } from '@/components/ui/layout/SectionHeading';
+import { DateTile } from '@/components/ui/layout/Tiles';
+import { MoneyText } from '@/components/ui/text/MoneyText';
+import type { ScheduledItem } from '@/lib/domain/recurring/scheduledItems';
+
+type Props = { items: readonly ScheduledItem[] };
+
+/** More would push the first transaction off the screen. */
+const COLLAPSED_ITEM_COUNT = 2;
+
+export function NextItemsSection({ items }: Props) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleItems = isExpanded ? items : items.slice(0, COLLAPSED_ITEM_COUNT);
+  return (
+    <Section
+      title="Coming up"
+      actions={
+        items.length > COLLAPSED_ITEM_COUNT && (
+          <Chip
+            label={isExpanded ? 'Show fewer' : `Show all ${items.length}`}
+            trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )
+      }
+    >
+      <RowGroup>
+        {visibleItems.map(({ rule, date, amount }) => (
+          <Row
+            key={rule.id}
+            leading={<DateTile date={date} />}
+            title={rule.payee || (rule.kind === 'transfer' ? 'Transfer' : 'No payee')}
+            subtitle={FREQUENCY_LABELS[rule.frequency]}
+            trailing={
+              <MoneyText
+                amount={amount}
+                isSigned
+                color={rule.kind === 'transfer' ? 'text' : undefined}
+              />
+            }
+            onPress={() => router.navigate({ pathname: '/rule', params: { ruleId: rule.id } })}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import { Button } from '@/components/ui/controls/Button';
+import { EmptyState } from '@/components/ui/states/EmptyState';
+import {
+  isWholeHistory,
+  type TransactionFilter,
+} from '@/lib/domain/transactionList/transactionFilter';
+
+type Props = { filter: TransactionFilter; onClearFilter: () => void };
+
+export function EmptyTransactions({ filter, onClearFilter }: Props) {
+  const { accountId, categoryChoice, searchText } = filter;
+  if (isWholeHistory(filter))
+    return (
+      <EmptyState
+        icon="receipt-outline"
+        title="No transactions yet"
+        message="Add one in seconds, or bring in your history from a bank statement."
+      >
+        <Button
+          label="Add a transaction"
+          onPress={() => router.navigate({ pathname: '/quick-entry', params: { accountId } })}
+        />
+        <Button
+          label="Import a CSV file"
+          variant="secondary"
+          onPress={() => router.navigate({ pathname: '/import', params: { accountId } })}
+        />
+      </EmptyState>
+    );
+
+  const clearButton = (
+    <Button label="Show all transactions" variant="secondary" onPress={onClearFilter} />
+  );
+  if (categoryChoice === 'uncategorized' && searchText === undefined)
+    return (
+      <EmptyState
+        icon="checkmark-done-outline"
+        title="All categorized"
+        message="Nothing here is waiting for a category."
+      >
+        {clearButton}
+      </EmptyState>
+    );
+  return (
+    <EmptyState
+      icon="search-outline"
+      title="No matches"
+      message="Try another word, amount or filter."
+    >
+      {clearButton}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ProjectedAccount } from '../forecast/projectedAccount';
+import { sumAmounts, type MinorUnits } from '../money/money';
+import type { BalanceHistory } from './balanceHistory';
+
+export type AccountGroup = { accounts: ProjectedAccount[]; balance: MinorUnits };
+
+/** Archived accounts count only in `archived`. */
+export type AccountsOverview = {
+  /** Checking, savings and cash accounts. */
+  cash: AccountGroup;
+  credit: AccountGroup;
+  archived: AccountGroup;
+  netBalance: MinorUnits;
+  monthEndBalance: MinorUnits;
+  history: BalanceHistory;
+};
+
+export function buildAccountGroup(accounts: ProjectedAccount[]): AccountGroup {
+  return { accounts, balance: sumAmounts(accounts.map(({ balance }) => balance)) };
+}
+
+export function hasAccounts({ cash, credit, archived }: AccountsOverview): boolean {
+  return [cash, credit, archived].some(({ accounts }) => accounts.length > 0);
+}
