@@ -1,13 +1,16 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
-import type { NavigationProp } from 'expo-router/react-navigation';
+import { useNavigation, useRoute } from 'expo-router';
+import type { NavigationProp, RouteProp } from 'expo-router/react-navigation';
 import { TransactionsScreen } from '@/components/transactionList/TransactionsScreen';
 
-type RouteParams = { accountId?: string; categoryChoice?: string; searchText?: string };
+type ParamList = {
+  transactions: { accountId?: string; categoryChoice?: string; searchText?: string } | undefined;
+};
 
 export default function TransactionsRoute() {
-  const { accountId, categoryChoice, searchText } = useLocalSearchParams<RouteParams>();
+  // useLocalSearchParams would decode "%20" in the search text.
+  const { accountId, categoryChoice, searchText } = useRoute<RouteProp<ParamList>>().params ?? {};
   // router.setParams would change the sheet's route when one opens before a debounced search.
-  const navigation = useNavigation<NavigationProp<{ transactions: RouteParams }>>();
+  const navigation = useNavigation<NavigationProp<ParamList>>();
   return (
     <TransactionsScreen
       requestedFilter={{ accountId, categoryChoice, searchText }}
