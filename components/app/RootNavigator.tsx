@@ -5,13 +5,23 @@ import {
   ThemeProvider,
   type NativeStackNavigationOptions,
 } from 'expo-router';
+import { AppLock } from '@/components/appLock/AppLock';
 import { THEMES } from '@/constants/colors';
 import { DURATIONS_MS } from '@/constants/motion';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
+import { useTemporaryFileCleanup } from '@/hooks/app/useTemporaryFileCleanup';
+import { usePremiumVerification } from '@/hooks/premium/usePremiumVerification';
 import { useThemeName } from '@/hooks/ui/useTheme';
 
 /** The routes that need a ledger. A link to one before onboarding opens onboarding. */
-const LEDGER_ROUTE_NAMES = ['(tabs)'];
+const LEDGER_ROUTE_NAMES = [
+  '(tabs)',
+  '(sheets)/account',
+  '(sheets)/premium',
+  '(sheets)/quick-entry',
+  '(sheets)/reconcile',
+  'activity',
+];
 
 const SCREEN_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
 
@@ -33,22 +43,27 @@ const NAVIGATION_THEMES = {
 
 export function RootNavigator() {
   const { settings } = useAppEnvironment();
+  usePremiumVerification();
+  useTemporaryFileCleanup();
   return (
     <ThemeProvider value={NAVIGATION_THEMES[useThemeName()]}>
-      <Stack
-        screenOptions={({ route }) =>
-          route.name.startsWith('(sheets)/') ? SHEET_OPTIONS : SCREEN_OPTIONS
-        }
-      >
-        <Stack.Protected guard={settings.onboarded}>
-          {LEDGER_ROUTE_NAMES.map((routeName) => (
-            <Stack.Screen key={routeName} name={routeName} />
-          ))}
-        </Stack.Protected>
-        <Stack.Protected guard={!settings.onboarded}>
-          <Stack.Screen name="onboarding" />
-        </Stack.Protected>
-      </Stack>
+      <AppLock>
+        {' '}
+        <Stack
+          screenOptions={({ route }) =>
+            route.name.startsWith('(sheets)/') ? SHEET_OPTIONS : SCREEN_OPTIONS
+          }
+        >
+          <Stack.Protected guard={settings.onboarded}>
+            {LEDGER_ROUTE_NAMES.map((routeName) => (
+              <Stack.Screen key={routeName} name={routeName} />
+            ))}
+          </Stack.Protected>
+          <Stack.Protected guard={!settings.onboarded}>
+            <Stack.Screen name="onboarding" />
+          </Stack.Protected>
+        </Stack>
+      </AppLock>
     </ThemeProvider>
   );
 }

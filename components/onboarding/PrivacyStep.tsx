@@ -4,6 +4,7 @@ import { ContentScrollView } from '@/components/ui/layout/ContentScrollView';
 import { Row } from '@/components/ui/layout/Row';
 import { IconTile } from '@/components/ui/layout/Tiles';
 import { Headline } from '@/components/ui/text/Headline';
+import { Logo } from '@/components/ui/text/Logo';
 import { Text } from '@/components/ui/text/Text';
 import { SPACING } from '@/constants/layout';
 
@@ -29,7 +30,8 @@ export function PrivacyStep() {
   return (
     <ContentScrollView>
       <View style={styles.content}>
-        <Text variant="heading" color="positive">
+        <Logo size={64} />
+        <Text variant="heading" color="positive" style={styles.welcome}>
           Welcome to Tallyfern
         </Text>
         <Headline
@@ -54,5 +56,6 @@ export function PrivacyStep() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm },
+  welcome: { marginTop: SPACING.sm },
   facts: { marginTop: SPACING.lg },
 });

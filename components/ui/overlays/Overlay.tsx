@@ -6,6 +6,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/layout';
 import { DURATIONS_MS } from '@/constants/motion';
+import { useCanShowModal } from '@/hooks/appLock/useAppLock';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { ToastHost } from './ToastHost';
 
@@ -40,10 +41,12 @@ export function Overlay({ onDismiss, children }: Props) {
 
 /** An Overlay above the current route. It is visible while it is mounted. */
 export function ModalOverlay({ label, onDismiss, children }: Props & { label: string }) {
+  const canShowModal = useCanShowModal();
   return (
     // iOS refuses to present a modal while another one animates out, so none has a native animation.
     <Modal
       aria-label={label}
+      visible={canShowModal}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
