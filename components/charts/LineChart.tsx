@@ -114,6 +114,11 @@ export function LineChart({
           points={toPixels(line.points)}
           lineStyle={line}
           baselineY={amountAxis.toPixelY(0)}
+          thresholdY={
+            line.minHealthyAmount === undefined
+              ? undefined
+              : amountAxis.toPixelY(line.minHealthyAmount)
+          }
           colors={colors}
         />
       ))}

@@ -9,6 +9,8 @@ type Props = {
   lineStyle: LineStyle;
   /** The pixel row at which a fill has faded out. */
   baselineY: number;
+  /** The pixel row below which the line is red. */
+  thresholdY?: number;
   colors: Colors;
 };
 
@@ -26,7 +28,7 @@ function findFarthestY(points: readonly ChartPoint[], baselineY: number): number
 }
 
 /** One line inside a Skia canvas. */
-export function SeriesPath({ points, lineStyle, baselineY, colors }: Props) {
+export function SeriesPath({ points, lineStyle, baselineY, thresholdY, colors }: Props) {
   const { curve, isDashed, isFilled, hasEndDot } = lineStyle;
   const color = colors[lineStyle.color];
   const lastPoint = points.at(-1);
@@ -50,6 +52,14 @@ export function SeriesPath({ points, lineStyle, baselineY, colors }: Props) {
         strokeCap={isDashed ? 'butt' : 'round'}
         strokeJoin="round"
       >
+        {thresholdY !== undefined && (
+          // The offset keeps the whole stroke of a line that runs along the threshold in `color`.
+          <LinearGradient
+            start={{ x: 0, y: thresholdY + STROKE_WIDTHS.solid / 2 }}
+            end={{ x: 0, y: thresholdY + STROKE_WIDTHS.solid }}
+            colors={[color, colors.negativeFill]}
+          />
+        )}
         {isDashed && <DashPathEffect intervals={DASH_INTERVALS} />}
       </Path>
       {hasEndDot && <Circle cx={lastPoint.x} cy={lastPoint.y} r={END_DOT_RADIUS} color={color} />}

@@ -1,5 +1,5 @@
 import { scaleLinear } from 'd3-scale';
-import { area, curveMonotoneX, curveStepAfter, line } from 'd3-shape';
+import { area, curveLinear, curveMonotoneX, curveStepAfter, line } from 'd3-shape';
 import type { MinorUnits } from '@/lib/domain/money/money';
 import type { ChartPoint, LineStyle } from './chartTypes';
 
@@ -16,7 +16,7 @@ const APPROXIMATE_TICK_COUNT = 4;
 const DEFAULT_MAX_AMOUNT: MinorUnits = 10_000;
 
 // A monotone curve never overshoots, so it shows no amount beyond those in the data.
-const CURVES = { smooth: curveMonotoneX, step: curveStepAfter };
+const CURVES = { smooth: curveMonotoneX, step: curveStepAfter, linear: curveLinear };
 
 export type AmountAxis = { ticks: MinorUnits[]; toPixelY: (amount: MinorUnits) => number };
 

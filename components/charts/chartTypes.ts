@@ -6,14 +6,19 @@ export type ChartPoint = { x: number; y: number };
 export type LineStyle = {
   color: ColorName;
   /** A step line holds each value until the next point. */
-  curve: 'smooth' | 'step';
+  curve: 'smooth' | 'step' | 'linear';
   isDashed?: boolean;
   isFilled?: boolean;
   hasEndDot?: boolean;
 };
 
-/** `points` are in ascending order of `x`. */
-export type LineSeries = LineStyle & { label: string; points: readonly ChartPoint[] };
+export type LineSeries = LineStyle & {
+  label: string;
+  /** In ascending order of `x`. */
+  points: readonly ChartPoint[];
+  /** The line turns red below this amount. */
+  minHealthyAmount?: number;
+};
 
 export type AxisLabel = { x: number; text: string };
 

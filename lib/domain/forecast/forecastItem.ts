@@ -13,7 +13,8 @@ export type ForecastItem = {
   otherSide: { accountId: string; date: IsoDate } | null;
   source:
     | { kind: 'rule'; ruleId: string; frequency: Frequency }
-    | { kind: 'transaction'; transactionId: string };
+    | { kind: 'transaction'; transactionId: string }
+    | { kind: 'simulation' };
 };
 
 /** An overdue occurrence, whose transaction does not exist yet, counts on `startDate`. */
@@ -33,4 +34,8 @@ export function listRuleItems(
       source: { kind: 'rule', ruleId: rule.id, frequency: rule.frequency },
     };
   });
+}
+
+export function affectsAccount(rule: RecurringRule, accountId: string): boolean {
+  return rule.accountId === accountId || rule.transferAccountId === accountId;
 }

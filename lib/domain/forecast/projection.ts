@@ -41,6 +41,14 @@ export function getDailyBalance(projection: Projection, date: IsoDate): DailyBal
     : { date, balance: latestEntry.balance, items: [] };
 }
 
+/** Returns `projection` from `startDate` on, with an entry for `startDate`. */
+export function sliceProjectionFrom(projection: Projection, startDate: IsoDate): Projection {
+  return [
+    getDailyBalance(projection, startDate),
+    ...projection.filter(({ date }) => date > startDate),
+  ];
+}
+
 /** Returns the part of `projection` inside the range, with an entry for each end of the range. */
 export function sliceProjection(
   projection: Projection,

@@ -3,7 +3,7 @@ import { selectRecurringRules } from '@/lib/db/repositories/ledger/recurringRule
 import type { SqlConnection } from '@/lib/db/sqlConnection';
 import { groupItems } from '@/lib/domain/collections';
 import type { IsoDate } from '@/lib/domain/dates/dates';
-import { listRuleItems } from '@/lib/domain/forecast/forecastItem';
+import { affectsAccount, listRuleItems } from '@/lib/domain/forecast/forecastItem';
 import type { AccountProjection } from '@/lib/domain/forecast/projectedAccount';
 import { getForecastRange, projectBalances } from '@/lib/domain/forecast/projection';
 import type { AccountWithBalance } from '@/lib/domain/ledger/account';
@@ -17,7 +17,7 @@ export async function loadProjections(
   if (accounts.length === 0) return [];
   const range = getForecastRange(today);
   const rules = (await selectRecurringRules(connection)).filter((rule) =>
-    accounts.some(({ id }) => id === rule.accountId || id === rule.transferAccountId),
+    accounts.some(({ id }) => affectsAccount(rule, id)),
   );
   const transactionItems = await selectFutureTransactionItems(connection, range);
   const itemsByAccountId = groupItems(

@@ -1,0 +1,17 @@
+import { Text } from '@/components/ui/text/Text';
+import { useFormatters } from '@/hooks/app/useFormatters';
+import type { MinorUnits } from '@/lib/domain/money/money';
+
+type Props = { everydayAmount: MinorUnits };
+
+/** Says what the projection includes, because rules alone overstate future balances. */
+export function ChartCaption({ everydayAmount }: Props) {
+  const { formatMoney } = useFormatters();
+  const exclusion =
+    everydayAmount < 0 ? `of about ${formatMoney(-everydayAmount)} a month` : 'such as groceries';
+  return (
+    <Text variant="caption" color="textMuted">
+      {`The solid line counts recurring and planned transactions, not everyday spending ${exclusion}.`}
+    </Text>
+  );
+}

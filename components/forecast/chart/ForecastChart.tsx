@@ -1,0 +1,119 @@
+import type { LineSeries, TooltipContent, TooltipLine } from '@/components/charts/chartTypes';
+import { LineChart } from '@/components/charts/LineChart';
+import { useFormatters } from '@/hooks/app/useFormatters';
+import { toDayNumber } from '@/lib/domain/dates/dates';
+import { addEverydaySpending } from '@/lib/domain/forecast/everydaySpending';
+import type { AccountForecast, ScopedForecast } from '@/lib/domain/forecast/forecast';
+import {
+  FORECAST_MONTH_COUNT,
+  getForecastRange,
+  sliceProjection,
+  type DatedBalance,
+  type Projection,
+} from '@/lib/domain/forecast/projection';
+import { getMarkerLabel, listItemLines, summarizeChart } from './chartText';
+import {
+  listMonthLabels,
+  listMonthlyBalances,
+  listStepBalances,
+  listWeekLabels,
+  toChartPoint,
+} from './forecastSeries';
+import { getBalanceColor } from '../itemDisplay';
+
+type Props = {
+  forecast: ScopedForecast;
+  accounts: readonly AccountForecast[];
+  monthCount: number;
+  /** The projection without a simulated purchase, drawn for comparison. */
+  baseline?: Projection;
+};
+
+const EVERYDAY_LABEL = 'With everyday spending';
+
+export function ForecastChart({ forecast, accounts, monthCount, baseline }: Props) {
+  const formatters = useFormatters();
+  const { today, account, projection, minimum, everydayAmount } = forecast;
+  const range = getForecastRange(today, monthCount);
+  const days = sliceProjection(projection, range);
+  const shortfalls = forecast.shortfalls.filter(({ date }) => date <= range.endDate);
+  const shortfallDates = new Set(shortfalls.map(({ date }) => date));
+  const minThreshold = account?.minThreshold ?? null;
+  const hasEverydayLine = everydayAmount < 0;
+  const color = account?.type === 'credit' ? 'textSecondary' : 'positiveFill';
+
+  // Over a year the daily line is an unreadable sawtooth, so month ends in a band replace it.
+  const monthly = monthCount === FORECAST_MONTH_COUNT && listMonthlyBalances(projection, range);
+  const curve = monthly ? 'smooth' : 'linear';
+  const balances = monthly ? monthly.closings : listStepBalances(projection, range);
+  const addEveryday = (day: DatedBalance) => addEverydaySpending(day, everydayAmount, today);
+
+  function buildComparison(label: string, comparedBalances: DatedBalance[]): LineSeries {
+    const points = comparedBalances.map(toChartPoint);
+    return { label, points, curve, color: 'textMuted', isDashed: true };
+  }
+
+  const series: LineSeries[] = [
+    {
+      label: monthly ? 'Month end' : 'Balance',
+      points: balances.map(toChartPoint),
+      curve,
+      color,
+      isFilled: !monthly,
+      hasEndDot: true,
+      minHealthyAmount: minimum ?? undefined,
+    },
+  ];
+  if (hasEverydayLine) series.push(buildComparison(EVERYDAY_LABEL, balances.map(addEveryday)));
+  if (baseline) {
+    const baselineBalances = monthly
+      ? listMonthlyBalances(baseline, range).closings
+      : listStepBalances(baseline, range);
+    series.push(buildComparison('Without the purchase', baselineBalances));
+  }
+
+  function buildBalanceLine(label: string, { balance }: DatedBalance): TooltipLine {
+    const value = formatters.formatMoney(balance);
+    return { label, value, color: getBalanceColor(balance, minimum) };
+  }
+
+  function getTooltip(dayIndex: number): TooltipContent {
+    const day = days[dayIndex];
+    const lines = [
+      ...listItemLines(day.items, accounts, formatters),
+      buildBalanceLine('Balance', day),
+    ];
+    if (hasEverydayLine) lines.push(buildBalanceLine(EVERYDAY_LABEL, addEveryday(day)));
+    return { title: formatters.formatRelativeDate(day.date), lines };
+  }
+
+  return (
+    <LineChart
+      summary={summarizeChart(account?.name ?? 'all accounts', days, shortfalls, formatters)}
+      series={series}
+      xDomain={[toDayNumber(range.startDate), toDayNumber(range.endDate)]}
+      xLabels={
+        monthCount === 1 ? listWeekLabels(range, formatters) : listMonthLabels(range, formatters)
+      }
+      band={
+        monthly
+          ? {
+              label: 'Low to high',
+              color,
+              lowPoints: monthly.lows.map(toChartPoint),
+              highPoints: monthly.highs.map(toChartPoint),
+            }
+          : undefined
+      }
+      threshold={
+        minThreshold === null ? undefined : { label: 'Your minimum', amount: minThreshold }
+      }
+      markers={{
+        label: getMarkerLabel(account),
+        points: days.filter(({ date }) => shortfallDates.has(date)).map(toChartPoint),
+      }}
+      scrubPoints={days.map(toChartPoint)}
+      getTooltip={getTooltip}
+    />
+  );
+}

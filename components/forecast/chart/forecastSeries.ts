@@ -1,0 +1,68 @@
+import type { AxisLabel, ChartPoint } from '@/components/charts/chartTypes';
+import type { Formatters } from '@/lib/domain/appEnvironment';
+import { addDays, toDayNumber, type DateRange } from '@/lib/domain/dates/dates';
+import { getMonth, getMonthStart, listMonths } from '@/lib/domain/dates/months';
+import { listMonthlyRanges } from '@/lib/domain/forecast/monthlyRanges';
+import {
+  sliceProjection,
+  type DatedBalance,
+  type Projection,
+} from '@/lib/domain/forecast/projection';
+
+const WEEK_OFFSETS = [7, 14, 21, 28];
+const MID_MONTH_OFFSET = 14;
+
+export function toChartPoint({ date, balance }: DatedBalance): ChartPoint {
+  return { x: toDayNumber(date), y: balance };
+}
+
+/** Returns the corners of a step line: the balance before and after each day's items. */
+export function listStepBalances(projection: Projection, range: DateRange): DatedBalance[] {
+  const days = sliceProjection(projection, range);
+  return days.flatMap<DatedBalance>((day, index) =>
+    index === 0 ? [day] : [{ date: day.date, balance: days[index - 1].balance }, day],
+  );
+}
+
+/** Holds the first and last balances out to the ends of `range`. */
+function extendToRange(
+  balances: DatedBalance[],
+  { startDate, endDate }: DateRange,
+): DatedBalance[] {
+  return [
+    { date: startDate, balance: balances[0].balance },
+    ...balances.filter(({ date }) => date > startDate && date < endDate),
+    { date: endDate, balance: balances[balances.length - 1].balance },
+  ];
+}
+
+/** Each low and high keeps its exact date, so that a marker lies at the band's dip. */
+export function listMonthlyBalances(projection: Projection, range: DateRange) {
+  const months = listMonthlyRanges(projection, range);
+  return {
+    closings: extendToRange([projection[0], ...months.map(({ closing }) => closing)], range),
+    lows: extendToRange(
+      months.map(({ lowest }) => lowest),
+      range,
+    ),
+    highs: extendToRange(
+      months.map(({ highest }) => highest),
+      range,
+    ),
+  };
+}
+
+export function listWeekLabels({ startDate }: DateRange, { formatDate }: Formatters): AxisLabel[] {
+  return WEEK_OFFSETS.map((offset) => addDays(startDate, offset)).map((date) => ({
+    x: toDayNumber(date),
+    text: formatDate(date),
+  }));
+}
+
+/** Each label sits in the middle of its month. */
+export function listMonthLabels(range: DateRange, { formatMonth }: Formatters): AxisLabel[] {
+  return listMonths(getMonth(range.startDate), getMonth(range.endDate))
+    .map((month) => addDays(getMonthStart(month), MID_MONTH_OFFSET))
+    .filter((date) => date >= range.startDate && date < range.endDate)
+    .map((date) => ({ x: toDayNumber(date), text: formatMonth(getMonth(date), 'short') }));
+}

@@ -1,0 +1,99 @@
+import type { Page } from '@playwright/test';
+import { getButton } from '../support/fixtures';
+import { test } from '../support/screenTest';
+
+async function openForecast(page: Page, parameters: string) {
+  await page.goto(`/forecast?today=2027-01-09&${parameters}`);
+  await page.getByRole('heading', { name: 'Forecast' }).waitFor();
+}
+
+function selectAccount(page: Page, name: string) {
+  return page.getByRole('radio', { name }).click();
+}
+
+async function selectRange(page: Page, name: RegExp) {
+  await getButton(page, /^Range/).click();
+  await page.getByRole('radio', { name }).click();
+}
+
+function tapChart(page: Page, x: number) {
+  return page.getByRole('slider').click({ position: { x, y: 60 } });
+}
+
+test('the forecast is accessible for each kind of account and range', async ({
+  page,
+  captureState,
+}) => {
+  await openForecast(page, 'sample=household');
+  await captureState('forecast-12-months');
+
+  await tapChart(page, 66);
+  await captureState('forecast-scrubbed');
+
+  await selectAccount(page, 'All accounts');
+  await captureState('forecast-all-accounts');
+
+  await selectAccount(page, 'Everyday Visa');
+  await captureState('forecast-credit');
+
+  await selectAccount(page, 'Checking');
+  await getButton(page, /^Range/).click();
+  await captureState('forecast-range-sheet');
+
+  await page.getByRole('radio', { name: /^3 months/ }).click();
+  await captureState('forecast-3-months');
+
+  await getButton(page, 'Plan this transfer').click();
+  await getButton(page, 'Undo').waitFor();
+  await captureState('forecast-transfer-planned');
+
+  await getButton(page, 'Show more').scrollIntoViewIfNeeded();
+  await captureState('forecast-upcoming');
+});
+
+test('the forecast sheets are accessible', async ({ page, captureState }) => {
+  await openForecast(page, 'sample=household');
+  await getButton(page, /^Safe to spend/).click();
+  await captureState('forecast-safe-to-spend');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Try a purchase').click();
+  await captureState('forecast-afford-blank');
+
+  await page.getByLabel('Amount').fill('90');
+  await captureState('forecast-afford-for-now');
+
+  await page.getByLabel('Amount').fill('2400');
+  await captureState('forecast-afford-no');
+
+  await page.getByRole('dialog').getByRole('radio', { name: 'Savings' }).click();
+  await captureState('forecast-afford-yes');
+});
+
+test('the forecast holds long names and nine-digit amounts @layout', async ({
+  page,
+  captureState,
+}) => {
+  await openForecast(page, 'sample=extreme');
+  await tapChart(page, 50);
+  await captureState('forecast-extreme');
+
+  await page.getByRole('heading', { name: 'Coming up' }).scrollIntoViewIfNeeded();
+  await captureState('forecast-extreme-list');
+
+  await selectAccount(page, 'All accounts');
+  await getButton(page, /^Safe to spend/).click();
+  await captureState('forecast-extreme-safe-to-spend');
+});
+
+test.describe('in German with yen', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('the axes fit their labels @layout', async ({ page, captureState }) => {
+    await openForecast(page, 'sample=household&currency=JPY');
+    await captureState('forecast-german-12-months');
+
+    await selectRange(page, /^1 month/);
+    await captureState('forecast-german-1-month');
+  });
+});
