@@ -1,0 +1,64 @@
+import { use, useEffect, useRef, type ReactNode } from 'react';
+import { Pressable, View, type ViewProps } from 'react-native';
+import { FieldError } from '@/components/ui/fields/Field';
+import { FocusedFieldContext } from '@/components/ui/layout/ContentScrollView';
+import { Text } from '@/components/ui/text/Text';
+import { SIZES, SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
+
+/** Stays scrolled into view while it is active, also when an error makes it taller. */
+export function FieldFrame({ isActive, ...viewProps }: ViewProps & { isActive: boolean }) {
+  const frameRef = useRef<View>(null);
+  const revealField = use(FocusedFieldContext);
+  useEffect(() => {
+    if (isActive) revealField?.(frameRef.current);
+  }, [isActive, revealField]);
+  return (
+    <View
+      ref={frameRef}
+      collapsable={false}
+      onLayout={() => isActive && revealField?.(frameRef.current)}
+      {...viewProps}
+    />
+  );
+}
+
+type FieldRowProps = {
+  /** A split part has none. */
+  label?: string;
+  onPressLabel?: () => void;
+  isActive: boolean;
+  error: string | undefined;
+  children: ReactNode;
+};
+
+/** One line of the card of fields. */
+export function FieldRow({ label, onPressLabel, isActive, error, children }: FieldRowProps) {
+  const styles = useStyles();
+  return (
+    <FieldFrame isActive={isActive} style={isActive && styles.activeRow}>
+      <View style={styles.line}>
+        {label !== undefined && (
+          <Pressable aria-hidden tabIndex={-1} onPress={onPressLabel} style={styles.label}>
+            <Text variant="chip" color={isActive ? 'text' : 'textMuted'}>
+              {label}
+            </Text>
+          </Pressable>
+        )}
+        {children}
+      </View>
+      {error !== undefined && (
+        <View style={styles.error}>
+          <FieldError message={error} />
+        </View>
+      )}
+    </FieldFrame>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  activeRow: { backgroundColor: colors.pressedOverlay },
+  line: { flexDirection: 'row', paddingRight: SIZES.rowPaddingHorizontal },
+  label: { minWidth: 98, justifyContent: 'center', paddingHorizontal: SIZES.rowPaddingHorizontal },
+  error: { paddingHorizontal: SIZES.rowPaddingHorizontal, paddingBottom: SPACING.sm },
+}));

@@ -1,0 +1,22 @@
+import { Chip } from '@/components/ui/controls/Chip';
+import { useFormatters } from '@/hooks/app/useFormatters';
+import type { EntryForm } from '@/hooks/quickEntry/useEntryForm';
+import { toTypedAmount } from '@/lib/domain/money/typedAmount';
+
+type Props = { entry: EntryForm; partIndex: number };
+
+/** Offers the amount that makes the parts total the transaction's. */
+export function RemainderChip({ entry, partIndex }: Props) {
+  const { formatTypedMoney, amountNotation } = useFormatters();
+  const { amount, partAmounts, remainder } = entry.resolved;
+  const balancingAmount = partAmounts[partIndex] + remainder;
+  if (amount === 0 || remainder === 0 || balancingAmount === 0) return null;
+  const amountText = formatTypedMoney(toTypedAmount(Math.abs(balancingAmount), amountNotation));
+  return (
+    <Chip
+      label={`Use the rest, ${amountText}`}
+      isEmphasized={entry.values.parts[partIndex].amountText === ''}
+      onPress={() => entry.balancePart(partIndex)}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { groupItems } from '../collections';
+import { toCategoryChoice, type CategoryChoice } from '../ledger/categoryChoice';
+import type { Transaction } from '../ledger/transaction';
+import { toPayeeKey } from '../payeeKey';
+import { normalizeSearchText } from '../searchText';
+
+/** One recent transaction of a payee. An archived category or account is null. */
+export type PayeeHistoryRow = Pick<Transaction, 'payee' | 'amount' | 'kind' | 'categoryId'> & {
+  payeeKey: string;
+  accountId: string | null;
+  transferAccountId: string | null;
+};
+
+/** A payee with the values that its transactions usually have. */
+export type KnownPayee = {
+  payeeKey: string;
+  payee: string;
+  isInflow: boolean;
+  categoryChoice: CategoryChoice | null;
+  accountId: string | null;
+  transferAccountId: string | null;
+};
+
+/** Ignores nulls. Of equally frequent values, the first wins. */
+function findMostFrequent(values: readonly (string | null)[]): string | null {
+  let largestGroup: (string | null)[] = [];
+  for (const [value, group] of groupItems(values, (item) => item)) {
+    if (value !== null && group.length > largestGroup.length) largestGroup = group;
+  }
+  return largestGroup[0] ?? null;
+}
+
+/** `rows` belong to one payee, newest first. */
+export function summarizePayee(rows: readonly PayeeHistoryRow[]): KnownPayee {
+  const categoryChoices = rows
+    .map(toCategoryChoice)
+    .filter((choice) => choice !== 'uncategorized' && choice !== 'split');
+  // The shortest spelling has no store number or reference from a bank.
+  const { payeeKey, payee } = rows.reduce((shortest, row) =>
+    row.payee.length < shortest.payee.length ? row : shortest,
+  );
+  return {
+    payeeKey,
+    payee,
+    isInflow: rows.filter(({ amount }) => amount > 0).length > rows.length / 2,
+    categoryChoice: findMostFrequent(categoryChoices),
+    accountId: findMostFrequent(rows.map((row) => row.accountId)),
+    transferAccountId: findMostFrequent(rows.map((row) => row.transferAccountId)),
+  };
+}
+
+export function findExactPayee(
+  payees: readonly KnownPayee[],
+  text: string,
+): KnownPayee | undefined {
+  const typedKey = toPayeeKey(text);
+  return payees.find(({ payeeKey }) => payeeKey === typedKey);
+}
+
+/** Returns the payee whose spelling replaces `text` on Next. A trailing space keeps the text. */
+export function findPayeeCompletion(
+  payees: readonly KnownPayee[],
+  text: string,
+): KnownPayee | undefined {
+  const prefix = normalizeSearchText(text);
+  if (prefix === '' || text.endsWith(' ')) return undefined;
+  const exactPayee = findExactPayee(payees, text);
+  if (exactPayee) return normalizeSearchText(exactPayee.payee) === prefix ? exactPayee : undefined;
+  return payees.find(({ payee }) => normalizeSearchText(payee).startsWith(prefix));
+}
