@@ -3,6 +3,7 @@ import type { CsvEncoding } from './csvEncodings';
 export const MAX_CSV_BYTE_COUNT = 5 * 1024 * 1024;
 
 const PREVIEW_ROW_COUNT = 10;
+const SAMPLE_RUN_LENGTH = 80;
 
 export type CsvFileError = 'fileTooLarge' | 'pdf' | 'spreadsheet' | 'noTransactions';
 
@@ -33,4 +34,13 @@ export function listPreviewRecords({ records, columnCount }: CsvFile): CsvRecord
     lineNumber: record.lineNumber,
     fields: Array.from({ length: columnCount }, (_, index) => getField(record, index)),
   }));
+}
+
+/** Returns a bounded sample: runs of consecutive records from the start, middle and end. */
+export function sampleRecords({ records }: CsvFile): CsvRecord[] {
+  if (records.length <= 3 * SAMPLE_RUN_LENGTH) return records;
+  const middleIndex = Math.floor((records.length - SAMPLE_RUN_LENGTH) / 2);
+  return [0, middleIndex, records.length - SAMPLE_RUN_LENGTH].flatMap((startIndex) =>
+    records.slice(startIndex, startIndex + SAMPLE_RUN_LENGTH),
+  );
 }

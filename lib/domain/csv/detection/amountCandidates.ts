@@ -1,0 +1,125 @@
+import { getRatio } from '../statistics';
+import { findCurrencyCode } from '../values/currencyText';
+import { hasRole, isConstant, type ColumnProfile } from './columnProfiles';
+
+/** One way to read the amounts: a single column, or a debit and a credit column in that order. */
+export type AmountCandidate = {
+  columns: [ColumnProfile] | [ColumnProfile, ColumnProfile];
+  /** One item per sampled transaction, in the unit of `ColumnProfile.numbers`. */
+  amounts: (number | undefined)[];
+  isNamedByHeader: boolean;
+  score: number;
+};
+
+const CENTS_PATTERN = /[.,]\d\d?$/;
+/** Zero-padded or very long digits without a separator. */
+const REFERENCE_PATTERN = /^(?:0\d+|\d{9,})$/;
+const DIGITS_PATTERN = /^\d+$/;
+const MAX_PAIR_DISTANCE = 2;
+
+export function listAmountCandidates(
+  columns: ColumnProfile[],
+  currencyCode: string,
+): AmountCandidate[] {
+  const moneyColumns = columns.filter(({ kind }) => kind === 'number' || kind === 'blank');
+  const singles = moneyColumns.map((column) => createSingle(column, currencyCode));
+  const pairs = moneyColumns.flatMap((debit) =>
+    moneyColumns
+      .filter((credit) => isNamedPair(debit, credit) || isUnnamedPair(debit, credit))
+      .map((credit) => createPair(debit, credit, currencyCode)),
+  );
+  return [...singles, ...pairs].filter((candidate) =>
+    candidate.columns.some(({ kind }) => kind === 'number'),
+  );
+}
+
+function createSingle(column: ColumnProfile, currencyCode: string): AmountCandidate {
+  const isNamedByHeader = hasRole(column, 'amount', 'debit', 'credit');
+  const nameScore = getSide(column) ? 2.5 : 4;
+  const score =
+    (isNamedByHeader ? nameScore : 0) +
+    scoreQualifiers(column, currencyCode) +
+    scoreCoverage(column.numbers) +
+    scoreShape(column.filledValues) +
+    (hasBothSigns(column) ? 1 : 0) -
+    (isConstant(column) ? 1 : 0);
+  return { columns: [column], amounts: column.numbers, isNamedByHeader, score };
+}
+
+function createPair(
+  debit: ColumnProfile,
+  credit: ColumnProfile,
+  currencyCode: string,
+): AmountCandidate {
+  const amounts = debit.numbers.map(
+    (debitNumber, index) => Math.abs(credit.numbers[index] ?? 0) - Math.abs(debitNumber ?? 0),
+  );
+  const isNamedByHeader = isNamedPair(debit, credit);
+  const nonZeroValues = [debit, credit].flatMap((column) =>
+    column.values.filter((_, index) => column.numbers[index]),
+  );
+  const score =
+    (isNamedByHeader ? 4.25 : 0) +
+    Math.min(scoreQualifiers(debit, currencyCode), scoreQualifiers(credit, currencyCode)) +
+    scoreCoverage(amounts) +
+    scoreShape(nonZeroValues) -
+    Math.abs(debit.index - credit.index) / 100;
+  return { columns: [debit, credit], amounts, isNamedByHeader, score };
+}
+
+/** Returns the one side of the account that the column's name refers to. */
+export function getSide(column: ColumnProfile): 'debit' | 'credit' | undefined {
+  if (hasRole(column, 'debit') === hasRole(column, 'credit')) return undefined;
+  return hasRole(column, 'debit') ? 'debit' : 'credit';
+}
+
+function isNamedPair(debit: ColumnProfile, credit: ColumnProfile): boolean {
+  const isDebitNamed = getSide(debit) === 'debit';
+  const isCreditNamed = getSide(credit) === 'credit';
+  if (isDebitNamed && isCreditNamed) return true;
+  // "Payments" is the debit beside "Deposits", and the credit beside "Purchases".
+  const isOneNamed = (isDebitNamed && !getSide(credit)) || (isCreditNamed && !getSide(debit));
+  return isOneNamed && areComplementary(debit, credit);
+}
+
+function isUnnamedPair(first: ColumnProfile, second: ColumnProfile): boolean {
+  if (first.index >= second.index || getSide(first) || getSide(second)) return false;
+  return areComplementary(first, second);
+}
+
+/** Whether two nearby columns both have amounts, but never in the same row. */
+function areComplementary(first: ColumnProfile, second: ColumnProfile): boolean {
+  return (
+    Math.abs(first.index - second.index) <= MAX_PAIR_DISTANCE &&
+    first.numbers.some(Boolean) &&
+    second.numbers.some(Boolean) &&
+    !first.numbers.some((number, index) => number && second.numbers[index])
+  );
+}
+
+/** Scores the header words that tell the account's amount from other figures. */
+function scoreQualifiers(column: ColumnProfile, currencyCode: string): number {
+  if (hasRole(column, 'balance')) return -7;
+  if (hasRole(column, 'fee', 'otherFigure')) return -4;
+  const isMoney = hasRole(column, 'amount', 'debit', 'credit');
+  if (!isMoney && hasRole(column, 'identifier', 'reference', 'date', 'attribute')) return -4;
+  const namedCode = findCurrencyCode(column.name);
+  if (namedCode) return namedCode === currencyCode ? 1.5 : -1;
+  if (hasRole(column, 'foreign')) return -2;
+  return hasRole(column, 'billed', 'net') ? 1.5 : 0;
+}
+
+function hasBothSigns({ numbers }: ColumnProfile): boolean {
+  return numbers.some((number = 0) => number < 0) && numbers.some((number = 0) => number > 0);
+}
+
+function scoreCoverage(amounts: (number | undefined)[]): number {
+  return 4 * getRatio(amounts, Boolean);
+}
+
+function scoreShape(values: string[]): number {
+  const hasCents = values.some((value) => CENTS_PATTERN.test(value.replace(/\D+$/, '')));
+  const hasPunctuation = values.some((value) => !DIGITS_PATTERN.test(value));
+  const referenceRatio = getRatio(values, (value) => REFERENCE_PATTERN.test(value));
+  return Number(hasCents) + Number(hasPunctuation) - 2 * referenceRatio;
+}

@@ -1,0 +1,46 @@
+import { findMaxItem, getRatio } from '../statistics';
+import { findCurrencyCode, isCurrencyCode } from '../values/currencyText';
+import { getFillRatio, hasRole, type ColumnProfile } from './columnProfiles';
+
+/** Returns the column that states the currency of `amountColumns`, which can be one of them. */
+export function findCurrencyColumn(
+  columns: ColumnProfile[],
+  amountColumns: ColumnProfile[],
+  currencyCode: string,
+): ColumnProfile | undefined {
+  const isForeign = (value: string) => (findCurrencyCode(value) ?? currencyCode) !== currencyCode;
+  const [amountColumn] = amountColumns;
+  if (amountColumns.length === 1 && amountColumn.filledValues.some(isForeign)) return amountColumn;
+  if (findCurrencyCode(amountColumn.name)) return undefined;
+
+  const currencyColumns = columns.filter(isCurrencyColumn);
+  const candidate = findMaxItem(
+    currencyColumns.filter((column) => getFillRatio(column) > 0.9 && !hasRole(column, 'foreign')),
+    (column) => Number(hasRole(column, 'billed')) / 1000 - getRatio(column.filledValues, isForeign),
+  );
+  if (!candidate || currencyColumns.length > 1) return candidate;
+
+  // Beside a second amount, a lone currency column describes the purchase and not the account.
+  const foreignRowIndex = candidate.values.findIndex(isForeign);
+  const hasPurchaseAmount = columns.some(
+    (column) => !amountColumns.includes(column) && isPurchaseAmount(column, foreignRowIndex),
+  );
+  const isConverted = hasRole(amountColumn, 'billed') && !hasRole(candidate, 'billed');
+  return isConverted || (hasPurchaseAmount && !hasRole(amountColumn, 'net'))
+    ? undefined
+    : candidate;
+}
+
+export function isCurrencyColumn(column: ColumnProfile): boolean {
+  return (
+    column.kind === 'text' &&
+    !hasRole(column, 'description', 'payee') &&
+    getRatio(column.filledValues, isCurrencyCode) > 0.9
+  );
+}
+
+function isPurchaseAmount(column: ColumnProfile, foreignRowIndex: number): boolean {
+  if (hasRole(column, 'foreign')) return true;
+  if (hasRole(column, 'balance', 'fee')) return false;
+  return hasRole(column, 'amount') && Boolean(column.numbers[foreignRowIndex]);
+}

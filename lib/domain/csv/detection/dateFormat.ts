@@ -1,0 +1,126 @@
+import { getLocaleDateOrder, type DateOrder } from '../../dates/dateOrder';
+import { countDaysBetween, MAX_DATE, MIN_DATE, type IsoDate } from '../../dates/dates';
+import { visitInChunks, type ChunkedTask } from '../chunkedTask';
+import { getField, type CsvFile } from '../csvFile';
+import { DATE_FORMATS } from '../csvMapping';
+import { countItems } from '../statistics';
+import { parseDate, removeTrailingTime, resolveDate, splitDateText } from '../values/dateText';
+import type { ColumnProfile } from './columnProfiles';
+import type { DetectionContext } from './detectionContext';
+
+/** The date column as one order reads it. */
+type ColumnReading = { order: DateOrder; dates: IsoDate[]; minDate: IsoDate; maxDate: IsoDate };
+
+const YEAR_FIRST_PATTERN = /^\D*\d{3,4}\D/;
+const DOTTED_DATE_PATTERN = /^\d\d?\. ?\d\d?\./;
+const FULL_YEAR_PATTERN = /\D\d{4}/;
+const MAX_USUAL_DAY_COUNT = 364;
+/** Banks list payments that are booked a few days ahead. */
+const MAX_FUTURE_DAY_COUNT = 7;
+
+/** Returns the orders that the whole date column allows and reads differently, most likely first. */
+export function* listDateFormats(
+  file: CsvFile,
+  dateColumn: ColumnProfile,
+  columns: ColumnProfile[],
+  context: DetectionContext,
+): ChunkedTask<DateOrder[]> {
+  const sampleDates = dateColumn.filledValues;
+  if (sampleDates.every((value) => YEAR_FIRST_PATTERN.test(value))) return ['YMD'];
+
+  const localeOrder = getLocaleDateOrder(context.languageTag);
+  const isDotted = sampleDates.some((value) => DOTTED_DATE_PATTERN.test(value));
+  const usualOrder = isDotted && localeOrder === 'MDY' ? 'DMY' : localeOrder;
+
+  let readings = yield* readColumn(file, dateColumn.index);
+  readings = keepBestReadings(readings, ({ dates }) => dates.length);
+  if (readings[0].dates.length === 0) return [usualOrder];
+  readings = keepBestReadings(readings, ({ order }) =>
+    countOtherColumnDates(columns, dateColumn, order),
+  );
+  // No country writes the month first with periods, but a month-first user might type it.
+  if (isDotted && localeOrder !== 'MDY') {
+    readings = keepBestReadings(readings, ({ order }) => Number(order !== 'MDY'));
+  }
+  const rankedReadings = rankReadings(readings, usualOrder, context.today);
+  const [likeliest] = rankedReadings;
+  return rankedReadings
+    .filter((reading) => reading === likeliest || isAlternative(reading, likeliest, context.today))
+    .filter(
+      (reading, index, all) => all.findIndex((other) => hasSameDates(other, reading)) === index,
+    )
+    .map(({ order }) => order);
+}
+
+function* readColumn(file: CsvFile, columnIndex: number): ChunkedTask<ColumnReading[]> {
+  const readings = DATE_FORMATS.map((order): ColumnReading => ({
+    order,
+    dates: [],
+    minDate: MAX_DATE,
+    maxDate: MIN_DATE,
+  }));
+  const seenValues = new Set<string>();
+  yield* visitInChunks(file.records, (record) => {
+    const value = removeTrailingTime(getField(record, columnIndex));
+    if (seenValues.has(value)) return;
+    seenValues.add(value);
+    const dateText = splitDateText(value);
+    for (const reading of readings) {
+      const date = dateText && resolveDate(dateText, reading.order);
+      if (!date) continue;
+      reading.dates.push(date);
+      if (date < reading.minDate) reading.minDate = date;
+      if (date > reading.maxDate) reading.maxDate = date;
+    }
+  });
+  return readings;
+}
+
+/** A file writes all of its dates in one order, so a value date can settle the booking date. */
+function countOtherColumnDates(
+  columns: ColumnProfile[],
+  dateColumn: ColumnProfile,
+  order: DateOrder,
+): number {
+  const values = columns
+    .filter((column) => column.kind === 'date' && column !== dateColumn)
+    .flatMap((column) => column.filledValues)
+    .filter((value) => FULL_YEAR_PATTERN.test(value));
+  return countItems([...new Set(values)], (value) => parseDate(value, order) !== undefined);
+}
+
+function rankReadings(readings: ColumnReading[], usualOrder: DateOrder, today: IsoDate) {
+  const minSpan = Math.min(...readings.map(getSpan));
+  const getPenalty = (reading: ColumnReading) => {
+    const isInFuture = countDaysBetween(today, reading.maxDate) > MAX_FUTURE_DAY_COUNT;
+    const isTooLong = getSpan(reading) > Math.max(MAX_USUAL_DAY_COUNT, 2 * minSpan);
+    return 4 * Number(isTooLong) + 2 * Number(isInFuture) + Number(reading.order !== usualOrder);
+  };
+  return [...readings].sort(
+    (left, right) => getPenalty(left) - getPenalty(right) || getSpan(left) - getSpan(right),
+  );
+}
+
+/**
+ * Almost any two-digit year is also a valid day. Swapping them is worth a question only when the
+ * statement then covers a shorter period, or an equally long and more recent one.
+ */
+function isAlternative(reading: ColumnReading, likeliest: ColumnReading, today: IsoDate): boolean {
+  if (reading.order !== 'YMD' && likeliest.order !== 'YMD') return true;
+  if (getSpan(reading) !== getSpan(likeliest)) return getSpan(reading) < getSpan(likeliest);
+  return reading.maxDate > likeliest.maxDate && reading.maxDate <= today;
+}
+
+function getSpan({ minDate, maxDate }: ColumnReading): number {
+  return countDaysBetween(minDate, maxDate);
+}
+
+function hasSameDates(left: ColumnReading, right: ColumnReading): boolean {
+  return left.dates.every((date, index) => date === right.dates[index]);
+}
+
+function keepBestReadings(readings: ColumnReading[], getScore: (reading: ColumnReading) => number) {
+  if (readings.length === 1) return readings;
+  const scores = readings.map(getScore);
+  return readings.filter((_, index) => scores[index] === Math.max(...scores));
+}

@@ -1,0 +1,92 @@
+import type { AccountType } from '../../ledger/account';
+import type { CsvMapping, SignRule } from '../csvMapping';
+import { getRatio } from '../statistics';
+import { getSide } from './amountCandidates';
+import type { AmountLayout } from './amountColumns';
+import type { ColumnProfile } from './columnProfiles';
+import { findDirectionColumn, type DirectionColumn } from './directionColumn';
+import { weighSignEvidence } from './signEvidence';
+
+/** The mapping fields that decide which rows are outflows. */
+type SignFields = Partial<
+  Pick<CsvMapping, 'debitCol' | 'creditCol' | 'signRule' | 'directionCol' | 'inflowLabel'>
+>;
+
+const MAX_REVERSAL_RATIO = 0.5;
+
+/** Returns the readings that the file allows, the most likely first. */
+export function listSignFields(
+  columns: ColumnProfile[],
+  layout: AmountLayout,
+  payeeColumn: ColumnProfile,
+  accountType: AccountType,
+): SignFields[] {
+  const [first, second] = layout.columns;
+  const options: SignFields[] = second
+    ? [
+        { debitCol: first.index, creditCol: second.index },
+        { debitCol: second.index, creditCol: first.index },
+      ]
+    : [{ signRule: 'negativeIsOutflow' }, { signRule: 'positiveIsOutflow' }];
+  const [asWritten, inverted] = options;
+
+  if (second && layout.isNamedByHeader) return [asWritten];
+  const statedFields = second ? undefined : listStatedFields(columns, layout, accountType);
+  if (statedFields) return statedFields;
+  if (!second && getSide(first) === 'debit' && getRatio(first.numbers, isNegative) < 0.5) {
+    return [inverted, asWritten];
+  }
+
+  const { isInverted, isCertain } = weighSignEvidence(layout, payeeColumn, accountType);
+  const rankedOptions = isInverted ? [inverted, asWritten] : options;
+  return isCertain ? rankedOptions.slice(0, 1) : rankedOptions;
+}
+
+/** Returns the readings of a single amount column whose rows state their direction. */
+function listStatedFields(
+  columns: ColumnProfile[],
+  layout: AmountLayout,
+  accountType: AccountType,
+): SignFields[] | undefined {
+  const [{ amountTexts }] = layout.columns;
+  const markers = new Set(amountTexts.map(({ direction, sign }) => direction ?? sign));
+  if (markers.has('outflow')) return [{ signRule: 'negativeIsOutflow' }];
+  if (markers.has('inflow') && !markers.has('-')) return [{ signRule: 'unsignedIsOutflow' }];
+
+  const direction = findDirectionColumn(columns, layout.balance?.fit, accountType);
+  if (direction) {
+    const byDirection = {
+      directionCol: direction.column.index,
+      inflowLabel: direction.inflowLabel,
+    };
+    if (!markers.has('-')) return [byDirection];
+    const signRule = findAgreeingRule(layout, direction);
+    if (signRule) return [{ signRule }];
+    if (direction.directions.every(Boolean)) {
+      return [byDirection, { directionCol: null, inflowLabel: null }];
+    }
+  }
+  if (markers.has('+') && markers.has(undefined) && !markers.has('-')) {
+    return [{ signRule: 'unsignedIsOutflow' }, { signRule: 'negativeIsOutflow' }];
+  }
+  return undefined;
+}
+
+/** Signed amounts also get reversals right, so a direction column only selects their rule. */
+function findAgreeingRule(
+  { amounts }: AmountLayout,
+  { directions }: DirectionColumn,
+): SignRule | undefined {
+  const [outflows, inflows] = ['outflow', 'inflow'].map((direction) =>
+    amounts.filter((amount, index) => amount && directions[index] === direction),
+  );
+  const hasSigns = (negatives: typeof amounts, positives: typeof amounts) =>
+    getRatio(negatives, (amount) => !isNegative(amount)) < MAX_REVERSAL_RATIO &&
+    getRatio(positives, isNegative) < MAX_REVERSAL_RATIO;
+  if (hasSigns(outflows, inflows)) return 'negativeIsOutflow';
+  return hasSigns(inflows, outflows) ? 'positiveIsOutflow' : undefined;
+}
+
+function isNegative(amount = 0): boolean {
+  return amount < 0;
+}

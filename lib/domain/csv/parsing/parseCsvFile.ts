@@ -1,0 +1,62 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+
+import type { ChunkedTask } from '../chunkedTask';
+import type { CsvEncoding } from '../csvEncodings';
+import { MAX_CSV_BYTE_COUNT, type CsvFile, type CsvFileError, type CsvRecord } from '../csvFile';
+import { createSectionAligner } from './alignSections';
+import { joinSplitFields } from './joinSplitFields';
+import { locateTable, type TableLayout } from './locateTable';
+import { scanRecords, splitLines, trimField } from './scanRecords';
+
+const CHUNK_FIELD_COUNT = 2000;
+const SIGNATURE_BYTE_COUNT = 16;
+/** ZIP (xlsx, ods, numbers), the xls container, and the markup that some banks name ".xls". */
+const SPREADSHEET_SIGNATURE_PATTERN =
+  /^(?:PK\x03\x04|\xd0\xcf\x11\xe0|\s*<(?:html|table|!doctype))/i;
+
+export function* parseCsvFile(
+  bytes: Uint8Array,
+  encoding: CsvEncoding,
+): ChunkedTask<{ file: CsvFile } | { error: CsvFileError }> {
+  if (bytes.length > MAX_CSV_BYTE_COUNT) return { error: 'fileTooLarge' };
+  const signature = String.fromCharCode(...bytes.subarray(0, SIGNATURE_BYTE_COUNT));
+  if (signature.includes('%PDF-')) return { error: 'pdf' };
+  if (SPREADSHEET_SIGNATURE_PATTERN.test(signature)) return { error: 'spreadsheet' };
+
+  const text = legacyHookDecode(bytes, encoding);
+  yield 0;
+  const lines = splitLines(text);
+  yield 0;
+  const layout = yield* locateTable(lines);
+  if (!layout) return { error: 'noTransactions' };
+
+  const { records, columnCount } = yield* collectRecords(lines, layout);
+  const hasUndecodableText = text.includes('\ufffd');
+  return { file: { encoding, hasUndecodableText, header: layout.header, columnCount, records } };
+}
+
+function* collectRecords(
+  lines: string[],
+  layout: TableLayout,
+): ChunkedTask<Pick<CsvFile, 'records' | 'columnCount'>> {
+  const alignFields = createSectionAligner(layout.header ?? []);
+  const records: CsvRecord[] = [];
+  let columnCount = layout.columnKinds.length;
+  let chunkFieldCount = 0;
+
+  for (const { lineNumber, fields: rawFields } of scanRecords(lines, layout.delimiter)) {
+    chunkFieldCount += rawFields.length;
+    if (chunkFieldCount >= CHUNK_FIELD_COUNT) {
+      chunkFieldCount = 0;
+      yield lineNumber / lines.length;
+    }
+    if (lineNumber < layout.firstLineNumber) continue;
+
+    const fields = alignFields(joinSplitFields(rawFields, layout).map(trimField)) ?? [];
+    const filledLength = fields.findLastIndex(Boolean) + 1;
+    if (filledLength === 0) continue;
+    columnCount = Math.max(columnCount, filledLength);
+    records.push({ lineNumber, fields });
+  }
+  return { records, columnCount };
+}

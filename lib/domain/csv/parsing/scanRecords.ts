@@ -1,0 +1,107 @@
+import type { CsvRecord } from '../csvFile';
+
+const QUOTE = '"';
+/** No statement comes near these limits. They bound the work on a file of another kind. */
+const MAX_LINE_LENGTH = 20_000;
+const MAX_FIELD_COUNT = 128;
+const MAX_FIELD_LINE_COUNT = 100;
+
+type Position = { lineIndex: number; offset: number };
+
+/** `end` is at the delimiter or the line end that follows the field. */
+type ScannedField = { value: string; end: Position };
+
+export function splitLines(text: string): string[] {
+  return text
+    .replaceAll('\0', '')
+    .replaceAll('\r\n', '\n')
+    .replaceAll('\r', '\n')
+    .split('\n')
+    .map((line) => line.slice(0, MAX_LINE_LENGTH));
+}
+
+/** Yields every record, empty ones too. Unquoted fields keep their surrounding white space. */
+export function* scanRecords(
+  lines: readonly string[],
+  delimiter: string,
+): Generator<CsvRecord, void, void> {
+  for (let lineIndex = 0; lineIndex < lines.length; lineIndex += 1) {
+    const lineNumber = lineIndex + 1;
+    if (lines[lineIndex].includes(QUOTE)) {
+      const { fields, lastLineIndex } = scanQuotedRecord(lines, lineIndex, delimiter);
+      lineIndex = lastLineIndex;
+      yield { lineNumber, fields };
+    } else {
+      yield { lineNumber, fields: lines[lineIndex].split(delimiter, MAX_FIELD_COUNT) };
+    }
+  }
+}
+
+function scanQuotedRecord(lines: readonly string[], firstLineIndex: number, delimiter: string) {
+  const fields: string[] = [];
+  let start: Position = { lineIndex: firstLineIndex, offset: 0 };
+  while (start.offset <= lines[start.lineIndex].length && fields.length < MAX_FIELD_COUNT) {
+    const { value, end } = scanField(lines, start, delimiter);
+    fields.push(value);
+    start = { lineIndex: end.lineIndex, offset: end.offset + 1 };
+  }
+  return { fields, lastLineIndex: start.lineIndex };
+}
+
+function scanField(lines: readonly string[], start: Position, delimiter: string): ScannedField {
+  const { lineIndex, offset } = start;
+  const line = lines[lineIndex];
+  const endOffset = findFieldEnd(line, offset, delimiter);
+  const value = line.slice(offset, endOffset);
+  const trimmedValue = value.trimStart();
+  // ="0042" is how exporters stop a spreadsheet from reformatting a value.
+  const isQuoted = trimmedValue.startsWith(QUOTE) || trimmedValue.startsWith('="');
+  const quotedField = isQuoted
+    ? scanQuotedField(lines, { lineIndex, offset: line.indexOf(QUOTE, offset) + 1 }, delimiter)
+    : undefined;
+  return quotedField ?? { value, end: { lineIndex, offset: endOffset } };
+}
+
+/** Returns undefined when the quote never closes, so that it cannot consume the rows after it. */
+function scanQuotedField(
+  lines: readonly string[],
+  start: Position,
+  delimiter: string,
+): ScannedField | undefined {
+  const endLineIndex = Math.min(lines.length, start.lineIndex + MAX_FIELD_LINE_COUNT);
+  let value = '';
+  let offset = start.offset;
+  for (let lineIndex = start.lineIndex; lineIndex < endLineIndex; lineIndex += 1) {
+    const line = lines[lineIndex];
+    let quoteOffset = line.indexOf(QUOTE, offset);
+    while (quoteOffset >= 0) {
+      value += line.slice(offset, quoteOffset);
+      offset = quoteOffset + 1;
+      if (line[offset] === QUOTE) {
+        offset += 1;
+      } else {
+        const endOffset = findFieldEnd(line, offset, delimiter);
+        const isClosingQuote = line.slice(offset, endOffset).trim() === '';
+        if (isClosingQuote) return { value, end: { lineIndex, offset: endOffset } };
+        if (lineIndex > start.lineIndex) return undefined;
+      }
+      value += QUOTE;
+      quoteOffset = line.indexOf(QUOTE, offset);
+    }
+    value += `${line.slice(offset)}\n`;
+    offset = 0;
+  }
+  return undefined;
+}
+
+function findFieldEnd(line: string, offset: number, delimiter: string): number {
+  const delimiterOffset = line.indexOf(delimiter, offset);
+  return delimiterOffset < 0 ? line.length : delimiterOffset;
+}
+
+/** Removes surrounding white space, and the single quotes that some exporters use. */
+export function trimField(field: string): string {
+  const text = field.trim();
+  const isSingleQuoted = text[0] === "'" && text.length > 1 && text.endsWith("'");
+  return isSingleQuoted ? text.slice(1, -1).trim() : text;
+}

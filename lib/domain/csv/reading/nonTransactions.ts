@@ -1,0 +1,49 @@
+import { getField, type CsvFile, type CsvRecord } from '../csvFile';
+import type { CsvMapping } from '../csvMapping';
+import { countItems } from '../statistics';
+import { isBlankAmount } from '../values/amountText';
+import { getFieldKind, hasDateAndNumber } from '../values/fieldKind';
+import {
+  isBalanceLabel,
+  isBareBalanceLabel,
+  isTotalLabel,
+  mentionsSummary,
+} from '../vocabulary/summaryWords';
+import { getAmountField } from './amountReader';
+
+const DIGIT_PATTERN = /\d/;
+/** A date and then an amount in one field: a row that uses another delimiter. */
+const UNSPLIT_ROW_PATTERN = /^"?\d{1,4}[./-]\w{1,3}[./-]\d{1,4}\b.*\d[.,]\d\d(?![./\d])/;
+
+/** Whether `record` states a balance, which it can do with a valid date and amount. */
+export function isBalanceLine(record: CsvRecord, file: CsvFile, mapping: CsvMapping): boolean {
+  const payee = getField(record, mapping.payeeCol);
+  const labels = payee === '' ? record.fields.filter(Boolean) : [payee];
+  const isFirstOrLast = record === file.records[0] || record === file.records.at(-1);
+  return labels.some(isBalanceLabel) || (isFirstOrLast && labels.some(isBareBalanceLabel));
+}
+
+/** Whether a record with an invalid date or amount is a transaction, not a title or a total. */
+export function resemblesTransaction(
+  record: CsvRecord,
+  mapping: CsvMapping,
+  hasValidDate: boolean,
+): boolean {
+  const dateField = getField(record, mapping.dateCol);
+  const payee = getField(record, mapping.payeeCol) || getField(record, mapping.memoCol);
+  const hasAmountText = !isBlankAmount(getAmountField(record, mapping));
+  const filledCount = countItems(record.fields, Boolean);
+
+  if (hasValidDate) {
+    if (hasAmountText) return true;
+    return payee === '' ? filledCount > 2 : !mentionsSummary(payee);
+  }
+  if (mentionsSummary(dateField)) return false;
+  if (!hasAmountText) {
+    if (UNSPLIT_ROW_PATTERN.test(record.fields.join(','))) return true;
+    const isShifted = filledCount > 2 && hasDateAndNumber(record.fields.map(getFieldKind));
+    return isShifted && !record.fields.some(mentionsSummary);
+  }
+  if (DIGIT_PATTERN.test(dateField)) return true;
+  return payee !== '' && (dateField !== '' || !record.fields.some(isTotalLabel));
+}

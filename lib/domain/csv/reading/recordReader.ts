@@ -1,0 +1,61 @@
+import { getMinorUnitDigits } from '../../money/currencies';
+import { getField, type CsvFile, type CsvRecord } from '../csvFile';
+import type { CsvMapping } from '../csvMapping';
+import type { CsvRow, SkippedRow, SkipReason } from '../csvRow';
+import { memoizeByText } from '../memoizeByText';
+import { findCurrencyCode } from '../values/currencyText';
+import { parseDate, removeTrailingTime } from '../values/dateText';
+import { parseStatus } from '../vocabulary/statusWords';
+import { createAmountReader } from './amountReader';
+import { isBalanceLine, resemblesTransaction } from './nonTransactions';
+
+/** Returns undefined for a record that is not a transaction, such as a total. */
+type RecordReader = (record: CsvRecord) => CsvRow | SkippedRow | undefined;
+
+export function createRecordReader(
+  file: CsvFile,
+  mapping: CsvMapping,
+  currencyCode: string,
+): RecordReader {
+  const minorUnitDigits = getMinorUnitDigits(currencyCode);
+  const { readAmount, readBalance } = createAmountReader(file, mapping, minorUnitDigits);
+  const readDate = memoizeByText((text) => parseDate(text, mapping.dateFormat));
+  const readStatus = memoizeByText(parseStatus);
+  const readCurrencyCode = memoizeByText((text) => findCurrencyCode(text) ?? currencyCode);
+
+  return (record) => {
+    if (isBalanceLine(record, file, mapping)) return undefined;
+    const dateField = getField(record, mapping.dateCol);
+    const date = readDate(removeTrailingTime(dateField));
+    const amount = readAmount(record);
+    const hasAmount = typeof amount === 'number';
+    if (!(date && hasAmount) && !resemblesTransaction(record, mapping, date !== undefined)) {
+      return undefined;
+    }
+
+    const status = readStatus(getField(record, mapping.statusCol));
+    if (status && status !== 'posted') return skipRecord(record, status, mapping.statusCol);
+    if (!date) {
+      const isPending = readStatus(dateField) === 'pending';
+      return skipRecord(record, isPending ? 'pending' : 'invalidDate', mapping.dateCol);
+    }
+    if (readCurrencyCode(getField(record, mapping.currencyCol)) !== currencyCode) {
+      return skipRecord(record, 'otherCurrency', mapping.currencyCol);
+    }
+    if (!hasAmount) return { lineNumber: record.lineNumber, ...amount };
+
+    const payer = amount > 0 ? getField(record, mapping.payerCol) : '';
+    return {
+      lineNumber: record.lineNumber,
+      date,
+      amount,
+      payee: payer || getField(record, mapping.payeeCol),
+      memo: getField(record, mapping.memoCol),
+      balance: readBalance(record, amount),
+    };
+  };
+}
+
+function skipRecord(record: CsvRecord, reason: SkipReason, columnIndex: number | null): SkippedRow {
+  return { lineNumber: record.lineNumber, reason, fieldValue: getField(record, columnIndex) };
+}
