@@ -11,6 +11,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { AppEnvironmentContext, useAppEnvironmentQuery } from '@/hooks/app/useAppEnvironment';
 import { FormattersContext } from '@/hooks/app/useFormatters';
+import { useCatchUp } from '@/hooks/recurring/useCatchUp';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { createFormatters, type AppEnvironment } from '@/lib/domain/appEnvironment';
 import { DatabaseErrorScreen } from './DatabaseErrorScreen';
@@ -34,13 +35,15 @@ function EnvironmentProvider({ environment, children }: Props & { environment: A
   );
 }
 
-/** Keeps the splash screen up until the fonts are loaded and the database is migrated. */
+/** Keeps the splash screen up until the fonts, the migrations and the catch-up have settled. */
 export function AppLoader({ children }: Props) {
   const styles = useStyles();
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const { data: environment, error, isPending, refetch } = useAppEnvironmentQuery();
+  const hasCatchUpSettled = useCatchUp(environment !== undefined);
+  const isLedgerSettled = environment ? hasCatchUpSettled : !isPending;
   // Without its fonts the app still works, in the system font.
-  const isSettled = (areFontsLoaded || fontError !== null) && !isPending;
+  const isSettled = (areFontsLoaded || fontError !== null) && isLedgerSettled;
 
   useEffect(() => {
     if (isSettled) void hideSplashScreen();

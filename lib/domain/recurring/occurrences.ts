@@ -1,10 +1,12 @@
 import { groupItems } from '../collections';
-import { addDays, addMonths, countDaysBetween, type IsoDate } from '../dates/dates';
+import { addDays, addMonths, countDaysBetween, MAX_DATE, type IsoDate } from '../dates/dates';
 import type { Frequency, RecurringRule } from '../ledger/recurringRule';
 
-type Schedule = Pick<RecurringRule, 'frequency' | 'startDate'>;
+export type Schedule = Pick<RecurringRule, 'frequency' | 'startDate'>;
 
-const MAX_PERIOD_DAYS: Record<Frequency, number> = {
+export type PendingSchedule = Schedule & Pick<RecurringRule, 'nextDate' | 'endDate'>;
+
+export const MAX_PERIOD_DAYS: Record<Frequency, number> = {
   weekly: 7,
   biweekly: 14,
   monthly: 31,
@@ -12,7 +14,7 @@ const MAX_PERIOD_DAYS: Record<Frequency, number> = {
 };
 
 /** Counts from `startDate`, so that a day clamped in a short month does not stay clamped. */
-function getOccurrenceDate({ frequency, startDate }: Schedule, index: number): IsoDate {
+export function getOccurrenceDate({ frequency, startDate }: Schedule, index: number): IsoDate {
   if (frequency === 'monthly') return addMonths(startDate, index);
   if (frequency === 'yearly') return addMonths(startDate, index * 12);
   return addDays(startDate, index * MAX_PERIOD_DAYS[frequency]);
@@ -30,18 +32,37 @@ export function findOccurrenceOnOrAfter(schedule: Schedule, minDate: IsoDate): I
   return getOccurrenceDate(schedule, findOccurrenceIndex(schedule, minDate));
 }
 
+export function findOccurrenceAfter(schedule: Schedule, date: IsoDate): IsoDate {
+  return findOccurrenceOnOrAfter(schedule, addDays(date, 1));
+}
+
+export function hasEnded({ nextDate, endDate }: PendingSchedule): boolean {
+  return nextDate > (endDate ?? MAX_DATE);
+}
+
+/** Counts the occurrences from `nextDate` through the earlier of `maxDate` and `endDate`. */
+export function countOccurrences(rule: PendingSchedule, maxDate: IsoDate): number {
+  const lastDate = rule.endDate !== null && rule.endDate < maxDate ? rule.endDate : maxDate;
+  if (lastDate < rule.nextDate) return 0;
+  return findOccurrenceIndex(rule, addDays(lastDate, 1)) - findOccurrenceIndex(rule, rule.nextDate);
+}
+
 /** Returns the occurrences from `nextDate` through the earlier of `maxDate` and `endDate`. */
 export function listOccurrences(
-  rule: Schedule & Pick<RecurringRule, 'nextDate' | 'endDate'>,
+  rule: PendingSchedule,
   maxDate: IsoDate,
+  maxCount = Infinity,
 ): IsoDate[] {
-  const lastDate = rule.endDate !== null && rule.endDate < maxDate ? rule.endDate : maxDate;
-  const dates: IsoDate[] = [];
-  for (let index = findOccurrenceIndex(rule, rule.nextDate); ; index += 1) {
-    const date = getOccurrenceDate(rule, index);
-    if (date > lastDate) return dates;
-    dates.push(date);
-  }
+  const length = Math.min(countOccurrences(rule, maxDate), maxCount);
+  if (length === 0) return [];
+  const firstIndex = findOccurrenceIndex(rule, rule.nextDate);
+  return Array.from({ length }, (_, offset) => getOccurrenceDate(rule, firstIndex + offset));
+}
+
+/** Items of one date keep their order. */
+export function sortByDate<Item extends { date: IsoDate }>(items: readonly Item[]): Item[] {
+  const itemsByDate = groupItems(items, ({ date }) => date);
+  return [...itemsByDate.keys()].sort().flatMap((date) => itemsByDate.get(date) ?? []);
 }
 
 export type RuleOccurrence = { rule: RecurringRule; date: IsoDate };
@@ -54,6 +75,5 @@ export function listRuleOccurrences(
   const occurrences = rules
     .filter(({ active }) => active)
     .flatMap((rule) => listOccurrences(rule, maxDate).map((date) => ({ rule, date })));
-  const occurrencesByDate = groupItems(occurrences, ({ date }) => date);
-  return [...occurrencesByDate.keys()].sort().flatMap((date) => occurrencesByDate.get(date) ?? []);
+  return sortByDate(occurrences);
 }

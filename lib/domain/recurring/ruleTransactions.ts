@@ -1,23 +1,28 @@
-import type { IsoDate } from '../dates/dates';
 import { buildTransaction, buildTransferPair, type Transaction } from '../ledger/transaction';
+import type { OpeningBalanceChoice } from './backfill';
 import type { RuleOccurrence } from './occurrences';
 
 type BuildOptions = {
   createId: () => string;
   createdAt: string;
-  /** By account id. A row dated before its account's entry is included in the opening balance. */
-  openingDates?: ReadonlyMap<string, IsoDate>;
+  openingBalanceChoices?: readonly OpeningBalanceChoice[];
 };
 
 /** Returns one row, or both linked rows of a transfer between two accounts. */
 export function buildOccurrenceTransactions(
   { rule, date }: RuleOccurrence,
-  { createId, createdAt, openingDates }: BuildOptions,
+  { createId, createdAt, openingBalanceChoices = [] }: BuildOptions,
 ): Transaction[] {
   const buildSide = (accountId: string) => ({
     id: createId(),
     accountId,
-    isIncludedInOpeningBalance: date < (openingDates?.get(accountId) ?? date),
+    isIncludedInOpeningBalance: openingBalanceChoices.some(
+      (choice) =>
+        choice.isIncluded &&
+        choice.accountId === accountId &&
+        date >= choice.startDate &&
+        date <= choice.endDate,
+    ),
   });
   const { amount, payee, memo, kind, categoryId, transferAccountId } = rule;
   const transaction = buildTransaction({

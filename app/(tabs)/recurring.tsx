@@ -1,0 +1,3 @@
+import { RecurringScreen } from '@/components/recurring/RecurringScreen';
+
+export default RecurringScreen;

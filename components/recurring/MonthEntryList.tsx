@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { RowGroup } from '@/components/ui/layout/Card';
+import { Row } from '@/components/ui/layout/Row';
+import { Section } from '@/components/ui/layout/SectionHeading';
+import { DateTile } from '@/components/ui/layout/Tiles';
+import type { MonthEntry, RecurringOverview } from '@/lib/domain/recurring/overview';
+import { RuleAmount } from './RuleAmount';
+import { getRuleDisplay, openRuleSheet } from './ruleDisplay';
+
+type Props = {
+  title: string;
+  actions?: ReactNode;
+  entries: readonly MonthEntry[];
+  overview: RecurringOverview;
+};
+
+const PAID_LABELS = { standard: 'Paid', income: 'Received', transfer: 'Moved' };
+
+function openEntry({ rule, transactionId }: MonthEntry) {
+  if (transactionId === null) openRuleSheet(rule.id);
+  else router.navigate({ pathname: '/quick-entry', params: { transactionId } });
+}
+
+export function MonthEntryList({ title, actions, entries, overview }: Props) {
+  function renderEntry(entry: MonthEntry) {
+    const { rule, date, amount, transactionId, isPaid } = entry;
+    const display = getRuleDisplay(rule, overview);
+    const caption = isPaid ? PAID_LABELS[rule.kind] : 'Upcoming';
+    return (
+      <Row
+        key={transactionId ?? `${rule.id}:${date}`}
+        leading={<DateTile date={date} />}
+        title={display.title}
+        subtitle={display.subtitle}
+        trailing={<RuleAmount rule={rule} amount={amount} caption={caption} />}
+        onPress={() => openEntry(entry)}
+      />
+    );
+  }
+
+  return (
+    <Section title={title} actions={actions}>
+      <RowGroup>
+        {entries.map(renderEntry)}
+        {entries.length === 0 && (
+          <Row
+            icon="calendar-clear-outline"
+            title="Nothing due"
+            subtitle="No recurring bills, income or transfers."
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

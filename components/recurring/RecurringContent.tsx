@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { Button } from '@/components/ui/controls/Button';
+import { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
+import { ContentScrollView } from '@/components/ui/layout/ContentScrollView';
+import { EmptyState } from '@/components/ui/states/EmptyState';
+import { ADD_BUTTON_CLEARANCE } from '@/constants/layout';
+import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
+import { useFormatters } from '@/hooks/app/useFormatters';
+import { getMonth } from '@/lib/domain/dates/months';
+import type { RecurringOverview } from '@/lib/domain/recurring/overview';
+import type { RuleSuggestion } from '@/lib/domain/recurring/suggestions';
+import { MonthEntryList } from './MonthEntryList';
+import { MonthSummaryCard } from './MonthSummaryCard';
+import { RecurringCalendar } from './RecurringCalendar';
+import { openRuleSheet } from './ruleDisplay';
+import { RuleList } from './RuleList';
+import { SuggestionList } from './SuggestionList';
+
+type Props = { overview: RecurringOverview; suggestions: readonly RuleSuggestion[] };
+
+const VIEW_OPTIONS = [
+  { value: 'list', label: 'List' },
+  { value: 'calendar', label: 'Calendar' },
+] as const;
+
+export function RecurringContent({ overview, suggestions }: Props) {
+  const { today } = useAppEnvironment();
+  const { formatMonth } = useFormatters();
+  const [viewName, setViewName] = useState<'list' | 'calendar'>('list');
+  const { month, entries, rules } = overview;
+  const hasRules = rules.length > 0;
+  const isRuleListVisible = viewName === 'list' && month === getMonth(today);
+
+  function renderView() {
+    if (isRuleListVisible) return <RuleList overview={overview} />;
+    if (viewName === 'calendar') return <RecurringCalendar key={month} overview={overview} />;
+    const title = `All of ${formatMonth(month, 'long')}`;
+    return <MonthEntryList title={title} entries={entries} overview={overview} />;
+  }
+
+  return (
+    <ContentScrollView bottomPadding={ADD_BUTTON_CLEARANCE}>
+      {hasRules && <MonthSummaryCard entries={entries} />}
+      {hasRules && (
+        <SegmentedControl
+          label="View"
+          options={VIEW_OPTIONS}
+          value={viewName}
+          onChange={setViewName}
+        />
+      )}
+      {(isRuleListVisible || !hasRules) && (
+        <SuggestionList suggestions={suggestions} overview={overview} />
+      )}
+      {hasRules ? (
+        renderView()
+      ) : (
+        <EmptyState
+          icon="calendar-outline"
+          title="Add your bills and pay"
+          message="Tallyfern enters each one on its date and builds your forecast from them."
+        >
+          <Button label="Add recurring" icon="add" onPress={openRuleSheet} />
+        </EmptyState>
+      )}
+    </ContentScrollView>
+  );
+}

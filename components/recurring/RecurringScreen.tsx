@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { MonthArrows } from '@/components/ledger/MonthArrows';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { TabScreen } from '@/components/ui/layout/TabScreen';
+import { QueryBoundary } from '@/components/ui/states/QueryBoundary';
+import { Text } from '@/components/ui/text/Text';
+import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
+import { useFormatters } from '@/hooks/app/useFormatters';
+import { useRecurringOverview, useSuggestions } from '@/hooks/recurring/useRecurringQueries';
+import { getMonth, type IsoMonth } from '@/lib/domain/dates/months';
+import { RecurringContent } from './RecurringContent';
+
+export function RecurringScreen() {
+  const { today } = useAppEnvironment();
+  const { formatMonth } = useFormatters();
+  const currentMonth = getMonth(today);
+  // Null follows `today` into a new month.
+  const [otherMonth, setOtherMonth] = useState<IsoMonth | null>(null);
+  const month = otherMonth ?? currentMonth;
+  const overviewQuery = useRecurringOverview(month);
+  const suggestionsQuery = useSuggestions();
+  const hasMonthControls = overviewQuery.data?.rules.length !== 0;
+
+  function selectMonth(nextMonth: IsoMonth) {
+    setOtherMonth(nextMonth === currentMonth ? null : nextMonth);
+  }
+
+  return (
+    <TabScreen
+      title="Recurring"
+      subtitle={
+        hasMonthControls && (
+          <Text aria-live="polite" variant="row" color="textSecondary">
+            {formatMonth(month)}
+          </Text>
+        )
+      }
+      actions={
+        hasMonthControls && (
+          <>
+            {month !== currentMonth && (
+              <IconButton
+                icon="today-outline"
+                label="This month"
+                onPress={() => selectMonth(currentMonth)}
+              />
+            )}
+            <MonthArrows month={month} onChange={selectMonth} />
+          </>
+        )
+      }
+    >
+      <QueryBoundary query={overviewQuery}>
+        {(overview) => (
+          <QueryBoundary query={suggestionsQuery}>
+            {(suggestions) => <RecurringContent overview={overview} suggestions={suggestions} />}
+          </QueryBoundary>
+        )}
+      </QueryBoundary>
+    </TabScreen>
+  );
+}

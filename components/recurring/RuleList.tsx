@@ -1,0 +1,51 @@
+import { RowGroup } from '@/components/ui/layout/Card';
+import { Row } from '@/components/ui/layout/Row';
+import { Section } from '@/components/ui/layout/SectionHeading';
+import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
+import { useFormatters } from '@/hooks/app/useFormatters';
+import type { RecurringRule } from '@/lib/domain/ledger/recurringRule';
+import { groupRules, type RecurringOverview } from '@/lib/domain/recurring/overview';
+import { NextPaymentCard } from './NextPaymentCard';
+import { RuleAmount } from './RuleAmount';
+import { getRuleDisplay, openRuleSheet } from './ruleDisplay';
+
+type Props = { overview: RecurringOverview };
+
+/** Lists every rule once, by its next date. */
+export function RuleList({ overview }: Props) {
+  const { today } = useAppEnvironment();
+  const { formatDate, formatRelativeDate } = useFormatters();
+  const { nextPayment, thisWeek, later, paused, ended } = groupRules(overview.rules, today);
+
+  function renderSection(
+    title: string,
+    rules: RecurringRule[],
+    getCaption: (rule: RecurringRule) => string,
+  ) {
+    if (rules.length === 0) return null;
+    return (
+      <Section title={title}>
+        <RowGroup>
+          {rules.map((rule) => (
+            <Row
+              key={rule.id}
+              {...getRuleDisplay(rule, overview)}
+              trailing={<RuleAmount rule={rule} caption={getCaption(rule)} />}
+              onPress={() => openRuleSheet(rule.id)}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+    );
+  }
+
+  return (
+    <>
+      {nextPayment && <NextPaymentCard rule={nextPayment} overview={overview} />}
+      {renderSection('This week', thisWeek, ({ nextDate }) => formatRelativeDate(nextDate))}
+      {renderSection('Later', later, ({ nextDate }) => formatDate(nextDate))}
+      {renderSection('Paused', paused, () => 'Paused')}
+      {renderSection('Ended', ended, () => 'Ended')}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { useController, useWatch } from 'react-hook-form';
+import { listAccountOptions } from '@/components/ledger/accountDisplay';
+import { listCategoryOptions } from '@/components/ledger/categoryDisplay';
+import type { Option } from '@/components/ui/fields/OptionList';
+import { Select } from '@/components/ui/fields/Select';
+import type { RuleForm } from '@/hooks/recurring/useRuleForm';
+import type { RuleEditorData } from '@/lib/domain/recurring/ruleDraft';
+
+type Props = { form: RuleForm; editorData: RuleEditorData };
+
+const UNTRACKED_ACCOUNT_OPTION: Option<string | null> = {
+  value: null,
+  label: 'Another account',
+  description: 'One that isn’t in Tallyfern',
+  icon: 'open-outline',
+};
+
+const SPLIT_HINT = 'A recurring transaction has one category, so this is the split’s largest.';
+
+function TransferFields({ form: { control }, editorData: { accounts } }: Props) {
+  const source = useController({ control, name: 'fromAccountId', rules: { deps: 'toAccountId' } });
+  const target = useController({ control, name: 'toAccountId' });
+  return (
+    <>
+      <Select
+        label="From"
+        options={[...listAccountOptions(accounts, source.field.value), UNTRACKED_ACCOUNT_OPTION]}
+        value={source.field.value}
+        onChange={source.field.onChange}
+      />
+      <Select
+        label="To"
+        options={[...listAccountOptions(accounts, target.field.value), UNTRACKED_ACCOUNT_OPTION]}
+        value={target.field.value}
+        error={target.fieldState.error?.message}
+        onChange={target.field.onChange}
+      />
+    </>
+  );
+}
+
+function CategoryFields({ form: { control }, editorData: { accounts, categories, draft } }: Props) {
+  const { field: account } = useController({ control, name: 'accountId' });
+  const { field: category } = useController({ control, name: 'categoryChoice' });
+  const categoryOptions = listCategoryOptions(categories, category.value);
+  return (
+    <>
+      <Select
+        label="Account"
+        options={listAccountOptions(accounts, account.value)}
+        value={account.value}
+        onChange={account.onChange}
+      />
+      <Select
+        label="Category"
+        hint={draft.isFromSplit ? SPLIT_HINT : undefined}
+        options={categoryOptions.filter(({ value }) => value !== 'transfer')}
+        value={category.value}
+        onChange={category.onChange}
+      />
+    </>
+  );
+}
+
+/** Two accounts for a transfer, or one account and a category. */
+export function AccountFields(props: Props) {
+  const type = useWatch({ control: props.form.control, name: 'type' });
+  return type === 'transfer' ? <TransferFields {...props} /> : <CategoryFields {...props} />;
+}

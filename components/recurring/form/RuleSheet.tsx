@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { Button } from '@/components/ui/controls/Button';
+import { Sheet } from '@/components/ui/overlays/Sheet';
+import { EmptyState } from '@/components/ui/states/EmptyState';
+import { ErrorState } from '@/components/ui/states/ErrorState';
+import { useRuleEditorData } from '@/hooks/recurring/useRecurringQueries';
+import type { RuleEditorData, RuleSource } from '@/lib/domain/recurring/ruleDraft';
+import { RuleEditor } from './RuleEditor';
+
+type Props = { source: RuleSource };
+
+function hasUsableAccount({ draft, accounts }: RuleEditorData): boolean {
+  return draft.template !== null || accounts.some(({ archived }) => !archived);
+}
+
+/** Renders nothing while loading, so that the sheet opens once. */
+export function RuleSheet({ source }: Props) {
+  const { data: editorData, isPending, refetch } = useRuleEditorData(source);
+  if (isPending) return null;
+  if (editorData && hasUsableAccount(editorData))
+    return <RuleEditor source={source} editorData={editorData} />;
+  return (
+    <Sheet title="Recurring">
+      {editorData === undefined && <ErrorState onRetry={refetch} />}
+      {editorData === null && (
+        <EmptyState
+          icon="calendar-outline"
+          title="Not found"
+          message="It may have been deleted. Close this and choose another one."
+        />
+      )}
+      {editorData && (
+        <EmptyState
+          icon="wallet-outline"
+          title="Add an account first"
+          message="A bill or a paycheck needs an account to go in."
+        >
+          <Button label="Add account" onPress={() => router.navigate('/account')} />
+        </EmptyState>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,94 @@
+import { Pressable, View } from 'react-native';
+import { getCategoryDisplay } from '@/components/ledger/categoryDisplay';
+import { RowGroup } from '@/components/ui/layout/Card';
+import { ProgressBar } from '@/components/ui/layout/ProgressBar';
+import { Section } from '@/components/ui/layout/SectionHeading';
+import { IconTile } from '@/components/ui/layout/Tiles';
+import { MoneyText } from '@/components/ui/text/MoneyText';
+import { Text } from '@/components/ui/text/Text';
+import { SIZES, SPACING } from '@/constants/layout';
+import { useFormatters } from '@/hooks/app/useFormatters';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
+import type { BudgetMonth } from '@/lib/domain/budget/budgetMonth';
+import { formatMonthChange } from '@/lib/domain/budget/monthChange';
+import { getMonthRange, shiftMonth } from '@/lib/domain/dates/months';
+import type { RankedCategory } from '@/lib/domain/reports/spendingReport';
+import { openActivity } from './openActivity';
+
+type Props = { budget: BudgetMonth; rankedCategories: readonly RankedCategory[] };
+
+function describeShare({ spent, share }: RankedCategory): string {
+  if (spent < 0) return 'Refunded';
+  if (spent === 0) return 'Nothing spent';
+  return share < 0.01 ? 'Under 1%' : `${Math.round(share * 100)}%`;
+}
+
+export function CategoryRanking({ budget, rankedCategories }: Props) {
+  const styles = useStyles();
+  const { formatMoney, formatMonth, formatSignedMoney } = useFormatters();
+
+  function renderCategory(rankedCategory: RankedCategory) {
+    const { categoryChoice, spent, share, change } = rankedCategory;
+    const { label, icon } = getCategoryDisplay(categoryChoice, budget.categories);
+    const tone = categoryChoice === 'uncategorized' ? 'warning' : undefined;
+    const shareText = describeShare(rankedCategory);
+    const changeText =
+      change.amount === 0 ? 'No change' : formatMonthChange(change, formatSignedMoney);
+    return (
+      <Pressable
+        key={categoryChoice}
+        role="button"
+        aria-label={`${label}, ${formatMoney(spent)}, ${shareText}, ${changeText}`}
+        onPress={() => openActivity(label, { ...getMonthRange(budget.month), categoryChoice })}
+        style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      >
+        <IconTile icon={icon} tone={tone} />
+        <View style={styles.figures}>
+          <View style={styles.line}>
+            <Text variant="row" numberOfLines={2} style={styles.name}>
+              {label}
+            </Text>
+            <MoneyText amount={spent} />
+          </View>
+          <ProgressBar ratio={share} tone={tone} />
+          <View style={styles.line}>
+            <Text variant="label" color="textMuted">
+              {shareText}
+            </Text>
+            <Text variant="label" color="textMuted">
+              {changeText}
+            </Text>
+          </View>
+        </View>
+      </Pressable>
+    );
+  }
+
+  return (
+    <Section
+      title="By category"
+      detail={`Change from ${formatMonth(shiftMonth(budget.month, -1), 'short')}`}
+    >
+      <RowGroup>{rankedCategories.map(renderCategory)}</RowGroup>
+    </Section>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SIZES.rowPaddingHorizontal,
+    paddingVertical: SPACING.md,
+  },
+  pressed: { backgroundColor: colors.pressedOverlay },
+  figures: { flex: 1, gap: 6 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+}));

@@ -1,0 +1,127 @@
+import { StyleSheet, View } from 'react-native';
+import { getCategoryIconName } from '@/components/ledger/categoryDisplay';
+import { RowGroup } from '@/components/ui/layout/Card';
+import { ProgressBar } from '@/components/ui/layout/ProgressBar';
+import { Row } from '@/components/ui/layout/Row';
+import { SummaryCard } from '@/components/ui/layout/SummaryCard';
+import { IconTile } from '@/components/ui/layout/Tiles';
+import { MoneyText } from '@/components/ui/text/MoneyText';
+import { Text } from '@/components/ui/text/Text';
+import { SPACING } from '@/constants/layout';
+import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
+import { useFormatters } from '@/hooks/app/useFormatters';
+import {
+  getAmountNeeded,
+  getSpendingProgress,
+  isOverspent,
+} from '@/lib/domain/budget/categoryStatus';
+import { calculateMonthChange, formatMonthChange } from '@/lib/domain/budget/monthChange';
+import { getElapsedRatio } from '@/lib/domain/budget/viewableMonths';
+import { getMonthRange, shiftMonth, type IsoMonth } from '@/lib/domain/dates/months';
+import { negateAmount } from '@/lib/domain/money/money';
+import { getDailyAllowance, type CategoryReport } from '@/lib/domain/reports/categoryReport';
+import { openActivity } from './openActivity';
+
+type Props = { report: CategoryReport; onEdit: () => void };
+
+function SpendingProgress({ report: { category, month } }: Pick<Props, 'report'>) {
+  const { today } = useAppEnvironment();
+  const { formatMoney } = useFormatters();
+  const progress = getSpendingProgress(category);
+  const elapsedRatio = getElapsedRatio(month, today);
+  return (
+    <View style={styles.progress}>
+      <ProgressBar {...progress} markerRatio={elapsedRatio} isLarge />
+      <View style={styles.captions}>
+        <Text variant="label" color="textMuted">
+          {isOverspent(category)
+            ? 'Carries into next month unless you cover it'
+            : `${Math.round(progress.ratio * 100)}% spent`}
+        </Text>
+        {elapsedRatio !== undefined && category.available > 0 && (
+          <Text variant="label" color="textMuted">
+            {`${formatMoney(getDailyAllowance(category.available, today))} a day left`}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function CategorySummary({ report, onEdit }: Props) {
+  const { formatMoney, formatMonth, formatSignedMoney } = useFormatters();
+  const { category, month } = report;
+  const { activity, previousActivity, targetAmount } = category;
+  const previousMonth = shiftMonth(month, -1);
+  const change = calculateMonthChange(activity, previousActivity);
+  const amountNeeded = getAmountNeeded(category);
+
+  function openMonth(activityMonth: IsoMonth) {
+    openActivity(category.name, { ...getMonthRange(activityMonth), categoryChoice: category.id });
+  }
+
+  return (
+    <>
+      <SummaryCard
+        label={isOverspent(category) ? 'Overspent' : 'Available'}
+        amount={category.available}
+        amountColor={isOverspent(category) ? 'negative' : 'text'}
+        action={<IconTile icon={getCategoryIconName(category.icon)} />}
+        statistics={[
+          { label: 'Carried over', value: formatMoney(category.carriedOver) },
+          { label: 'Assigned', value: formatMoney(category.assigned) },
+          {
+            label: 'Spent',
+            value: formatMoney(negateAmount(activity)),
+            onPress: () => openMonth(month),
+          },
+        ]}
+      >
+        <SpendingProgress report={report} />
+      </SummaryCard>
+      <RowGroup>
+        <Row
+          title={`Spent in ${formatMonth(previousMonth, 'long')}`}
+          subtitle={
+            change.amount === 0
+              ? `The same in ${formatMonth(month, 'long')}`
+              : `${formatMonthChange(change, formatSignedMoney)} in ${formatMonth(month, 'long')}`
+          }
+          trailing={<MoneyText amount={negateAmount(previousActivity)} />}
+          hasChevron
+          onPress={() => openMonth(previousMonth)}
+        />
+        {targetAmount === null ? (
+          <Row
+            title="Set a monthly target"
+            subtitle="The amount to assign each month"
+            hasChevron
+            onPress={onEdit}
+          />
+        ) : (
+          <Row
+            title="Monthly target"
+            subtitle={
+              amountNeeded > 0
+                ? `${formatMoney(amountNeeded)} more to assign`
+                : 'Nothing more to assign'
+            }
+            trailing={<MoneyText amount={targetAmount} />}
+            hasChevron
+            onPress={onEdit}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: SPACING.sm },
+  captions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});

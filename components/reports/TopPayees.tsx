@@ -1,0 +1,35 @@
+import { RowGroup } from '@/components/ui/layout/Card';
+import { Row } from '@/components/ui/layout/Row';
+import { Section } from '@/components/ui/layout/SectionHeading';
+import { MoneyText } from '@/components/ui/text/MoneyText';
+import { formatCount } from '@/lib/domain/formatCount';
+import type { CategoryReport, PayeeSpending } from '@/lib/domain/reports/categoryReport';
+import { getHistoryRange, HISTORY_MONTH_COUNT } from '@/lib/domain/reports/reportMonths';
+import { openActivity } from './openActivity';
+
+type Props = { report: CategoryReport };
+
+export function TopPayees({ report: { category, month, topPayees } }: Props) {
+  function renderPayee({ payeeKey, payee, spent, transactionCount }: PayeeSpending) {
+    const title = payee || 'No payee';
+    return (
+      <Row
+        key={payeeKey}
+        title={title}
+        subtitle={formatCount(transactionCount, 'transaction')}
+        trailing={<MoneyText amount={spent} />}
+        hasChevron
+        onPress={() =>
+          openActivity(title, { ...getHistoryRange(month), categoryChoice: category.id, payeeKey })
+        }
+      />
+    );
+  }
+
+  if (topPayees.length === 0) return null;
+  return (
+    <Section title="Top payees" detail={`${HISTORY_MONTH_COUNT} months`}>
+      <RowGroup>{topPayees.map(renderPayee)}</RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import type { DateRange } from '@/lib/domain/dates/dates';
+import type { TransactionFilter } from '@/lib/domain/transactionList/transactionFilter';
+
+type ActivityFilter = DateRange & Pick<TransactionFilter, 'categoryChoice' | 'payeeKey'>;
+
+/** Opens the transactions behind a figure. */
+export function openActivity(title: string, filter: ActivityFilter): void {
+  router.navigate({ pathname: '/activity', params: { title, ...filter } });
+}
+
+export function openSpendingActivity(range: DateRange): void {
+  openActivity('All spending', { ...range, categoryChoice: 'spending' });
+}
+
+export function openIncomeActivity(range: DateRange): void {
+  openActivity('Income', { ...range, categoryChoice: 'income' });
+}
