@@ -1,5 +1,6 @@
+import type { AmountResult } from '../money/money';
 import { MINUS_SIGN } from '../money/moneyFormatter';
-import { applyKeypadEdit, type AmountNotation } from '../money/typedAmount';
+import { applyKeypadEdit, parseTypedAmount, type AmountNotation } from '../money/typedAmount';
 
 // The text of an assignment is keypad text, after a minus sign when the amount is negative.
 
@@ -25,4 +26,10 @@ export function applyKeyboardEdit(
   const { unsignedText } = splitSign(currentText);
   const sign = minusCount % 2 === 1 ? MINUS_SIGN : '';
   return sign + applyKeypadEdit(unsignedText, nextUnsignedText, amountNotation);
+}
+
+/** Text without digits is zero. */
+export function parseAssignmentText(text: string, amountNotation: AmountNotation): AmountResult {
+  if (splitSign(text).unsignedText === '') return { amount: 0 };
+  return parseTypedAmount(text, amountNotation);
 }

@@ -90,3 +90,10 @@ export function moveCategories(
         : draft.categoryIds.filter((id) => !categoryIds.includes(id)),
   }));
 }
+
+export function appendBlankDraft(drafts: readonly GroupDraft[]): GroupDraft[] {
+  const usedIds = new Set(drafts.map(({ id }) => id));
+  let suffix = 0;
+  while (usedIds.has(`new-${suffix}`)) suffix += 1;
+  return [...drafts, { id: `new-${suffix}`, name: '', percentText: '', categoryIds: [] }];
+}

@@ -4,12 +4,11 @@ import {
 } from '@/lib/db/repositories/budget/history';
 import type { SqlConnection } from '@/lib/db/sqlConnection';
 import type { AssignmentResult } from '@/lib/domain/budget/assignment';
+import type { UnbudgetedSpending } from '@/lib/domain/budget/budgetOverview';
 import type { IsoMonth } from '@/lib/domain/dates/months';
-import { negateAmount, sumAmounts, type MinorUnits } from '@/lib/domain/money/money';
+import { negateAmount, sumAmounts } from '@/lib/domain/money/money';
 import type { Dependencies } from '../dependencies';
 import { writeAssignments } from './writeAssignments';
-
-type UnbudgetedSpending = { monthCount: number; spent: MinorUnits };
 
 async function readUnbudgetedActivity(connection: SqlConnection, month: IsoMonth) {
   return selectMonthlyActivity(connection, await selectUnbudgetedMonths(connection, month));

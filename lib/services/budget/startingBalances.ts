@@ -3,14 +3,14 @@ import {
   selectAccountsWithBalances,
   updateAccount,
 } from '@/lib/db/repositories/ledger/accounts';
+import type { AccountWithStartingBalance } from '@/lib/domain/budget/budgetOverview';
 import { MIN_DATE } from '@/lib/domain/dates/dates';
-import type { AccountWithBalance } from '@/lib/domain/ledger/account';
 import type { Dependencies } from '../dependencies';
 
 /** Lists the accounts whose starting balance is not zero, archived ones too. */
 export async function listStartingBalances({
   database,
-}: Dependencies): Promise<Omit<AccountWithBalance, 'balance'>[]> {
+}: Dependencies): Promise<AccountWithStartingBalance[]> {
   // startingBalance does not depend on the date, and the earliest date sums the fewest rows.
   const accounts = await database.runExclusive((connection) =>
     selectAccountsWithBalances(connection, MIN_DATE),

@@ -40,13 +40,22 @@ export function selectCategorySums(
 }
 
 export function selectSplitSums(connection: SqlConnection, month: IsoMonth): Promise<SplitSums[]> {
+  // A part has no date of its own. To join only recent parts to their transactions, earlierActivity
+  // is the sum of all parts less those dated from $startDate onward.
   return connection.getAllAsync<SplitSums>(
-    `SELECT parts.category_id AS categoryId,
-            COALESCE(SUM(parts.amount) FILTER (WHERE ${IN_MONTH}), 0) AS activity,
-            COALESCE(SUM(parts.amount) FILTER (WHERE ${IN_PREVIOUS_MONTH}), 0) AS previousActivity,
-            COALESCE(SUM(parts.amount) FILTER (WHERE ${BEFORE_MONTH}), 0) AS earlierActivity
-     FROM split_parts AS parts JOIN transactions ON transactions.id = parts.transaction_id
-     GROUP BY parts.category_id`,
+    `WITH terms (categoryId, activity, previousActivity, earlierActivity) AS (
+       SELECT category_id, 0, 0, SUM(amount) FROM split_parts GROUP BY category_id
+       UNION ALL
+       SELECT parts.category_id,
+              iif(${IN_MONTH}, parts.amount, 0),
+              iif(${IN_PREVIOUS_MONTH}, parts.amount, 0),
+              iif(date >= $startDate, -parts.amount, 0)
+       FROM transactions CROSS JOIN split_parts AS parts ON parts.transaction_id = transactions.id
+       WHERE transactions.category_id IS NULL AND kind = 'split' AND date >= $previousStartDate
+     )
+     SELECT categoryId, SUM(activity) AS activity, SUM(previousActivity) AS previousActivity,
+            SUM(earlierActivity) AS earlierActivity
+     FROM terms GROUP BY categoryId`,
     buildMonthParameters(month),
   );
 }

@@ -1,0 +1,1 @@
+export { GroupsSheet as default } from '@/components/categories/groups/GroupsSheet';

@@ -1,0 +1,1 @@
+export { MethodSheet as default } from '@/components/categories/groups/MethodSheet';

@@ -1,0 +1,75 @@
+import { View } from 'react-native';
+import { AmountKeypad } from '@/components/ui/controls/AmountKeypad';
+import { Chip } from '@/components/ui/controls/Chip';
+import { FieldError } from '@/components/ui/fields/Field';
+import { MoneyText } from '@/components/ui/text/MoneyText';
+import { ShrinkToFit } from '@/components/ui/text/ShrinkToFit';
+import { Text } from '@/components/ui/text/Text';
+import { SIZES, SPACING } from '@/constants/layout';
+import { useFormatters } from '@/hooks/app/useFormatters';
+import { setDraftText, useBudgetStore } from '@/hooks/budget/budgetStore';
+import type { AssignmentEditor } from '@/hooks/budget/useAssignmentEditor';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
+import { parseAssignmentText, splitSign, toggleSign } from '@/lib/domain/budget/assignmentText';
+import type { CategoryBudget } from '@/lib/domain/budget/budgetMonth';
+import type { MinorUnits } from '@/lib/domain/money/money';
+import { toTypedAmount } from '@/lib/domain/money/typedAmount';
+import { getBalanceColor } from './getBalanceColor';
+
+type Props = { category: CategoryBudget; toAssign: MinorUnits; editor: AssignmentEditor };
+
+/** The keypad, under what would be left to assign if the typed amount were saved. */
+export function AssignmentKeypad({ category, toAssign, editor }: Props) {
+  const styles = useStyles();
+  const { amountNotation } = useFormatters();
+  const { text, error } = useBudgetStore((state) => state.draft) ?? {};
+  const { sign, unsignedText } = splitSign(text ?? '');
+  const { assigned, targetAmount } = category;
+  const result = text === undefined ? undefined : parseAssignmentText(text, amountNotation);
+  const typedAmount = result && 'amount' in result ? result.amount : assigned;
+  const nextToAssign = toAssign + assigned - typedAmount;
+  return (
+    <View style={styles.panel}>
+      <View style={styles.toolbar}>
+        <View accessible style={styles.preview}>
+          <FieldError message={error} />
+          {error === undefined && (
+            <ShrinkToFit>
+              <Text variant="caption" color="textMuted">
+                Left to assign
+              </Text>
+              <MoneyText amount={nextToAssign} color={getBalanceColor(nextToAssign)} />
+            </ShrinkToFit>
+          )}
+        </View>
+        {targetAmount !== null && targetAmount !== typedAmount && (
+          <Chip
+            label="Use target"
+            icon="flag-outline"
+            onPress={() => setDraftText(toTypedAmount(targetAmount, amountNotation))}
+          />
+        )}
+        <Chip label="Cancel" onPress={editor.cancelEditing} />
+      </View>
+      <AmountKeypad
+        text={unsignedText}
+        onChangeText={(nextText) => setDraftText(sign + nextText)}
+        onToggleSign={() => setDraftText(toggleSign(text ?? ''))}
+        onNext={() => editor.editCategoryAfter(category.id)}
+        onSubmit={editor.finishEditing}
+        submitLabel="Save"
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: {
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+    borderTopWidth: SIZES.border,
+    borderColor: colors.border,
+  },
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: 2 },
+  preview: { flex: 1, minWidth: '30%' },
+}));

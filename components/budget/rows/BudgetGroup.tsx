@@ -1,0 +1,74 @@
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import type { AnimatedRef } from 'react-native-reanimated';
+import { SortableCategories } from '@/components/categories/SortableCategories';
+import { RowGroup } from '@/components/ui/layout/Card';
+import { Section } from '@/components/ui/layout/SectionHeading';
+import { Text } from '@/components/ui/text/Text';
+import { SIZES, SPACING } from '@/constants/layout';
+import { useFormatters } from '@/hooks/app/useFormatters';
+import type { AssignmentEditor } from '@/hooks/budget/useAssignmentEditor';
+import type { CategoryBudget, GroupBudget } from '@/lib/domain/budget/budgetMonth';
+import { isListedInBudget } from '@/lib/domain/budget/categoryStatus';
+import type { IsoMonth } from '@/lib/domain/dates/months';
+import { CategoryBudgetRow } from './CategoryBudgetRow';
+import { ActivityFigure } from './RowFigures';
+
+type Props = {
+  group: GroupBudget;
+  month: IsoMonth;
+  editor: AssignmentEditor;
+  scrollViewRef: AnimatedRef<ScrollView>;
+  onCoverOverspending: (category: CategoryBudget) => void;
+};
+
+export function BudgetGroup({ group, month, editor, scrollViewRef, onCoverOverspending }: Props) {
+  const { formatMoney } = useFormatters();
+  const categories = group.categories.filter(isListedInBudget);
+  if (categories.length === 0) return null;
+  return (
+    <Section title={group.name} detail={`${formatMoney(group.available)} available`}>
+      <RowGroup>
+        <SortableCategories
+          groupId={group.id}
+          categories={categories}
+          scrollViewRef={scrollViewRef}
+          renderRow={(category, reorderProps) => (
+            <CategoryBudgetRow
+              category={category}
+              month={month}
+              editor={editor}
+              reorderProps={reorderProps}
+              onCoverOverspending={() => onCoverOverspending(category)}
+            />
+          )}
+        />
+        {categories.length > 1 && (
+          <View accessible style={styles.subtotal}>
+            <View style={styles.assigned}>
+              <Text variant="chip" color="textSecondary">
+                Group total
+              </Text>
+              <Text variant="label" color="textMuted" style={styles.amount}>
+                {`${formatMoney(group.assigned)} assigned`}
+              </Text>
+            </View>
+            <ActivityFigure figures={group} />
+          </View>
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  subtotal: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SIZES.rowPaddingHorizontal,
+    paddingVertical: SPACING.md,
+  },
+  assigned: { flexShrink: 1 },
+  amount: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,118 @@
+import { router } from 'expo-router';
+import { use, useEffect, useRef } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReorderProps } from '@/components/categories/SortableList';
+import { getCategoryIconName } from '@/components/ledger/categoryDisplay';
+import { FocusedFieldContext } from '@/components/ui/layout/ContentScrollView';
+import { ProgressBar } from '@/components/ui/layout/ProgressBar';
+import { IconTile } from '@/components/ui/layout/Tiles';
+import { Text } from '@/components/ui/text/Text';
+import { SIZES, SPACING } from '@/constants/layout';
+import { useBudgetStore } from '@/hooks/budget/budgetStore';
+import type { AssignmentEditor } from '@/hooks/budget/useAssignmentEditor';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
+import type { CategoryBudget } from '@/lib/domain/budget/budgetMonth';
+import { getSpendingProgress } from '@/lib/domain/budget/categoryStatus';
+import type { IsoMonth } from '@/lib/domain/dates/months';
+import { AssignedButton, AssignedInput } from './AssignedField';
+import { CategoryStatusLine } from './CategoryStatusLine';
+import { ActivityFigure, AvailableFigure } from './RowFigures';
+
+type Props = {
+  category: CategoryBudget;
+  month: IsoMonth;
+  editor: AssignmentEditor;
+  reorderProps: ReorderProps;
+  onCoverOverspending: () => void;
+};
+
+/** In a narrower window the figures also use the space under the icon. */
+const MIN_INDENTED_WINDOW_WIDTH = 375;
+
+export function CategoryBudgetRow({
+  category,
+  month,
+  editor,
+  reorderProps,
+  onCoverOverspending,
+}: Props) {
+  const styles = useStyles();
+  const isIndented = useWindowDimensions().width >= MIN_INDENTED_WINDOW_WIDTH;
+  const { id: categoryId, name, icon } = category;
+  const isEdited = useBudgetStore(({ draft }) => draft?.categoryId === categoryId);
+  const rowRef = useRef<View>(null);
+  const revealField = use(FocusedFieldContext);
+  useEffect(() => {
+    if (!isEdited) return;
+    revealField?.(rowRef.current);
+    return () => revealField?.(null);
+  }, [isEdited, revealField]);
+
+  return (
+    <View ref={rowRef} collapsable={false} style={styles.row}>
+      {/* It lies behind the content, because a pressable cannot contain the row's other buttons. */}
+      <Pressable
+        role="button"
+        aria-label={`${name} details`}
+        onPress={() =>
+          router.navigate({ pathname: '/category-detail', params: { categoryId, month } })
+        }
+        style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
+        {...reorderProps}
+      />
+      <View accessible style={styles.header}>
+        <IconTile icon={getCategoryIconName(icon)} />
+        <View style={styles.headerColumn}>
+          <View style={styles.titleLine}>
+            <Text variant="row" numberOfLines={2} style={styles.name}>
+              {name}
+            </Text>
+            <AvailableFigure figures={category} />
+          </View>
+          <ProgressBar {...getSpendingProgress(category)} />
+        </View>
+      </View>
+      <View style={[styles.details, isIndented && styles.indentedDetails]}>
+        <View style={styles.figureLine}>
+          {isEdited ? (
+            <AssignedInput
+              category={category}
+              onSubmit={() => editor.editCategoryAfter(categoryId)}
+            />
+          ) : (
+            <AssignedButton category={category} onPress={() => editor.editCategory(categoryId)} />
+          )}
+          <ActivityFigure figures={category} />
+        </View>
+        <CategoryStatusLine category={category} onCoverOverspending={onCoverOverspending} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    paddingHorizontal: SIZES.rowPaddingHorizontal,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
+  pressed: { backgroundColor: colors.pressedOverlay },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.md,
+    pointerEvents: 'none',
+  },
+  headerColumn: { flex: 1, gap: SPACING.sm, paddingTop: 2, paddingBottom: 6 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: 2 },
+  name: { flexGrow: 1, flexShrink: 1 },
+  details: { pointerEvents: 'box-none' },
+  indentedDetails: { marginLeft: SIZES.iconTile + SPACING.md },
+  figureLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+}));

@@ -1,0 +1,29 @@
+import { RowGroup } from '@/components/ui/layout/Card';
+import { Row } from '@/components/ui/layout/Row';
+import { IconTile } from '@/components/ui/layout/Tiles';
+import { Text } from '@/components/ui/text/Text';
+import type { BudgetMonth } from '@/lib/domain/budget/budgetMonth';
+import { formatCount } from '@/lib/domain/formatCount';
+import { openMonthActivity } from '../openMonthActivity';
+import { ActivityFigure } from './RowFigures';
+
+type Props = { budget: BudgetMonth };
+
+export function UncategorizedRow({ budget: { month, uncategorized } }: Props) {
+  if (uncategorized.transactionCount === 0) return null;
+  return (
+    <RowGroup>
+      <Row
+        title="Uncategorized"
+        subtitle={
+          <Text variant="label" color="warning">
+            {formatCount(uncategorized.transactionCount, 'transaction')}
+          </Text>
+        }
+        leading={<IconTile icon="help-outline" tone="warning" />}
+        trailing={<ActivityFigure figures={uncategorized} />}
+        onPress={() => openMonthActivity('Uncategorized', 'uncategorized', month)}
+      />
+    </RowGroup>
+  );
+}

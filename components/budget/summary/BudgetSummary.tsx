@@ -1,0 +1,64 @@
+import { Chip } from '@/components/ui/controls/Chip';
+import { SummaryCard, type Statistic } from '@/components/ui/layout/SummaryCard';
+import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
+import { useFormatters } from '@/hooks/app/useFormatters';
+import { getTotalSpent, type BudgetMonth } from '@/lib/domain/budget/budgetMonth';
+import { usesPercentages, type BudgetMethod } from '@/lib/domain/ledger/settings';
+import { getBalanceColor } from '../getBalanceColor';
+import { openMonthActivity } from '../openMonthActivity';
+import { GroupTargets } from './GroupTargets';
+import { SpendingPace } from './SpendingPace';
+import { SummaryBadges } from './SummaryBadges';
+
+type Props = { budget: BudgetMonth; onShowCalculation: () => void; onAutoAssign: () => void };
+
+function getMainFigure({ totals, toAssign, income }: BudgetMonth, method: BudgetMethod) {
+  if (usesPercentages(method)) return { label: 'Income', amount: income };
+  if (method === 'zeroBased')
+    return { label: 'To assign', amount: toAssign, amountColor: getBalanceColor(toAssign) };
+  const { available } = totals;
+  return { label: 'Total available', amount: available, amountColor: getBalanceColor(available) };
+}
+
+export function BudgetSummary({ budget, onShowCalculation, onAutoAssign }: Props) {
+  const { method } = useAppEnvironment().settings;
+  const { formatMoney } = useFormatters();
+  const incomeStatistic: Statistic = {
+    label: 'Income',
+    value: formatMoney(budget.income),
+    onPress: () => openMonthActivity('Income', 'income', budget.month),
+  };
+  const toAssignStatistic: Statistic = {
+    label: 'To assign',
+    value: formatMoney(budget.toAssign),
+    color: budget.toAssign < 0 ? 'negative' : 'text',
+    onPress: onShowCalculation,
+  };
+  return (
+    <SummaryCard
+      {...getMainFigure(budget, method)}
+      onPressAmount={onShowCalculation}
+      action={<Chip label="Auto-assign" icon="flash" isEmphasized onPress={onAutoAssign} />}
+      statistics={[
+        method === 'zeroBased' ? incomeStatistic : toAssignStatistic,
+        {
+          label: 'Assigned',
+          value: formatMoney(budget.totals.assigned),
+          onPress: onShowCalculation,
+        },
+        {
+          label: 'Spent',
+          value: formatMoney(getTotalSpent(budget)),
+          onPress: () => openMonthActivity('Spent', 'spending', budget.month),
+        },
+      ]}
+    >
+      <SummaryBadges budget={budget} />
+      {usesPercentages(method) ? (
+        <GroupTargets budget={budget} />
+      ) : (
+        <SpendingPace budget={budget} />
+      )}
+    </SummaryCard>
+  );
+}

@@ -1,0 +1,39 @@
+import { useServiceMutation } from '@/hooks/app/useServiceMutation';
+import { playHaptic } from '@/hooks/ui/haptics';
+import { showToast } from '@/hooks/ui/toastStore';
+import type { AssignmentResult } from '@/lib/domain/budget/assignment';
+import { assignAmounts, moveMoney } from '@/lib/services/budget/assignAmounts';
+import { startBudgetingFrom } from '@/lib/services/budget/startBudgeting';
+import { setStartingBalanceBudgeted } from '@/lib/services/budget/startingBalances';
+
+export function useAssignAmounts() {
+  return useServiceMutation(assignAmounts);
+}
+
+export function useMoveMoney() {
+  return useServiceMutation(moveMoney);
+}
+
+export function useStartBudgeting() {
+  return useServiceMutation(startBudgetingFrom);
+}
+
+export function useSetStartingBalanceBudgeted() {
+  return useServiceMutation(setStartingBalanceBudgeted);
+}
+
+/** Returns the function that reports a change of assignments in a toast that can undo it. */
+export function useAssignmentToast() {
+  const { mutate: restoreAssignments } = useAssignAmounts();
+  return function showAssignmentToast(result: AssignmentResult, message: string) {
+    if (result.status === 'tooLarge') {
+      showToast({ message: 'That’s too much to assign, so nothing changed.', isError: true });
+      return;
+    }
+    const undoChange = () => {
+      playHaptic('undo');
+      restoreAssignments(result.previousAssignments);
+    };
+    showToast({ message, action: { label: 'Undo', onPress: undoChange } });
+  };
+}

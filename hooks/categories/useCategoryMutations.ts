@@ -1,0 +1,20 @@
+import { useServiceMutation } from '@/hooks/app/useServiceMutation';
+import { deleteCategory, mergeCategory } from '@/lib/services/categories/deleteCategory';
+import { reorderCategories } from '@/lib/services/categories/reorderCategories';
+import { saveGroupLayout } from '@/lib/services/categories/saveGroupLayout';
+
+export function useDeleteCategory() {
+  return useServiceMutation(deleteCategory);
+}
+
+export function useMergeCategory() {
+  return useServiceMutation(mergeCategory);
+}
+
+export function useReorderCategories() {
+  return useServiceMutation(reorderCategories);
+}
+
+export function useSaveGroupLayout() {
+  return useServiceMutation(saveGroupLayout);
+}
