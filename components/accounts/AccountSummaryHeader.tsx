@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { describeWarning } from '@/components/alerts/LowBalanceBadge';
 import { Chip } from '@/components/ui/controls/Chip';
-import { ChipGroup } from '@/components/ui/controls/ChipRow';
+import { ChipRow } from '@/components/ui/controls/ChipRow';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { isOverdrawn } from '@/lib/domain/accounts/accountDetails';
@@ -14,8 +13,7 @@ import { NextItemsSection } from './NextItemsSection';
 type Props = { summary: AccountSummary };
 
 export function AccountSummaryHeader({ summary: { account, history, nextItems } }: Props) {
-  const formatters = useFormatters();
-  const { formatSignedMoney } = formatters;
+  const { formatSignedMoney } = useFormatters();
 
   function openRoute(pathname: '/account' | '/reconcile' | '/forecast') {
     router.navigate({ pathname, params: { accountId: account.id } });
@@ -29,38 +27,32 @@ export function AccountSummaryHeader({ summary: { account, history, nextItems } 
         isOverdrawn={isOverdrawn(account)}
         monthEndBalance={account.monthEndBalance}
         history={history}
+        warning={account.warning}
         statistics={[
           { label: `In, ${HISTORY_DAY_COUNT} days`, value: formatSignedMoney(history.inflow) },
           { label: `Out, ${HISTORY_DAY_COUNT} days`, value: formatSignedMoney(history.outflow) },
         ]}
       />
-      <ChipGroup>
+      <ChipRow>
+        <Chip label="Edit account" icon="create-outline" onPress={() => openRoute('/account')} />
         <Chip
           label="Check against my bank"
-          icon="git-compare-outline"
+          icon="checkmark-done-outline"
           onPress={() => openRoute('/reconcile')}
         />
-        <Chip
-          label="Edit"
-          accessibilityLabel="Edit account"
-          icon="create-outline"
-          onPress={() => openRoute('/account')}
-        />
-        {account.warning && (
+        {!account.archived && (
           <Chip
-            label={describeWarning(account.warning, formatters)}
-            icon="warning"
-            trailingIcon="chevron-forward"
-            tone={account.warning.kind === 'current' ? 'negative' : 'warning'}
+            label="See forecast"
+            icon="trending-up-outline"
             onPress={() => openRoute('/forecast')}
           />
         )}
-      </ChipGroup>
+      </ChipRow>
       {nextItems.length > 0 && <NextItemsSection items={nextItems} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.xs, paddingTop: SPACING.xs },
+  header: { gap: SPACING.sm, paddingTop: SPACING.xs },
 });

@@ -12,8 +12,7 @@ import { useAccountsOverview } from '@/hooks/accounts/useAccountQueries';
 import { useSetAmountsHidden } from '@/hooks/accounts/useDisplayPreferences';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useFormatters } from '@/hooks/app/useFormatters';
-import { hasAccounts, type AccountsOverview } from '@/lib/domain/accounts/accountsOverview';
-import { negateAmount } from '@/lib/domain/money/money';
+import type { AccountsOverview } from '@/lib/domain/accounts/accountsOverview';
 import { AccountSections } from './AccountSections';
 import { BackupReminder } from './BackupReminder';
 import { BalanceCard } from './BalanceCard';
@@ -35,29 +34,45 @@ function EmptyAccounts() {
     <EmptyState
       icon="wallet-outline"
       title="Start with an account"
-      message="Checking, savings, a credit card or cash. All it takes is a name and today’s balance."
+      message="Add checking, savings, a credit card or cash, with today’s balance."
     >
       <Button label="Add your first account" onPress={() => router.navigate('/account')} />
     </EmptyState>
   );
 }
 
-function Overview({ overview }: { overview: AccountsOverview }) {
+function NetBalanceCard({ overview }: { overview: AccountsOverview }) {
   const { formatMoney } = useFormatters();
   const { cash, credit, netBalance, monthEndBalance, history } = overview;
   return (
+    <BalanceCard
+      label="Net balance"
+      balance={netBalance}
+      isOverdrawn={netBalance < 0}
+      monthEndBalance={monthEndBalance}
+      history={history}
+      statistics={[
+        { label: 'Cash', value: formatMoney(cash.balance) },
+        {
+          label: credit.balance > 0 ? 'Overpaid' : 'Owed',
+          value: formatMoney(Math.abs(credit.balance)),
+        },
+      ]}
+    />
+  );
+}
+
+function Overview({ overview }: { overview: AccountsOverview }) {
+  const { cash, credit, archived } = overview;
+  if (cash.accounts.length + credit.accounts.length === 0)
+    return archived.accounts.length === 0 ? (
+      <EmptyAccounts />
+    ) : (
+      <AccountSections overview={overview} />
+    );
+  return (
     <>
-      <BalanceCard
-        label="Net balance"
-        balance={netBalance}
-        isOverdrawn={netBalance < 0}
-        monthEndBalance={monthEndBalance}
-        history={history}
-        statistics={[
-          { label: 'Cash', value: formatMoney(cash.balance) },
-          { label: 'Owed', value: formatMoney(negateAmount(credit.balance)) },
-        ]}
-      />
+      <NetBalanceCard overview={overview} />
       <BackupReminder />
       <AccountSections overview={overview} />
       <ChipGroup>
@@ -89,9 +104,7 @@ export function AccountsScreen() {
     >
       <ContentScrollView bottomPadding={ADD_BUTTON_CLEARANCE}>
         <QueryBoundary query={overviewQuery}>
-          {(overview) =>
-            hasAccounts(overview) ? <Overview overview={overview} /> : <EmptyAccounts />
-          }
+          {(overview) => <Overview overview={overview} />}
         </QueryBoundary>
       </ContentScrollView>
     </TabScreen>

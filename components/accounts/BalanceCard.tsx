@@ -1,9 +1,11 @@
+import { LowBalanceBadge } from '@/components/alerts/LowBalanceBadge';
 import { Sparkline } from '@/components/charts/Sparkline';
 import { SummaryCard, type Statistic } from '@/components/ui/layout/SummaryCard';
 import { Text } from '@/components/ui/text/Text';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { HISTORY_DAY_COUNT, type BalanceHistory } from '@/lib/domain/accounts/balanceHistory';
+import type { BalanceWarning } from '@/lib/domain/alerts/balanceWarning';
 import { getMonth } from '@/lib/domain/dates/months';
 import type { MinorUnits } from '@/lib/domain/money/money';
 
@@ -13,6 +15,7 @@ type Props = {
   isOverdrawn: boolean;
   monthEndBalance: MinorUnits;
   history: BalanceHistory;
+  warning?: BalanceWarning | null;
   /** Shown before the month-end balance. */
   statistics: readonly [Statistic, Statistic];
 };
@@ -23,6 +26,7 @@ export function BalanceCard({
   isOverdrawn,
   monthEndBalance,
   history,
+  warning,
   statistics,
 }: Props) {
   const { today } = useAppEnvironment();
@@ -35,7 +39,7 @@ export function BalanceCard({
       amountColor={isOverdrawn ? 'negative' : undefined}
       labelAccessory={
         <Text variant="label" color={change > 0 ? 'positive' : 'textMuted'}>
-          {`${formatSignedMoney(change)} · ${HISTORY_DAY_COUNT} days`}
+          {`${change === 0 ? 'No change' : formatSignedMoney(change)} · ${HISTORY_DAY_COUNT} days`}
         </Text>
       }
       statistics={[
@@ -46,6 +50,7 @@ export function BalanceCard({
         },
       ]}
     >
+      {warning && <LowBalanceBadge warning={warning} />}
       <Sparkline
         values={history.balances}
         accessibilityLabel={`${label} over ${HISTORY_DAY_COUNT} days, from ${formatMoney(history.balances[0])} to ${formatMoney(balance)}`}

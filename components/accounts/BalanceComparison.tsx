@@ -15,7 +15,7 @@ type Props = {
 
 function DifferenceRow({ account, bankBalance }: Props) {
   if (bankBalance === undefined)
-    return <Row icon="git-compare-outline" title="Difference" subtitle="Appears as you type" />;
+    return <Row icon="calculator-outline" title="Difference" subtitle="Appears as you type" />;
   if (bankBalance === account.balance)
     return (
       <Row
@@ -27,7 +27,7 @@ function DifferenceRow({ account, bankBalance }: Props) {
   const difference = convertStatementSign(bankBalance - account.balance, account.type);
   return (
     <Row
-      leading={<IconTile icon="git-compare-outline" tone="warning" />}
+      leading={<IconTile icon="calculator-outline" tone="warning" />}
       title="Difference"
       subtitle={difference > 0 ? 'Bank shows more' : 'Bank shows less'}
       trailing={<MoneyText amount={difference} isSigned color="warning" />}

@@ -1,12 +1,15 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
+import { getCategoryDisplay } from '@/components/ledger/categoryDisplay';
 import { FREQUENCY_LABELS } from '@/components/recurring/frequencyDisplay';
+import { openRuleSheet } from '@/components/recurring/ruleDisplay';
 import { Chip } from '@/components/ui/controls/Chip';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Row';
 import { Section } from '@/components/ui/layout/SectionHeading';
 import { DateTile } from '@/components/ui/layout/Tiles';
 import { MoneyText } from '@/components/ui/text/MoneyText';
+import { useCategories } from '@/hooks/ledger/useLedgerLists';
+import { toCategoryChoice } from '@/lib/domain/ledger/categoryChoice';
 import type { ScheduledItem } from '@/lib/domain/recurring/scheduledItems';
 
 type Props = { items: readonly ScheduledItem[] };
@@ -15,6 +18,7 @@ type Props = { items: readonly ScheduledItem[] };
 const COLLAPSED_ITEM_COUNT = 2;
 
 export function NextItemsSection({ items }: Props) {
+  const { data: categories = [] } = useCategories();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleItems = isExpanded ? items : items.slice(0, COLLAPSED_ITEM_COUNT);
   return (
@@ -35,7 +39,7 @@ export function NextItemsSection({ items }: Props) {
           <Row
             key={rule.id}
             leading={<DateTile date={date} />}
-            title={rule.payee || (rule.kind === 'transfer' ? 'Transfer' : 'No payee')}
+            title={rule.payee || getCategoryDisplay(toCategoryChoice(rule), categories).label}
             subtitle={FREQUENCY_LABELS[rule.frequency]}
             trailing={
               <MoneyText
@@ -44,7 +48,7 @@ export function NextItemsSection({ items }: Props) {
                 color={rule.kind === 'transfer' ? 'text' : undefined}
               />
             }
-            onPress={() => router.navigate({ pathname: '/rule', params: { ruleId: rule.id } })}
+            onPress={() => openRuleSheet(rule.id)}
           />
         ))}
       </RowGroup>

@@ -2,7 +2,8 @@ import type { AccountUsage } from '@/lib/domain/accounts/accountDetails';
 import { formatCount } from '@/lib/domain/formatCount';
 
 export function describeArchiving({ ruleCount }: AccountUsage): string {
-  const effect = 'It leaves your net balance and pickers. Its transactions stay in your history.';
+  const effect =
+    'It no longer counts in your net balance. Its history stays, and you can unarchive it later.';
   if (ruleCount === 0) return effect;
   return `${effect} This also pauses ${formatCount(ruleCount, 'recurring item')}.`;
 }

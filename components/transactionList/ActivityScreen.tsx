@@ -65,26 +65,23 @@ export function ActivityScreen({ title, filter }: Props) {
       onBack={closeScreen}
     >
       <QueryBoundary query={totalsQuery}>
-        {(totals) => (
-          <TransactionList
-            filter={filter}
-            selection={selection}
-            header={
-              totals.transactionCount > 0 ? (
-                <TotalCard filter={filter} totals={totals} />
-              ) : undefined
-            }
-            emptyState={
-              <EmptyState
-                icon="receipt-outline"
-                title="No transactions"
-                message="Nothing counts toward this figure in this period."
-              >
-                <Button label="Go back" variant="secondary" onPress={closeScreen} />
-              </EmptyState>
-            }
-          />
-        )}
+        {(totals) =>
+          totals.transactionCount === 0 ? (
+            <EmptyState
+              icon="receipt-outline"
+              title="No transactions"
+              message="There’s nothing here for this period."
+            >
+              <Button label="Go back" variant="secondary" onPress={closeScreen} />
+            </EmptyState>
+          ) : (
+            <TransactionList
+              filter={filter}
+              selection={selection}
+              header={<TotalCard filter={filter} totals={totals} />}
+            />
+          )
+        }
       </QueryBoundary>
       {selection.isSelecting && <SelectionBar selection={selection} />}
     </StackScreen>

@@ -21,11 +21,13 @@ export function EmptyTransactions({ filter, onClearFilter }: Props) {
           label="Add a transaction"
           onPress={() => router.navigate({ pathname: '/quick-entry', params: { accountId } })}
         />
-        <Button
-          label="Import a CSV file"
-          variant="secondary"
-          onPress={() => router.navigate({ pathname: '/import', params: { accountId } })}
-        />
+        {accountId === undefined && (
+          <Button
+            label="Import a CSV file"
+            variant="secondary"
+            onPress={() => router.navigate('/import')}
+          />
+        )}
       </EmptyState>
     );
 

@@ -1,4 +1,5 @@
 import { memo, useLayoutEffect, useRef } from 'react';
+import { Keyboard } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import type { Category } from '@/lib/domain/ledger/category';
@@ -57,12 +58,14 @@ export const SwipeableTransactionRow = memo(function SwipeableTransactionRow({
 
   function handlePress() {
     if (isOpen) return; // Swipeable closes the row on this tap.
+    Keyboard.dismiss();
     if (isSelecting) onToggleSelection(id);
     else if (isUncategorized(transaction)) onCategorize(transaction);
     else onEdit(id);
   }
 
   function runAction(actionName: string) {
+    Keyboard.dismiss(); // The search keyboard would cover the undo toast and the selection bar.
     onClose(id);
     if (actionName === 'edit') onEdit(id);
     if (actionName === 'delete') onDelete([id]);

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/controls/Button';
 import { RowGroupItem } from '@/components/ui/layout/Card';
 import { SectionHeading } from '@/components/ui/layout/SectionHeading';
@@ -22,8 +22,8 @@ import { SwipeableTransactionRow } from './SwipeableTransactionRow';
 type Props = {
   filter: TransactionFilter;
   selection: TransactionSelection;
-  header: ReactElement | undefined;
-  emptyState: ReactElement;
+  header?: ReactElement;
+  emptyState?: ReactElement;
 };
 
 function openEditor(transactionId: string) {
@@ -49,11 +49,6 @@ function PagedList({
 
   const closeRow = useCallback((transactionId: string) => {
     setOpenRowId((rowId) => (rowId === transactionId ? undefined : rowId));
-  }, []);
-
-  const categorizeRow = useCallback((transaction: ListedTransaction) => {
-    Keyboard.dismiss();
-    setCategorizingRow(transaction);
   }, []);
 
   function editCategorizingRow(transactionId: string) {
@@ -83,7 +78,7 @@ function PagedList({
           onOpen={setOpenRowId}
           onClose={closeRow}
           onEdit={openEditor}
-          onCategorize={categorizeRow}
+          onCategorize={setCategorizingRow}
           onDelete={deleteTransactions}
           onToggleSelection={toggleSelection}
         />

@@ -73,18 +73,15 @@ export function TransactionRow({
           )
         }
         subtitle={
-          <>
-            <Text variant="label" color={detailColor} numberOfLines={1}>
-              {prompt && (
-                <Text variant="label" color="warning">
-                  {prompt}
-                </Text>
-              )}
-              {prompt && details.length > 0 && DETAIL_SEPARATOR}
-              {details.join(DETAIL_SEPARATOR)}
-            </Text>
-            {isUpcoming && <Badge label="Upcoming" icon="time-outline" />}
-          </>
+          <Text variant="label" color={detailColor} numberOfLines={1}>
+            {prompt && (
+              <Text variant="label" color="warning">
+                {prompt}
+              </Text>
+            )}
+            {prompt && details.length > 0 && DETAIL_SEPARATOR}
+            {details.join(DETAIL_SEPARATOR)}
+          </Text>
         }
         trailing={
           <>
@@ -100,6 +97,11 @@ export function TransactionRow({
               <Text variant="label" color={detailColor}>
                 {splitTotalText}
               </Text>
+            )}
+            {isUpcoming && (
+              <View>
+                <Badge label="Upcoming" />
+              </View>
             )}
           </>
         }

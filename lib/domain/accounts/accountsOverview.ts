@@ -18,7 +18,3 @@ export type AccountsOverview = {
 export function buildAccountGroup(accounts: ProjectedAccount[]): AccountGroup {
   return { accounts, balance: sumAmounts(accounts.map(({ balance }) => balance)) };
 }
-
-export function hasAccounts({ cash, credit, archived }: AccountsOverview): boolean {
-  return [cash, credit, archived].some(({ accounts }) => accounts.length > 0);
-}
