@@ -3,11 +3,10 @@ export const IMPORT_TABLES = `
     id            TEXT    PRIMARY KEY,
     name          TEXT    NOT NULL CHECK (length(trim(name)) BETWEEN 1 AND 40),
     account_id    TEXT    REFERENCES accounts (id) ON DELETE SET NULL,
-    -- A JSON array with one name per column, for editing the mapping without a file.
-    column_names  TEXT    NOT NULL CHECK (json_type(column_names) = 'array'),
     encoding      TEXT    NOT NULL,
-    layout_key    TEXT    NOT NULL,
     has_header    INTEGER NOT NULL CHECK (has_header IN (0, 1)),
+    header_names  TEXT    NOT NULL CHECK (json_type(header_names) = 'array'),
+    column_count  INTEGER NOT NULL,
     date_col      INTEGER NOT NULL,
     date_format   TEXT    NOT NULL CHECK (date_format IN ('DMY', 'MDY', 'YMD')),
     amount_col    INTEGER,
