@@ -3,9 +3,11 @@ const preset = require('jest-expo/jest-preset');
 const transformIgnorePatterns = preset.transformIgnorePatterns.map((pattern) =>
   pattern.replace('(?!(', '(?!(@shopify|@exodus/bytes|d3-|internmap|'),
 );
+// The d3 packages ship only .mjs files, which the preset does not transform.
+const transform = { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] };
 const nodeProject = {
   moduleNameMapper: preset.moduleNameMapper,
-  transform: preset.transform,
+  transform,
   transformIgnorePatterns,
 };
 
@@ -27,11 +29,13 @@ module.exports = {
       preset: 'jest-expo',
       resolver: 'react-native-worklets/jest/resolver',
       setupFiles: [
+        'react-native-gesture-handler/jestSetup',
         '@shopify/flash-list/jestSetup',
         '@shopify/react-native-skia/jestSetup',
         '<rootDir>/test/setUpNativeMocks.ts',
       ],
       setupFilesAfterEnv: ['<rootDir>/test/setUpRouteTests.ts'],
+      transform,
       transformIgnorePatterns,
     },
   ],

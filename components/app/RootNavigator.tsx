@@ -17,10 +17,20 @@ import { useThemeName } from '@/hooks/ui/useTheme';
 const LEDGER_ROUTE_NAMES = [
   '(tabs)',
   '(sheets)/account',
+  '(sheets)/category',
+  '(sheets)/groups',
+  '(sheets)/method',
   '(sheets)/premium',
   '(sheets)/quick-entry',
   '(sheets)/reconcile',
+  '(sheets)/rule',
   'activity',
+  'banks',
+  'categories',
+  'category-detail',
+  'import',
+  'import-history',
+  'spending',
 ];
 
 const SCREEN_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
@@ -48,7 +58,6 @@ export function RootNavigator() {
   return (
     <ThemeProvider value={NAVIGATION_THEMES[useThemeName()]}>
       <AppLock>
-        {' '}
         <Stack
           screenOptions={({ route }) =>
             route.name.startsWith('(sheets)/') ? SHEET_OPTIONS : SCREEN_OPTIONS

@@ -1,10 +1,12 @@
-import { View } from 'react-native';
+import { use, useEffect, useState } from 'react';
+import { View, type LayoutRectangle } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { playHaptic } from '@/hooks/ui/haptics';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { Icon, type IconName } from '../text/Icon';
 import { Text } from '../text/Text';
+import { SelectedChipContext } from './ChipRow';
 import { ScalePressable } from './ScalePressable';
 
 type Props = {
@@ -37,6 +39,12 @@ export function Chip({
   const isInverted = isSelected || isEmphasized;
   const color = isInverted ? 'textInverted' : (tone ?? 'text');
 
+  const centerChip = use(SelectedChipContext);
+  const [layout, setLayout] = useState<LayoutRectangle>();
+  useEffect(() => {
+    if (isSelected && layout) centerChip?.(layout);
+  }, [centerChip, isSelected, layout]);
+
   function handlePress() {
     if (isChoice) playHaptic('selection');
     onPress();
@@ -49,6 +57,7 @@ export function Chip({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={handlePress}
+      onLayout={isChoice ? ({ nativeEvent }) => setLayout(nativeEvent.layout) : undefined}
       style={styles.touchTarget}
     >
       <View style={[styles.chip, isInverted && styles.inverted]}>

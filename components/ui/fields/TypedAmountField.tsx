@@ -4,6 +4,11 @@ import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { MINUS_SIGN } from '@/lib/domain/money/moneyFormatter';
+import {
+  parseTypedAmount,
+  toTypedAmount,
+  type AmountNotation,
+} from '@/lib/domain/money/typedAmount';
 import { ShrinkToFit } from '../text/ShrinkToFit';
 import { Text } from '../text/Text';
 import { KeypadInput, type KeypadInputProps } from './KeypadInput';
@@ -22,6 +27,11 @@ function getAmountColor(text: string, isPositive: boolean | undefined): ColorNam
   return isPositive ? 'positive' : 'text';
 }
 
+function padDecimals(text: string, amountNotation: AmountNotation): string {
+  const result = parseTypedAmount(text || '0', amountNotation);
+  return 'amount' in result ? toTypedAmount(result.amount, amountNotation) : text;
+}
+
 /** The amount that an AmountKeypad edits, with its currency symbol and digit grouping. */
 export function TypedAmountField({
   isPositive,
@@ -30,17 +40,20 @@ export function TypedAmountField({
   ...inputProps
 }: Props) {
   const styles = useStyles();
-  const { formatTypedMoney } = useFormatters();
+  const { formatTypedMoney, amountNotation } = useFormatters();
   const isLarge = size === 'large';
+  const { text } = inputProps;
+  // Rows show every decimal unless they are being typed in, so that their column aligns.
+  const displayedText = isLarge || isActive ? text : padDecimals(text, amountNotation);
   const sign = isPositive ? '+' : MINUS_SIGN;
   const amount = (
     <View style={styles.line}>
       <Text
         variant={isLarge ? 'typedAmount' : 'row'}
-        color={getAmountColor(inputProps.text, isPositive)}
+        color={getAmountColor(text, isPositive)}
         style={styles.digits}
       >
-        {(isPositive === undefined ? '' : sign) + formatTypedMoney(inputProps.text)}
+        {(isPositive === undefined ? '' : sign) + formatTypedMoney(displayedText)}
       </Text>
       <View style={[styles.caret, isLarge && styles.largeCaret, !isActive && styles.hidden]} />
     </View>

@@ -34,7 +34,7 @@ export function Overlay({ onDismiss, children }: Props) {
       >
         {children}
       </KeyboardAvoidingView>
-      <ToastHost style={[styles.toasts, { top: topOffset }]} />
+      <ToastHost omitsEarlierToasts style={[styles.toasts, { top: topOffset }]} />
     </View>
   );
 }

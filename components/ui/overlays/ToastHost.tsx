@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useId } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
@@ -10,7 +10,11 @@ import { ScalePressable } from '../controls/ScalePressable';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 
-type Props = { style?: StyleProp<ViewStyle> };
+type Props = {
+  style?: StyleProp<ViewStyle>;
+  /** Omits the toasts that were already showing when this host mounted. */
+  omitsEarlierToasts?: boolean;
+};
 
 function ToastCard({ toast }: { toast: Toast }) {
   const styles = useStyles();
@@ -39,11 +43,13 @@ function ToastCard({ toast }: { toast: Toast }) {
 }
 
 /** Every screen, sheet and dialog has a host. Only the topmost one shows the toasts. */
-export function ToastHost({ style }: Props) {
+export function ToastHost({ style, omitsEarlierToasts = false }: Props) {
   const styles = useStyles();
   const hostId = useId();
   const isFocused = useIsFocused();
-  const toasts = useToastStore((state) => state.toasts);
+  const allToasts = useToastStore((state) => state.toasts);
+  const [omittedToasts] = useState(omitsEarlierToasts ? allToasts : []);
+  const toasts = allToasts.filter((toast) => !omittedToasts.includes(toast));
   const isTopmost = useToastStore((state) => state.hostIds.at(-1) === hostId);
   useEffect(() => (isFocused ? registerToastHost(hostId) : undefined), [hostId, isFocused]);
 
