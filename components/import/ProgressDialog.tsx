@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/controls/Button';
+import { ProgressBar } from '@/components/ui/layout/ProgressBar';
+import { Dialog } from '@/components/ui/overlays/Dialog';
+import { Text } from '@/components/ui/text/Text';
+import { SPACING } from '@/constants/layout';
+
+type Props = { title: string; ratio: number; onCancel: () => void };
+
+export function ProgressDialog({ title, ratio, onCancel }: Props) {
+  const percent = Math.round(ratio * 100);
+  return (
+    <Dialog label={title} onClose={onCancel}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={title}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={styles.progress}
+      >
+        <View style={styles.titleLine}>
+          <Text variant="button" style={styles.title}>
+            {title}
+          </Text>
+          <Text variant="row" color="textSecondary" style={styles.percent}>
+            {percent}%
+          </Text>
+        </View>
+        <ProgressBar ratio={ratio} tone="positive" isLarge />
+        <Text variant="label" color="textMuted">
+          If you cancel, nothing changes.
+        </Text>
+      </View>
+      <Button label="Cancel" variant="secondary" onPress={onCancel} />
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: SPACING.md, padding: SPACING.sm },
+  titleLine: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
+  title: { flexShrink: 1 },
+  percent: { fontVariant: ['tabular-nums'] },
+});

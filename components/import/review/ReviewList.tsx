@@ -1,0 +1,98 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { listCategoryOptions } from '@/components/ledger/categoryDisplay';
+import { Chip } from '@/components/ui/controls/Chip';
+import { OptionSheet } from '@/components/ui/fields/Select';
+import { RowGroupItem } from '@/components/ui/layout/Card';
+import { SectionHeading } from '@/components/ui/layout/SectionHeading';
+import { SPACING } from '@/constants/layout';
+import type { ImportFlow } from '@/hooks/import/useImportFlow';
+import { useCategories } from '@/hooks/ledger/useLedgerLists';
+import { setNewRowsSelected, setRowCategory } from '@/lib/domain/import/reviewEdits';
+import type { ReviewRow } from '@/lib/domain/import/reviewRows';
+import { isReviewRow, listReviewItems, type ReviewItem, type ReviewSection } from './reviewItems';
+import { ReviewRowItem } from './ReviewRowItem';
+import { getRowTitle } from './rowText';
+
+type Props = { rows: readonly ReviewRow[]; header: ReactElement; onEdit: ImportFlow['editReview'] };
+
+const SECTION_TITLES: Record<ReviewSection['name'], string> = {
+  matches: 'Already in your ledger',
+  new: 'New',
+  duplicates: 'Already imported',
+};
+
+function ReviewHeading({ section, onEdit }: { section: ReviewSection } & Pick<Props, 'onEdit'>) {
+  const { name, rows } = section;
+  const hasSelection = rows.some(({ action, match }) => action === 'import' && !match);
+  return (
+    <View style={styles.heading}>
+      <SectionHeading
+        title={`${SECTION_TITLES[name]} · ${rows.length}`}
+        actions={
+          name === 'new' &&
+          rows.length > 1 && (
+            <Chip
+              label={hasSelection ? 'Uncheck all' : 'Check all'}
+              onPress={() => onEdit((review) => setNewRowsSelected(review, !hasSelection))}
+            />
+          )
+        }
+      />
+    </View>
+  );
+}
+
+export function ReviewList({ rows, header, onEdit }: Props) {
+  const { data: categories = [] } = useCategories();
+  const [editedRow, setEditedRow] = useState<ReviewRow>();
+  const items = useMemo(() => listReviewItems(rows), [rows]);
+
+  function renderItem({ item, index }: ListRenderItemInfo<ReviewItem>) {
+    if (!isReviewRow(item)) return <ReviewHeading section={item} onEdit={onEdit} />;
+    return (
+      <RowGroupItem
+        isFirst={!isReviewRow(items[index - 1])}
+        isLast={!isReviewRow(items[index + 1])}
+      >
+        <ReviewRowItem
+          row={item}
+          categories={categories}
+          onEdit={onEdit}
+          onPressCategory={setEditedRow}
+        />
+      </RowGroupItem>
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => (isReviewRow(item) ? String(item.bankRow.lineNumber) : item.name)}
+        getItemType={(item) => (isReviewRow(item) ? 'row' : 'heading')}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={header}
+      />
+      {editedRow && (
+        <OptionSheet
+          title={getRowTitle(editedRow)}
+          options={listCategoryOptions(categories)}
+          value={editedRow.isTransferLinked ? 'transfer' : editedRow.categoryChoice}
+          onChange={(choice) =>
+            onEdit((review) => setRowCategory(review, editedRow.bankRow.lineNumber, choice))
+          }
+          onClose={() => setEditedRow(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  heading: { paddingTop: SPACING.md },
+});

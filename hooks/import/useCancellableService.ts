@@ -1,0 +1,57 @@
+import { useEffect, useRef, useState } from 'react';
+import { useServiceMutation } from '@/hooks/app/useServiceMutation';
+import type { Dependencies } from '@/lib/services/dependencies';
+import type { TaskControl } from '@/lib/services/import/scheduler';
+
+/** Most files finish sooner, so their progress does not flash. */
+const PROGRESS_DELAY_MS = 250;
+
+/** Runs a long service, one call at a time. Unmounting cancels the call. */
+export function useCancellableService<Input, Result>(
+  service: (dependencies: Dependencies, input: Input, control: TaskControl) => Promise<Result>,
+  errorMessage?: string,
+) {
+  const [progress, setProgress] = useState<number>();
+  const controllerRef = useRef<AbortController>(null);
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  const mutation = useServiceMutation(
+    async (dependencies, { input, signal }: { input: Input; signal: AbortSignal }) => {
+      let firstReportTime: number | undefined;
+      function reportProgress(ratio: number) {
+        firstReportTime ??= performance.now();
+        if (performance.now() - firstReportTime >= PROGRESS_DELAY_MS) setProgress(ratio);
+      }
+      try {
+        return await service(dependencies, input, { signal, onProgress: reportProgress });
+      } catch (error) {
+        if (signal.aborted) return undefined;
+        throw error;
+      }
+    },
+    errorMessage,
+  );
+
+  function start(input: Input, onSuccess: (result: Result) => void) {
+    if (controllerRef.current) return;
+    controllerRef.current = new AbortController();
+    mutation.mutate(
+      { input, signal: controllerRef.current.signal },
+      {
+        onSettled: (result) => {
+          controllerRef.current = null;
+          setProgress(undefined);
+          if (result !== undefined) onSuccess(result);
+        },
+      },
+    );
+  }
+
+  return {
+    start,
+    cancel: () => controllerRef.current?.abort(),
+    isRunning: mutation.isPending,
+    /** From 0 to 1. Undefined unless the call is taking long enough to show it. */
+    progress,
+  };
+}

@@ -1,0 +1,14 @@
+import { useServiceMutation } from '@/hooks/app/useServiceMutation';
+import { useServiceQuery } from '@/hooks/app/useServiceQuery';
+import { listImportHistory, undoImport } from '@/lib/services/import/importHistory';
+
+export function useImportHistory() {
+  return useServiceQuery(['importHistory'], listImportHistory);
+}
+
+export function useUndoImport() {
+  return useServiceMutation(
+    undoImport,
+    'That import wasn’t undone, so nothing changed. Try again.',
+  );
+}

@@ -1,0 +1,63 @@
+import type { IsoDate } from '../dates/dates';
+import type { MinorUnits } from '../money/money';
+import { addToDate } from './bankBalances';
+import { findInclusion, type OpeningPeriod } from './openingBalance';
+import { getStoredMatch, type ReviewRow } from './reviewRows';
+
+/** An imported row adds a transaction, a matched row updates one, and the others do nothing. */
+export type RowCounts = Record<
+  'imported' | 'matched' | 'duplicate' | 'deleted' | 'unselected',
+  number
+>;
+
+/** The effect of the rows on the account, before any opening balance choice. */
+export type ReviewTotals = {
+  rowCounts: RowCounts;
+  moneyIn: MinorUnits;
+  moneyOut: MinorUnits;
+  changesByDate: Map<IsoDate, MinorUnits>;
+  /** The rows whose inclusion in the opening balance the user decides. */
+  periods: Record<OpeningPeriod, { rowCount: number; amount: MinorUnits }>;
+  /** The change that matches make to the total that the opening balance includes. */
+  includedChange: MinorUnits;
+};
+
+function addRow(totals: ReviewTotals, row: ReviewRow, openingDate: IsoDate) {
+  const { date, amount } = row.bankRow;
+  addToDate(totals.changesByDate, date, amount);
+
+  const storedMatch = getStoredMatch(row);
+  if (storedMatch) {
+    totals.rowCounts.matched += 1;
+    addToDate(totals.changesByDate, storedMatch.date, -storedMatch.amount);
+    if (storedMatch.isIncludedInOpeningBalance) totals.includedChange -= storedMatch.amount;
+  } else {
+    totals.rowCounts.imported += 1;
+    if (amount > 0) totals.moneyIn += amount;
+    else totals.moneyOut += amount;
+  }
+
+  const inclusion = findInclusion(row, openingDate);
+  if (typeof inclusion === 'string') {
+    totals.periods[inclusion].rowCount += 1;
+    totals.periods[inclusion].amount += amount;
+  } else if (inclusion) {
+    totals.includedChange += amount;
+  }
+}
+
+export function sumReviewRows(rows: readonly ReviewRow[], openingDate: IsoDate): ReviewTotals {
+  const totals: ReviewTotals = {
+    rowCounts: { imported: 0, matched: 0, duplicate: 0, deleted: 0, unselected: 0 },
+    moneyIn: 0,
+    moneyOut: 0,
+    changesByDate: new Map(),
+    periods: { before: { rowCount: 0, amount: 0 }, on: { rowCount: 0, amount: 0 } },
+    includedChange: 0,
+  };
+  rows.forEach((row) => {
+    if (row.action !== 'skip') addRow(totals, row, openingDate);
+    else totals.rowCounts[row.status === 'new' ? 'unselected' : row.status] += 1;
+  });
+  return totals;
+}

@@ -1,0 +1,123 @@
+import { selectBankProfiles } from '@/lib/db/repositories/banks/bankProfiles';
+import { selectAccount, selectAccounts } from '@/lib/db/repositories/ledger/accounts';
+import { selectSettings } from '@/lib/db/repositories/ledger/settings';
+import { suggestProfileName } from '@/lib/domain/banks/bankProfile';
+import type { ImportDraft, StatementFile } from '@/lib/domain/banks/importDraft';
+import { MAX_CSV_BYTE_COUNT, type CsvFile, type CsvFileError } from '@/lib/domain/csv/csvFile';
+import { detectMapping } from '@/lib/domain/csv/detection/detectMapping';
+import { fitsMapping } from '@/lib/domain/csv/fitsMapping';
+import { parseCsvFile } from '@/lib/domain/csv/parsing/parseCsvFile';
+import type { Account } from '@/lib/domain/ledger/account';
+import type { Dependencies } from '../dependencies';
+import { createScheduler, type Scheduler, type TaskControl } from './scheduler';
+
+type OpenResult =
+  { status: 'opened'; draft: ImportDraft } | { status: 'rejected'; error: CsvFileError };
+
+async function detectForAccount(
+  { database, clock, getLocale }: Dependencies,
+  scheduler: Scheduler,
+  file: CsvFile,
+  accountId: string,
+) {
+  const hints = await database.runExclusive(async (connection) => ({
+    languageTag: getLocale().languageTag,
+    currencyCode: (await selectSettings(connection)).currency,
+    accountType: (await selectAccount(connection, accountId)).type,
+    today: clock.getToday(),
+  }));
+  return scheduler.runTask(detectMapping(file, hints), 1);
+}
+
+/** Returns the first of `preferredIds` that is active, or else the first active account. */
+function chooseAccountId(
+  accounts: readonly Account[],
+  preferredIds: readonly (string | null | undefined)[],
+): string {
+  const activeIds = accounts.filter(({ archived }) => !archived).map(({ id }) => id);
+  if (activeIds.length === 0) throw new Error('an import needs an account that is not archived');
+  return preferredIds.find((id) => id && activeIds.includes(id)) ?? activeIds[0];
+}
+
+/** Parses a file. Its mapping comes from a saved profile that fits it, or else from detection. */
+export async function openStatement(
+  dependencies: Dependencies,
+  { fileName, bytes, accountId: requestedAccountId }: StatementFile & { accountId?: string },
+  control: TaskControl = {},
+): Promise<OpenResult> {
+  const { database } = dependencies;
+  const scheduler = createScheduler(control);
+  const profiles = await database.runExclusive(selectBankProfiles);
+  const fittingProfiles = profiles.filter(({ mapping }) => fitsMapping(bytes, mapping));
+  const profile =
+    fittingProfiles.find(({ accountId }) => accountId === requestedAccountId) ??
+    fittingProfiles.at(0);
+
+  const encoding = profile?.mapping.encoding ?? 'utf-8';
+  const parseResult = await scheduler.runTask(parseCsvFile(bytes, encoding), profile ? 1 : 0.6);
+  if ('error' in parseResult) return { status: 'rejected', error: parseResult.error };
+
+  const { file } = parseResult;
+  const accounts = await database.runExclusive(selectAccounts);
+  const accountId = chooseAccountId(accounts, [requestedAccountId, profile?.accountId]);
+  const { mapping, ambiguities } = profile
+    ? { mapping: profile.mapping, ambiguities: [] }
+    : await detectForAccount(dependencies, scheduler, file, accountId);
+  const draft: ImportDraft = {
+    fileName,
+    bytes,
+    file,
+    accountId,
+    mapping,
+    fixedFields: profile?.mapping ?? {},
+    ambiguities,
+    profileId: profile?.id ?? null,
+    newProfileName: suggestProfileName(profiles),
+  };
+  return { status: 'opened', draft };
+}
+
+/** Opens the file at `uri`, or without one the file that the user picks. */
+export async function pickStatement(
+  dependencies: Dependencies,
+  { uri, accountId }: { uri?: string; accountId?: string },
+  control: TaskControl = {},
+): Promise<OpenResult | { status: 'cancelled' }> {
+  const { files } = dependencies;
+  const readResult = await (uri === undefined
+    ? files.pickFile(MAX_CSV_BYTE_COUNT)
+    : files.readIncomingFile(uri, MAX_CSV_BYTE_COUNT));
+  if (readResult.status === 'cancelled') return readResult;
+  if (readResult.status === 'tooLarge') return { status: 'rejected', error: 'fileTooLarge' };
+  return openStatement(dependencies, { ...readResult, accountId }, control);
+}
+
+/** Detects the mapping again after a change of encoding or account, and keeps `fixedFields`. */
+export async function redetectMapping(
+  dependencies: Dependencies,
+  draft: ImportDraft,
+  control: TaskControl = {},
+): Promise<OpenResult> {
+  const scheduler = createScheduler(control);
+  const parseResult = await scheduler.runTask(
+    parseCsvFile(draft.bytes, draft.mapping.encoding),
+    0.6,
+  );
+  if ('error' in parseResult) return { status: 'rejected', error: parseResult.error };
+
+  const { file } = parseResult;
+  const detection = await detectForAccount(dependencies, scheduler, file, draft.accountId);
+  // The layout belongs to the decoded text, so a profile's earlier layout does not carry over.
+  const { hasHeader, headerNames, columnCount } = detection.mapping;
+  const mapping = {
+    ...detection.mapping,
+    ...draft.fixedFields,
+    hasHeader,
+    headerNames,
+    columnCount,
+  };
+  return {
+    status: 'opened',
+    draft: { ...draft, file, mapping, ambiguities: detection.ambiguities },
+  };
+}

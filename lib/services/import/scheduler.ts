@@ -1,0 +1,67 @@
+import { splitIntoChunks } from '@/lib/domain/collections';
+import type { ChunkedTask } from '@/lib/domain/csv/chunkedTask';
+
+const TIME_SLICE_MS = 30;
+const ITEMS_PER_CHUNK = 500;
+
+export type TaskControl = {
+  /** Aborting makes the service reject at its next pause, which rolls back its writes. */
+  signal?: AbortSignal;
+  /** Receives a ratio from 0 to 1, only during work that outlasts one time slice. */
+  onProgress?: (ratio: number) => void;
+};
+
+/** `endProgress` is the overall ratio once the work is done. By default the ratio stays as it is. */
+export type Scheduler = {
+  runTask: <Result>(task: ChunkedTask<Result>, endProgress?: number) => Promise<Result>;
+  forEachChunk: <Item>(
+    items: readonly Item[],
+    visitChunk: (chunk: Item[]) => Promise<void>,
+    endProgress?: number,
+  ) => Promise<void>;
+  /** Lets the UI run if the time slice has elapsed. */
+  pauseIfDue: () => Promise<void>;
+};
+
+/** Runs one service's long work in time slices, between which the UI can run. */
+export function createScheduler({ signal, onProgress }: TaskControl): Scheduler {
+  let sliceStartTime = performance.now();
+  let progress = 0;
+
+  async function pauseIfDue() {
+    if (performance.now() - sliceStartTime >= TIME_SLICE_MS) {
+      onProgress?.(progress);
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      sliceStartTime = performance.now();
+    }
+    if (signal?.aborted) throw new Error('signal was aborted');
+  }
+
+  function createProgressRange(endProgress: number) {
+    const startProgress = progress;
+    return function advanceProgress(ratio: number) {
+      progress = Math.max(progress, startProgress + (endProgress - startProgress) * ratio);
+      return pauseIfDue();
+    };
+  }
+
+  return {
+    pauseIfDue,
+    async runTask(task, endProgress = progress) {
+      const advanceProgress = createProgressRange(endProgress);
+      for (;;) {
+        const step = task.next();
+        await advanceProgress(step.done ? 1 : step.value);
+        if (step.done) return step.value;
+      }
+    },
+    async forEachChunk(items, visitChunk, endProgress = progress) {
+      const advanceProgress = createProgressRange(endProgress);
+      const chunks = splitIntoChunks(items, ITEMS_PER_CHUNK);
+      for (const [index, chunk] of chunks.entries()) {
+        await visitChunk(chunk);
+        await advanceProgress((index + 1) / chunks.length);
+      }
+    },
+  };
+}
