@@ -196,7 +196,12 @@ export function buildHousehold(
       targetAmount: MONTHLY_ASSIGNMENTS[category.name],
     })),
     accounts: Object.entries(ACCOUNT_TEMPLATES).map(([key, template]) =>
-      buildAccount({ ...template, id: context.accountIds[key], openingDate: startDate }),
+      buildAccount({
+        ...template,
+        id: context.accountIds[key],
+        openingDate: startDate,
+        isOpeningBalanceBudgeted: key === 'checking',
+      }),
     ),
     rules,
     transactions: [
