@@ -10,8 +10,8 @@ const MAX_FONT_SCALE = 1.2;
 const LABEL_HEIGHT = 20;
 const LABEL_WIDTH = 96;
 const MIN_VERTICAL_DISTANCE = 13;
-const MIN_HORIZONTAL_GAP = 14;
-const APPROXIMATE_CHARACTER_WIDTH = 6.5;
+const MIN_HORIZONTAL_GAP = 10;
+const APPROXIMATE_CHARACTER_WIDTH = 6;
 
 type AmountLabelsProps = { axis: AmountAxis; thresholdAmount?: MinorUnits };
 

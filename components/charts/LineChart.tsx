@@ -10,6 +10,7 @@ import { BAND_OPACITY, buildBandPath, createAmountAxis, PLOT_INSET } from './cha
 import type { AxisLabel, ChartPoint, LegendEntry, LineSeries } from './chartTypes';
 import type { ScrubProps } from './ScrubLayer';
 import { SeriesPath } from './SeriesPath';
+import { ThresholdGradient } from './ThresholdGradient';
 
 type Band = {
   label: string;
@@ -88,6 +89,9 @@ export function LineChart({
   const toPixelX = scaleLinear(xDomain, [PLOT_INSET, width - PLOT_INSET]);
   const toPixels = (points: readonly ChartPoint[]) =>
     points.map(({ x, y }) => ({ x: toPixelX(x), y: amountAxis.toPixelY(y) }));
+  const getThresholdY = ({ colorThreshold }: LineSeries) =>
+    colorThreshold === undefined ? undefined : amountAxis.toPixelY(colorThreshold);
+  const bandThresholdY = band && getThresholdY(series[0]);
 
   return (
     <ChartFrame
@@ -106,7 +110,15 @@ export function LineChart({
           path={buildBandPath(toPixels(band.lowPoints), toPixels(band.highPoints))}
           color={colors[band.color]}
           opacity={BAND_OPACITY}
-        />
+        >
+          {bandThresholdY !== undefined && (
+            <ThresholdGradient
+              thresholdY={bandThresholdY}
+              color={colors[band.color]}
+              lowColor={colors.negativeFill}
+            />
+          )}
+        </Path>
       )}
       {[...lines].reverse().map((line) => (
         <SeriesPath
@@ -114,11 +126,7 @@ export function LineChart({
           points={toPixels(line.points)}
           lineStyle={line}
           baselineY={amountAxis.toPixelY(0)}
-          thresholdY={
-            line.minHealthyAmount === undefined
-              ? undefined
-              : amountAxis.toPixelY(line.minHealthyAmount)
-          }
+          thresholdY={getThresholdY(line)}
           colors={colors}
         />
       ))}

@@ -10,7 +10,7 @@ export const PLOT_INSET = 6;
 
 export const BAND_OPACITY = 0.18;
 
-const APPROXIMATE_TICK_COUNT = 4;
+const APPROXIMATE_TICK_COUNT = 3;
 
 /** The top of the axis when every amount is zero. */
 const DEFAULT_MAX_AMOUNT: MinorUnits = 10_000;

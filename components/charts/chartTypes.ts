@@ -17,7 +17,7 @@ export type LineSeries = LineStyle & {
   /** In ascending order of `x`. */
   points: readonly ChartPoint[];
   /** The line turns red below this amount. */
-  minHealthyAmount?: number;
+  colorThreshold?: number;
 };
 
 export type AxisLabel = { x: number; text: string };

@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { Button } from '@/components/ui/controls/Button';
+import { useState, type ReactNode } from 'react';
 import { Chip } from '@/components/ui/controls/Chip';
 import { Notice } from '@/components/ui/layout/Notice';
 import { useFormatters } from '@/hooks/app/useFormatters';
@@ -13,13 +12,22 @@ import { describeCause, describeRemedy } from './shortfallText';
 
 type Props = { shortfalls: readonly Shortfall[]; accounts: readonly AccountForecast[] };
 
-type NoticeProps = Pick<Props, 'accounts'> & { shortfall: Shortfall };
+type NoticeProps = Pick<Props, 'accounts'> & { shortfall: Shortfall; extraAction: ReactNode };
 
-function ShortfallNotice({ shortfall, accounts }: NoticeProps) {
+function ShortfallNotice({ shortfall, accounts, extraAction }: NoticeProps) {
   const formatters = useFormatters();
   const planTransfer = usePlanTransfer();
   const { cause } = shortfall;
   const source = findTransferSource(shortfall, accounts);
+  const remedyAction = source ? (
+    <Chip
+      label="Plan this transfer"
+      isEmphasized
+      onPress={() => void planTransfer(shortfall, source.id)}
+    />
+  ) : (
+    cause && <Chip label="Review payment" isEmphasized onPress={() => openItem(cause)} />
+  );
   return (
     <Notice
       tone={cause ? 'warning' : 'negative'}
@@ -27,41 +35,35 @@ function ShortfallNotice({ shortfall, accounts }: NoticeProps) {
       title={describeCause(shortfall, accounts, formatters)}
       message={describeRemedy(shortfall, source, formatters)}
       actions={
-        source ? (
-          <Chip
-            label="Plan this transfer"
-            isEmphasized
-            onPress={() => void planTransfer(shortfall, source.id)}
-          />
-        ) : (
-          cause && <Chip label="Review this payment" onPress={() => openItem(cause)} />
+        (remedyAction || extraAction) && (
+          <>
+            {remedyAction}
+            {extraAction}
+          </>
         )
       }
     />
   );
 }
 
-/** Starts with the earliest shortfall alone, because covering it changes every later one. */
+/** Starts with the earliest shortfall alone, because covering it changes the later ones. */
 export function ShortfallList({ shortfalls, accounts }: Props) {
   const [isExpanded, setIsExpanded] = useState(false);
   const laterCount = shortfalls.length - 1;
-  return (
-    <>
-      {(isExpanded ? shortfalls : shortfalls.slice(0, 1)).map((shortfall) => (
-        <ShortfallNotice
-          key={`${shortfall.account.id}-${shortfall.date}`}
-          shortfall={shortfall}
-          accounts={accounts}
-        />
-      ))}
-      {laterCount > 0 && (
-        <Button
-          variant="plain"
-          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-          label={`${isExpanded ? 'Hide' : 'Show'} ${formatCount(laterCount, 'later shortfall')}`}
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-      )}
-    </>
+  const toggleChip = laterCount > 0 && (
+    <Chip
+      label={`${laterCount} more`}
+      accessibilityLabel={`${isExpanded ? 'Hide' : 'Show'} ${formatCount(laterCount, 'more shortfall')}`}
+      trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+      onPress={() => setIsExpanded(!isExpanded)}
+    />
   );
+  return (isExpanded ? shortfalls : shortfalls.slice(0, 1)).map((shortfall, index) => (
+    <ShortfallNotice
+      key={`${shortfall.account.id}-${shortfall.date}`}
+      shortfall={shortfall}
+      accounts={accounts}
+      extraAction={index === 0 && toggleChip}
+    />
+  ));
 }

@@ -25,7 +25,7 @@ export function describeRemedy(
   const goalText = `${cause ? 'to stay at' : 'to get back to'} ${levelText}`;
   const remedy = source
     ? `Move ${amountText} from ${source.name} ${deadlineText} ${goalText}.`
-    : `Add ${amountText} ${deadlineText} ${goalText}. No other account can spare that much.`;
+    : `Add ${amountText} ${deadlineText} ${goalText}. No other account here can cover it.`;
   if (lowest.date === date) return remedy;
   return `It falls to ${formatMoney(lowest.balance)} on ${formatDate(lowest.date)}. ${remedy}`;
 }

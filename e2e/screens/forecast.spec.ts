@@ -20,6 +20,67 @@ function tapChart(page: Page, x: number) {
   return page.getByRole('slider').click({ position: { x, y: 60 } });
 }
 
+async function addWeeklyRule(
+  page: Page,
+  fields: { type: string; payee: string; amount: string; date: string },
+) {
+  await page.goto('/rule?today=2027-01-09');
+  await page.getByRole('radio', { name: fields.type }).click();
+  await page.getByLabel('Payee').fill(fields.payee);
+  await page.getByLabel('Amount', { exact: true }).fill(fields.amount);
+  await page.getByRole('radio', { name: 'Weekly' }).click();
+  await getButton(page, /^Starts/).click();
+  await page.getByRole('radio', { name: fields.date }).click();
+  await getButton(page, 'Save').click();
+  await page.getByRole('heading', { name: 'New recurring' }).waitFor({ state: 'hidden' });
+}
+
+async function addAccount(page: Page, balance: string, minimum: string) {
+  await getButton(page, 'Add an account').click();
+  await page.getByLabel('Name').fill('Checking');
+  await page.getByLabel('Opening balance', { exact: true }).fill(balance);
+  await page.getByLabel('Minimum balance', { exact: true }).fill(minimum);
+  await getButton(page, 'Save account').click();
+  await page.getByRole('slider').waitFor();
+}
+
+test('the forecast is accessible without accounts and without rules', async ({
+  page,
+  captureState,
+}) => {
+  await openForecast(page, 'sample=starter');
+  await captureState('forecast-state-no-accounts');
+
+  await addAccount(page, '1200', '');
+  await captureState('forecast-state-no-rules');
+});
+
+test('the chart holds a negative balance @layout', async ({ page, captureState }) => {
+  await openForecast(page, 'sample=starter');
+  await addAccount(page, '-120', '200');
+  await captureState('forecast-state-negative-flat');
+
+  await addWeeklyRule(page, { type: 'Expense', payee: 'Rent', amount: '350', date: 'January 11' });
+  await openForecast(page, 'sample=starter');
+  await captureState('forecast-state-negative');
+
+  await selectRange(page, /^1 month/);
+  await captureState('forecast-state-negative-1-month');
+});
+
+test('the chart holds a shortfall in every week @layout', async ({ page, captureState }) => {
+  await openForecast(page, 'sample=starter');
+  await addAccount(page, '450', '200');
+  await addWeeklyRule(page, { type: 'Expense', payee: 'Rent', amount: '350', date: 'January 11' });
+  await addWeeklyRule(page, { type: 'Income', payee: 'Pay', amount: '346', date: 'January 15' });
+  await openForecast(page, 'sample=starter');
+  await captureState('forecast-state-many-markers');
+
+  await selectRange(page, /^3 months/);
+  await getButton(page, /more shortfalls/).click();
+  await captureState('forecast-state-many-markers-3-months');
+});
+
 test('the forecast is accessible for each kind of account and range', async ({
   page,
   captureState,
@@ -60,10 +121,10 @@ test('the forecast sheets are accessible', async ({ page, captureState }) => {
   await getButton(page, 'Try a purchase').click();
   await captureState('forecast-afford-blank');
 
-  await page.getByLabel('Amount').fill('90');
+  await page.getByLabel('Amount', { exact: true }).fill('90');
   await captureState('forecast-afford-for-now');
 
-  await page.getByLabel('Amount').fill('2400');
+  await page.getByLabel('Amount', { exact: true }).fill('2400');
   await captureState('forecast-afford-no');
 
   await page.getByRole('dialog').getByRole('radio', { name: 'Savings' }).click();

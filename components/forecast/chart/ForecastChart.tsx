@@ -4,6 +4,7 @@ import { useFormatters } from '@/hooks/app/useFormatters';
 import { toDayNumber } from '@/lib/domain/dates/dates';
 import { addEverydaySpending } from '@/lib/domain/forecast/everydaySpending';
 import type { AccountForecast, ScopedForecast } from '@/lib/domain/forecast/forecast';
+import { listMonthlyBalances } from '@/lib/domain/forecast/monthlyBalances';
 import {
   FORECAST_MONTH_COUNT,
   getForecastRange,
@@ -11,14 +12,8 @@ import {
   type DatedBalance,
   type Projection,
 } from '@/lib/domain/forecast/projection';
-import { getMarkerLabel, listItemLines, summarizeChart } from './chartText';
-import {
-  listMonthLabels,
-  listMonthlyBalances,
-  listStepBalances,
-  listWeekLabels,
-  toChartPoint,
-} from './forecastSeries';
+import { listItemLines, summarizeChart } from './chartText';
+import { listMonthLabels, listStepBalances, listWeekLabels, toChartPoint } from './forecastSeries';
 import { getBalanceColor } from '../itemDisplay';
 
 type Props = {
@@ -28,6 +23,9 @@ type Props = {
   /** The projection without a simulated purchase, drawn for comparison. */
   baseline?: Projection;
 };
+
+/** A year with more steps than this is an unreadable sawtooth, and is drawn by month instead. */
+const MAX_YEARLY_STEP_COUNT = 12;
 
 const EVERYDAY_LABEL = 'With everyday spending';
 
@@ -42,8 +40,9 @@ export function ForecastChart({ forecast, accounts, monthCount, baseline }: Prop
   const hasEverydayLine = everydayAmount < 0;
   const color = account?.type === 'credit' ? 'textSecondary' : 'positiveFill';
 
-  // Over a year the daily line is an unreadable sawtooth, so month ends in a band replace it.
-  const monthly = monthCount === FORECAST_MONTH_COUNT && listMonthlyBalances(projection, range);
+  const isMonthly =
+    monthCount === FORECAST_MONTH_COUNT && projection.length > MAX_YEARLY_STEP_COUNT;
+  const monthly = isMonthly ? listMonthlyBalances(projection, range) : undefined;
   const curve = monthly ? 'smooth' : 'linear';
   const balances = monthly ? monthly.closings : listStepBalances(projection, range);
   const addEveryday = (day: DatedBalance) => addEverydaySpending(day, everydayAmount, today);
@@ -60,8 +59,8 @@ export function ForecastChart({ forecast, accounts, monthCount, baseline }: Prop
       curve,
       color,
       isFilled: !monthly,
-      hasEndDot: true,
-      minHealthyAmount: minimum ?? undefined,
+      hasEndDot: !monthly,
+      colorThreshold: minimum ?? undefined,
     },
   ];
   if (hasEverydayLine) series.push(buildComparison(EVERYDAY_LABEL, balances.map(addEveryday)));
@@ -96,20 +95,18 @@ export function ForecastChart({ forecast, accounts, monthCount, baseline }: Prop
         monthCount === 1 ? listWeekLabels(range, formatters) : listMonthLabels(range, formatters)
       }
       band={
-        monthly
-          ? {
-              label: 'Low to high',
-              color,
-              lowPoints: monthly.lows.map(toChartPoint),
-              highPoints: monthly.highs.map(toChartPoint),
-            }
-          : undefined
+        monthly && {
+          label: 'Low to high',
+          color,
+          lowPoints: monthly.lows.map(toChartPoint),
+          highPoints: monthly.highs.map(toChartPoint),
+        }
       }
       threshold={
         minThreshold === null ? undefined : { label: 'Your minimum', amount: minThreshold }
       }
       markers={{
-        label: getMarkerLabel(account),
+        label: 'Shortfall',
         points: days.filter(({ date }) => shortfallDates.has(date)).map(toChartPoint),
       }}
       scrubPoints={days.map(toChartPoint)}

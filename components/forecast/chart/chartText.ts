@@ -5,7 +5,6 @@ import type { ForecastItem } from '@/lib/domain/forecast/forecastItem';
 import { findLowestBalance, type Projection } from '@/lib/domain/forecast/projection';
 import type { Shortfall } from '@/lib/domain/forecast/shortfalls';
 import { formatCount } from '@/lib/domain/formatCount';
-import type { Account } from '@/lib/domain/ledger/account';
 import { sumAmounts } from '@/lib/domain/money/money';
 import { getItemTitle } from '../itemDisplay';
 
@@ -50,10 +49,4 @@ export function summarizeChart(
     sentences.push(`Runs low ${formatCount(shortfalls.length, 'time')}, first on ${firstDate}.`);
   }
   return sentences.join(' ');
-}
-
-/** `account` is undefined for all accounts together. */
-export function getMarkerLabel(account: Account | undefined): string {
-  if (!account) return 'An account runs low';
-  return account.minThreshold === null ? 'Falls below zero' : 'Falls below it';
 }

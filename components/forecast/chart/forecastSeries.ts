@@ -2,7 +2,6 @@ import type { AxisLabel, ChartPoint } from '@/components/charts/chartTypes';
 import type { Formatters } from '@/lib/domain/appEnvironment';
 import { addDays, toDayNumber, type DateRange } from '@/lib/domain/dates/dates';
 import { getMonth, getMonthStart, listMonths } from '@/lib/domain/dates/months';
-import { listMonthlyRanges } from '@/lib/domain/forecast/monthlyRanges';
 import {
   sliceProjection,
   type DatedBalance,
@@ -22,34 +21,6 @@ export function listStepBalances(projection: Projection, range: DateRange): Date
   return days.flatMap<DatedBalance>((day, index) =>
     index === 0 ? [day] : [{ date: day.date, balance: days[index - 1].balance }, day],
   );
-}
-
-/** Holds the first and last balances out to the ends of `range`. */
-function extendToRange(
-  balances: DatedBalance[],
-  { startDate, endDate }: DateRange,
-): DatedBalance[] {
-  return [
-    { date: startDate, balance: balances[0].balance },
-    ...balances.filter(({ date }) => date > startDate && date < endDate),
-    { date: endDate, balance: balances[balances.length - 1].balance },
-  ];
-}
-
-/** Each low and high keeps its exact date, so that a marker lies at the band's dip. */
-export function listMonthlyBalances(projection: Projection, range: DateRange) {
-  const months = listMonthlyRanges(projection, range);
-  return {
-    closings: extendToRange([projection[0], ...months.map(({ closing }) => closing)], range),
-    lows: extendToRange(
-      months.map(({ lowest }) => lowest),
-      range,
-    ),
-    highs: extendToRange(
-      months.map(({ highest }) => highest),
-      range,
-    ),
-  };
 }
 
 export function listWeekLabels({ startDate }: DateRange, { formatDate }: Formatters): AxisLabel[] {
