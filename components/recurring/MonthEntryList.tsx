@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Row';
 import { Section } from '@/components/ui/layout/SectionHeading';
-import { DateTile } from '@/components/ui/layout/Tiles';
 import type { MonthEntry, RecurringOverview } from '@/lib/domain/recurring/overview';
-import { RuleAmount } from './RuleAmount';
-import { getRuleDisplay, openRuleSheet } from './ruleDisplay';
+import { openRuleSheet } from './ruleDisplay';
+import { RuleRow } from './RuleRow';
 
 type Props = {
   title: string;
@@ -25,15 +24,14 @@ function openEntry({ rule, transactionId }: MonthEntry) {
 export function MonthEntryList({ title, actions, entries, overview }: Props) {
   function renderEntry(entry: MonthEntry) {
     const { rule, date, amount, transactionId, isPaid } = entry;
-    const display = getRuleDisplay(rule, overview);
-    const caption = isPaid ? PAID_LABELS[rule.kind] : 'Upcoming';
     return (
-      <Row
+      <RuleRow
         key={transactionId ?? `${rule.id}:${date}`}
-        leading={<DateTile date={date} />}
-        title={display.title}
-        subtitle={display.subtitle}
-        trailing={<RuleAmount rule={rule} amount={amount} caption={caption} />}
+        rule={rule}
+        overview={overview}
+        date={date}
+        amount={amount}
+        caption={isPaid ? PAID_LABELS[rule.kind] : 'Upcoming'}
         onPress={() => openEntry(entry)}
       />
     );

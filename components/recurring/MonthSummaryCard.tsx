@@ -14,6 +14,7 @@ type Props = { entries: readonly MonthEntry[] };
 export function MonthSummaryCard({ entries }: Props) {
   const { formatMoney } = useFormatters();
   const { bills, leftToPay, income, billCount, paidBillCount } = summarizeMonth(entries);
+  const paidAmount = bills - leftToPay;
   const remainder = income - bills;
   return (
     <SummaryCard
@@ -39,11 +40,11 @@ export function MonthSummaryCard({ entries }: Props) {
       ]}
     >
       <View style={styles.progress}>
-        <ProgressBar ratio={bills > 0 ? 1 - leftToPay / bills : 0} tone="positive" isLarge />
+        <ProgressBar ratio={bills > 0 ? paidAmount / bills : 0} tone="positive" isLarge />
         <Text variant="label" color="textMuted">
           {billCount === 0
             ? 'No bills this month'
-            : `${paidBillCount} of ${formatCount(billCount, 'bill')} paid`}
+            : `${paidBillCount} of ${formatCount(billCount, 'bill')} paid · ${formatMoney(paidAmount)}`}
         </Text>
       </View>
     </SummaryCard>

@@ -48,7 +48,7 @@ export function NextPaymentCard({ rule, overview }: Props) {
               <Text variant="button" numberOfLines={2}>
                 {title}
               </Text>
-              <Text variant="label" color="textMuted">
+              <Text variant="label" color="textMuted" numberOfLines={2}>
                 {subtitle}
               </Text>
             </View>
@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
   },
   payment: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   fill: { flex: 1 },
-  payee: { flexGrow: 1, flexShrink: 1, flexBasis: 96, gap: 2 },
+  payee: { flexGrow: 1, flexShrink: 1, flexBasis: 112, gap: 2 },
 });

@@ -13,7 +13,11 @@ import type { MonthEntry, RecurringOverview } from '@/lib/domain/recurring/overv
 import { MonthEntryList } from './MonthEntryList';
 import { getRuleDisplay } from './ruleDisplay';
 
-type Props = { overview: RecurringOverview };
+type Props = {
+  overview: RecurringOverview;
+  /** Called when a selected day's entries have been laid out below the grid. */
+  onDayLayout: () => void;
+};
 
 // Each marker has its own shape, so that colour is not the only signal.
 const MARKERS = {
@@ -45,7 +49,7 @@ function MarkerDot({ marker, isInverted }: { marker: Marker; isInverted?: boolea
 }
 
 /** The month's grid above its entries. Selecting a day narrows the entries to that day. */
-export function RecurringCalendar({ overview }: Props) {
+export function RecurringCalendar({ overview, onDayLayout }: Props) {
   const { formatMonth, formatRelativeDate } = useFormatters();
   const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
   const entriesByDate = groupItems(overview.entries, ({ date }) => date);
@@ -91,12 +95,14 @@ export function RecurringCalendar({ overview }: Props) {
           overview={overview}
         />
       ) : (
-        <MonthEntryList
-          title={formatRelativeDate(selectedDate)}
-          actions={<Chip label="Whole month" onPress={() => setSelectedDate(null)} />}
-          entries={entriesByDate.get(selectedDate) ?? []}
-          overview={overview}
-        />
+        <View key={selectedDate} onLayout={onDayLayout}>
+          <MonthEntryList
+            title={formatRelativeDate(selectedDate)}
+            actions={<Chip label="Whole month" onPress={() => setSelectedDate(null)} />}
+            entries={entriesByDate.get(selectedDate) ?? []}
+            overview={overview}
+          />
+        </View>
       )}
     </>
   );

@@ -1,4 +1,6 @@
-import { useState } from 'react';
+import { router } from 'expo-router';
+import { useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 import { Button } from '@/components/ui/controls/Button';
 import { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
 import { ContentScrollView } from '@/components/ui/layout/ContentScrollView';
@@ -26,6 +28,7 @@ const VIEW_OPTIONS = [
 export function RecurringContent({ overview, suggestions }: Props) {
   const { today } = useAppEnvironment();
   const { formatMonth } = useFormatters();
+  const scrollViewRef = useRef<ScrollView>(null);
   const [viewName, setViewName] = useState<'list' | 'calendar'>('list');
   const { month, entries, rules } = overview;
   const hasRules = rules.length > 0;
@@ -33,13 +36,16 @@ export function RecurringContent({ overview, suggestions }: Props) {
 
   function renderView() {
     if (isRuleListVisible) return <RuleList overview={overview} />;
-    if (viewName === 'calendar') return <RecurringCalendar key={month} overview={overview} />;
+    if (viewName === 'calendar') {
+      const scrollToDay = () => scrollViewRef.current?.scrollToEnd();
+      return <RecurringCalendar key={month} overview={overview} onDayLayout={scrollToDay} />;
+    }
     const title = `All of ${formatMonth(month, 'long')}`;
     return <MonthEntryList title={title} entries={entries} overview={overview} />;
   }
 
   return (
-    <ContentScrollView bottomPadding={ADD_BUTTON_CLEARANCE}>
+    <ContentScrollView ref={scrollViewRef} bottomPadding={ADD_BUTTON_CLEARANCE}>
       {hasRules && <MonthSummaryCard entries={entries} />}
       {hasRules && (
         <SegmentedControl
@@ -57,10 +63,17 @@ export function RecurringContent({ overview, suggestions }: Props) {
       ) : (
         <EmptyState
           icon="calendar-outline"
-          title="Add your bills and pay"
+          title="Add bills and income"
           message="Tallyfern enters each one on its date and builds your forecast from them."
         >
           <Button label="Add recurring" icon="add" onPress={openRuleSheet} />
+          {suggestions.length === 0 && (
+            <Button
+              label="Find them in a statement"
+              variant="plain"
+              onPress={() => router.navigate('/import')}
+            />
+          )}
         </EmptyState>
       )}
     </ContentScrollView>

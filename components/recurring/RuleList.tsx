@@ -1,13 +1,12 @@
 import { RowGroup } from '@/components/ui/layout/Card';
-import { Row } from '@/components/ui/layout/Row';
 import { Section } from '@/components/ui/layout/SectionHeading';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import type { RecurringRule } from '@/lib/domain/ledger/recurringRule';
 import { groupRules, type RecurringOverview } from '@/lib/domain/recurring/overview';
 import { NextPaymentCard } from './NextPaymentCard';
-import { RuleAmount } from './RuleAmount';
-import { getRuleDisplay, openRuleSheet } from './ruleDisplay';
+import { openRuleSheet } from './ruleDisplay';
+import { RuleRow } from './RuleRow';
 
 type Props = { overview: RecurringOverview };
 
@@ -27,10 +26,11 @@ export function RuleList({ overview }: Props) {
       <Section title={title}>
         <RowGroup>
           {rules.map((rule) => (
-            <Row
+            <RuleRow
               key={rule.id}
-              {...getRuleDisplay(rule, overview)}
-              trailing={<RuleAmount rule={rule} caption={getCaption(rule)} />}
+              rule={rule}
+              overview={overview}
+              caption={getCaption(rule)}
               onPress={() => openRuleSheet(rule.id)}
             />
           ))}

@@ -12,8 +12,8 @@ import { useAcceptSuggestion, useDismissSuggestion } from '@/hooks/recurring/use
 import { formatCount } from '@/lib/domain/formatCount';
 import type { RecurringOverview } from '@/lib/domain/recurring/overview';
 import type { RuleSuggestion } from '@/lib/domain/recurring/suggestions';
-import { RuleAmount } from './RuleAmount';
 import { getRuleDisplay } from './ruleDisplay';
+import { RuleRow } from './RuleRow';
 
 type Props = { suggestions: readonly RuleSuggestion[]; overview: RecurringOverview };
 
@@ -32,25 +32,22 @@ export function SuggestionList({ suggestions, overview }: Props) {
 
   function renderSuggestion(suggestion: RuleSuggestion) {
     const { template, nextDate, transactionIds } = suggestion;
-    const display = getRuleDisplay(template, overview);
+    const { title } = getRuleDisplay(template, overview);
     return (
       <View key={transactionIds[0]}>
-        <Row
-          {...display}
-          trailing={<RuleAmount rule={template} caption={`Next ${formatDate(nextDate)}`} />}
-        />
+        <RuleRow rule={template} overview={overview} caption={`Next ${formatDate(nextDate)}`} />
         <View style={styles.actions}>
           <ChipGroup>
             <Chip
               label="Add"
-              accessibilityLabel={`Add ${display.title}`}
+              accessibilityLabel={`Add ${title}`}
               icon="checkmark"
               isEmphasized
               onPress={() => addRule(suggestion)}
             />
             <Chip
               label="Dismiss"
-              accessibilityLabel={`Dismiss ${display.title}`}
+              accessibilityLabel={`Dismiss ${title}`}
               onPress={() => dismissSuggestion(suggestion)}
             />
           </ChipGroup>

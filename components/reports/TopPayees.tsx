@@ -2,6 +2,7 @@ import { RowGroup } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Row';
 import { Section } from '@/components/ui/layout/SectionHeading';
 import { MoneyText } from '@/components/ui/text/MoneyText';
+import { useFormatters } from '@/hooks/app/useFormatters';
 import { formatCount } from '@/lib/domain/formatCount';
 import type { CategoryReport, PayeeSpending } from '@/lib/domain/reports/categoryReport';
 import { getHistoryRange, HISTORY_MONTH_COUNT } from '@/lib/domain/reports/reportMonths';
@@ -10,13 +11,17 @@ import { openActivity } from './openActivity';
 type Props = { report: CategoryReport };
 
 export function TopPayees({ report: { category, month, topPayees } }: Props) {
+  const { formatMoney } = useFormatters();
+
   function renderPayee({ payeeKey, payee, spent, transactionCount }: PayeeSpending) {
     const title = payee || 'No payee';
+    const countText = formatCount(transactionCount, 'transaction');
     return (
       <Row
         key={payeeKey}
+        aria-label={`${title}, ${countText}, ${formatMoney(spent)} spent`}
         title={title}
-        subtitle={formatCount(transactionCount, 'transaction')}
+        subtitle={countText}
         trailing={<MoneyText amount={spent} />}
         hasChevron
         onPress={() =>

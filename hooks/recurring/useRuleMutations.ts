@@ -1,8 +1,4 @@
-import { useFormatters } from '@/hooks/app/useFormatters';
 import { useServiceMutation } from '@/hooks/app/useServiceMutation';
-import { playHaptic } from '@/hooks/ui/haptics';
-import { showToast } from '@/hooks/ui/toastStore';
-import type { RecurringRule } from '@/lib/domain/ledger/recurringRule';
 import type { RuleSource } from '@/lib/domain/recurring/ruleDraft';
 import type { RuleFormOutput } from '@/lib/domain/recurring/ruleForm';
 import {
@@ -32,26 +28,10 @@ export function useDeleteRule() {
   return useServiceMutation(deleteRule);
 }
 
-/** Returns the function that skips a rule's next date and offers to undo that. */
-export function useSkipNextDate(): (rule: RecurringRule) => void {
-  const { formatDate } = useFormatters();
-  const skipMutation = useServiceMutation(skipOccurrence);
-  const restoreMutation = useServiceMutation(restoreOccurrence);
+export function useSkipOccurrence() {
+  return useServiceMutation(skipOccurrence);
+}
 
-  return function skipNextDate({ id, nextDate }) {
-    const occurrenceKey = { ruleId: id, date: nextDate };
-
-    function undoSkip() {
-      playHaptic('undo');
-      restoreMutation.mutate(occurrenceKey);
-    }
-
-    skipMutation.mutate(occurrenceKey, {
-      onSuccess: () =>
-        showToast({
-          message: `Skipped ${formatDate(nextDate)}`,
-          action: { label: 'Undo', onPress: undoSkip },
-        }),
-    });
-  };
+export function useRestoreOccurrence() {
+  return useServiceMutation(restoreOccurrence);
 }

@@ -17,23 +17,29 @@ const UNTRACKED_ACCOUNT_OPTION: Option<string | null> = {
 
 const SPLIT_HINT = 'A recurring transaction has one category, so this is the split’s largest.';
 
-function TransferFields({ form: { control }, editorData: { accounts } }: Props) {
-  const source = useController({ control, name: 'fromAccountId', rules: { deps: 'toAccountId' } });
+function TransferFields({ form: { control, setValue, trigger }, editorData: { accounts } }: Props) {
+  const source = useController({ control, name: 'fromAccountId' });
   const target = useController({ control, name: 'toAccountId' });
+
+  function changeAccount(fieldName: 'fromAccountId' | 'toAccountId', accountId: string | null) {
+    setValue(fieldName, accountId, { shouldDirty: true });
+    void trigger('toAccountId');
+  }
+
   return (
     <>
       <Select
         label="From"
         options={[...listAccountOptions(accounts, source.field.value), UNTRACKED_ACCOUNT_OPTION]}
         value={source.field.value}
-        onChange={source.field.onChange}
+        onChange={(accountId) => changeAccount('fromAccountId', accountId)}
       />
       <Select
         label="To"
         options={[...listAccountOptions(accounts, target.field.value), UNTRACKED_ACCOUNT_OPTION]}
         value={target.field.value}
         error={target.fieldState.error?.message}
-        onChange={target.field.onChange}
+        onChange={(accountId) => changeAccount('toAccountId', accountId)}
       />
     </>
   );

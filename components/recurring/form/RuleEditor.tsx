@@ -50,9 +50,12 @@ export function RuleEditor({ source, editorData }: Props) {
     >
       {storedRule && <RuleActions rule={storedRule} accounts={accounts} />}
       <PaymentFields form={form} />
+      <AccountFields form={form} editorData={editorData} />
       <ScheduleFields form={form} />
       <UpcomingDates schedule={schedule} />
-      <AccountFields form={form} editorData={editorData} />
+      {dueCount > 0 && (
+        <BackfillPreview form={form} schedule={schedule} dueCount={dueCount} accounts={accounts} />
+      )}
       <FormTextField
         control={form.control}
         name="memo"
@@ -60,9 +63,6 @@ export function RuleEditor({ source, editorData }: Props) {
         placeholder="Optional"
         enterKeyHint="done"
       />
-      {dueCount > 0 && (
-        <BackfillPreview form={form} schedule={schedule} dueCount={dueCount} accounts={accounts} />
-      )}
     </Sheet>
   );
 }

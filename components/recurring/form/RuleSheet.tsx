@@ -33,7 +33,7 @@ export function RuleSheet({ source }: Props) {
         <EmptyState
           icon="wallet-outline"
           title="Add an account first"
-          message="A bill or a paycheck needs an account to go in."
+          message="Every bill and paycheck belongs to one of your accounts."
         >
           <Button label="Add account" onPress={() => router.navigate('/account')} />
         </EmptyState>

@@ -1,10 +1,9 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
 import { DateField } from '@/components/ui/fields/DatePicker';
 import { Field } from '@/components/ui/fields/Field';
-import { SPACING } from '@/constants/layout';
 import type { RuleForm } from '@/hooks/recurring/useRuleForm';
+import type { IsoDate } from '@/lib/domain/dates/dates';
 import { FREQUENCIES } from '@/lib/domain/ledger/recurringRule';
 import { FREQUENCY_LABELS } from '../frequencyDisplay';
 
@@ -12,10 +11,21 @@ type Props = { form: RuleForm };
 
 const FREQUENCY_OPTIONS = FREQUENCIES.map((value) => ({ value, label: FREQUENCY_LABELS[value] }));
 
-export function ScheduleFields({ form: { control } }: Props) {
+export function ScheduleFields({ form: { control, trigger } }: Props) {
   const frequency = useController({ control, name: 'frequency' });
-  const startDate = useController({ control, name: 'startDate', rules: { deps: 'endDate' } });
+  const startDate = useController({ control, name: 'startDate' });
   const endDate = useController({ control, name: 'endDate' });
+
+  function changeStartDate(date: IsoDate) {
+    startDate.field.onChange(date);
+    void trigger('endDate');
+  }
+
+  function changeEndDate(date: IsoDate | null) {
+    endDate.field.onChange(date);
+    void trigger('endDate');
+  }
+
   return (
     <>
       <Field label="Repeats">
@@ -26,30 +36,15 @@ export function ScheduleFields({ form: { control } }: Props) {
           onChange={frequency.field.onChange}
         />
       </Field>
-      <View style={styles.row}>
-        <View style={styles.column}>
-          <DateField
-            label="Starts"
-            value={startDate.field.value}
-            onChange={startDate.field.onChange}
-          />
-        </View>
-        <View style={styles.column}>
-          <DateField
-            label="Ends"
-            placeholder="Never"
-            value={endDate.field.value}
-            error={endDate.fieldState.error?.message}
-            onChange={endDate.field.onChange}
-            onClear={() => endDate.field.onChange(null)}
-          />
-        </View>
-      </View>
+      <DateField label="Starts" value={startDate.field.value} onChange={changeStartDate} />
+      <DateField
+        label="Ends"
+        placeholder="Never"
+        value={endDate.field.value}
+        error={endDate.fieldState.error?.message}
+        onChange={changeEndDate}
+        onClear={() => changeEndDate(null)}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  column: { flexGrow: 1, flexBasis: 160 },
-});

@@ -1,0 +1,127 @@
+import { expect, type Page } from '@playwright/test';
+import { getButton } from '../support/fixtures';
+import { test } from '../support/screenTest';
+
+async function openRecurring(page: Page, parameters: string) {
+  await page.goto(`/recurring?today=2027-01-09&${parameters}`);
+  await getButton(page, 'Add recurring').waitFor();
+}
+
+function selectOption(page: Page, name: string | RegExp) {
+  return page.getByRole('radio', { name, exact: true }).last().click();
+}
+
+test('the recurring list, suggestions and calendar are accessible', async ({
+  page,
+  captureState,
+}) => {
+  await openRecurring(page, 'sample=household');
+  await captureState('recurring-list');
+
+  await getButton(page, /2 suggestions/).click();
+  await captureState('recurring-list-suggestions');
+  await getButton(page, 'Add Orbit Mobile').click();
+  await expect(getButton(page, /1 suggestion/)).toBeVisible();
+
+  await selectOption(page, 'Calendar');
+  await captureState('recurring-calendar');
+  await selectOption(page, /^January 14, 2027/);
+  await captureState('recurring-calendar-day');
+
+  await selectOption(page, 'List');
+  await getButton(page, 'Previous month').click();
+  await page.getByRole('heading', { name: 'All of December' }).waitFor();
+  await captureState('recurring-list-past-month');
+});
+
+test('skipping, pausing and deleting a rule are accessible', async ({ page, captureState }) => {
+  await openRecurring(page, 'sample=household');
+  await getButton(page, /^City Power/).click();
+  await getButton(page, 'Skip next').waitFor();
+  await captureState('recurring-edit');
+
+  await getButton(page, 'Skip next').click();
+  await expect(page.getByText('Next on Sun, Feb 14')).toBeVisible();
+  await captureState('recurring-edit-skipped');
+  await getButton(page, 'Pause').click();
+  await getButton(page, 'Resume').waitFor();
+  await captureState('recurring-edit-paused');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, /^City Power/).scrollIntoViewIfNeeded();
+  await captureState('recurring-list-paused');
+
+  await getButton(page, /^City Power/).click();
+  await getButton(page, 'Delete recurring').click();
+  await captureState('recurring-edit-delete');
+  await getButton(page, 'Delete').click();
+  await expect(page.getByText('City Power')).toHaveCount(0);
+});
+
+test('the first rule of an empty ledger is accessible', async ({ page, captureState }) => {
+  await openRecurring(page, 'sample=starter');
+  await captureState('recurring-empty');
+
+  await getButton(page, 'Add recurring').click();
+  await getButton(page, 'Add account').waitFor();
+  await captureState('recurring-form-no-account');
+  await getButton(page, 'Add account').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Checking');
+  await page.getByRole('textbox', { name: 'Opening balance' }).fill('2400');
+  await getButton(page, 'Save account').click();
+  await expect(getButton(page, 'Save account')).toBeHidden();
+  await captureState('recurring-form');
+
+  await getButton(page, /^Save/).click();
+  await captureState('recurring-form-errors');
+
+  await page.getByRole('textbox', { name: 'Payee' }).fill('Rent');
+  await page.getByRole('textbox', { name: 'Amount' }).fill('1450');
+  await getButton(page, /^Starts/).click();
+  await getButton(page, 'Previous month').click();
+  await selectOption(page, 'December 1, 2026');
+  await page.getByText('No change').scrollIntoViewIfNeeded();
+  await captureState('recurring-form-past-start');
+
+  await selectOption(page, 'Transfer');
+  await captureState('recurring-form-transfer');
+});
+
+test('recurring screens hold long names and large amounts @layout', async ({
+  page,
+  captureState,
+}) => {
+  await openRecurring(page, 'sample=extreme');
+  await captureState('recurring-extreme-list');
+  await getButton(page, /2 suggestions/).click();
+  await getButton(page, /^Next payment/).scrollIntoViewIfNeeded();
+  await captureState('recurring-extreme-suggestions');
+  await getButton(page, /^Visa payment/).scrollIntoViewIfNeeded();
+  await captureState('recurring-extreme-later');
+  await getButton(page, /^Visa payment/).click();
+  await getButton(page, 'Skip next').waitFor();
+  await captureState('recurring-extreme-form');
+});
+
+test('suggestions lead a ledger that has no rules @layout', async ({ page, captureState }) => {
+  await openRecurring(page, 'sample=household');
+  const ruleButtons = getButton(page, /^Next payment| · /);
+  for (let ruleCount = await ruleButtons.count(); ruleCount > 0; ruleCount -= 1) {
+    await ruleButtons.first().click();
+    await getButton(page, 'Delete recurring').click();
+    await getButton(page, 'Delete').click();
+    await expect(ruleButtons).toHaveCount(ruleCount - 1);
+  }
+  await getButton(page, 'Add Orbit Mobile').waitFor();
+  await captureState('recurring-empty-suggestions');
+});
+
+test.describe('in German', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('the calendar holds JPY @layout', async ({ page, captureState }) => {
+    await openRecurring(page, 'sample=household&currency=JPY');
+    await selectOption(page, 'Calendar');
+    await captureState('recurring-german-calendar');
+  });
+});
