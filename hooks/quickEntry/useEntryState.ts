@@ -51,7 +51,13 @@ export function useEntryState(context: EntryContext, accountId: string | undefin
     form.clearErrors([name, 'parts']); // Any amount changes what the parts must total.
   }
 
+  function moveCategoryToFirstPart() {
+    const isCategory = context.categories.some(({ id }) => id === resolved.categoryChoice);
+    if (isCategory) setField('parts.0.category', createChoiceValue(resolved.categoryChoice));
+  }
+
   function selectChoice(name: ChoiceFieldName, selection: string) {
+    if (selection === 'split') moveCategoryToFirstPart();
     setField(name, createChoiceValue(selection));
   }
 

@@ -6,6 +6,7 @@ import { SIZES, SPACING } from '@/constants/layout';
 import { getAmountBinding } from '@/hooks/quickEntry/amountBinding';
 import type { EntryForm } from '@/hooks/quickEntry/useEntryForm';
 import { useEntryInput } from '@/hooks/quickEntry/useEntryInput';
+import { useHasSpareHeight } from '@/hooks/quickEntry/useHasSpareHeight';
 import { FieldFrame } from './FieldFrame';
 
 type Props = {
@@ -16,8 +17,9 @@ type Props = {
 
 export function AmountField({ entry, children }: Props) {
   const { inputProps, isActive, error } = useEntryInput(entry, 'amountText');
+  const hasSpareHeight = useHasSpareHeight();
   return (
-    <FieldFrame isActive={isActive}>
+    <FieldFrame isActive={isActive} style={hasSpareHeight && styles.tallFrame}>
       <TypedAmountField
         {...inputProps}
         {...getAmountBinding(entry, 'amountText')}
@@ -31,8 +33,9 @@ export function AmountField({ entry, children }: Props) {
   );
 }
 
-// The height is reserved, so that a message does not move the fields.
 const styles = StyleSheet.create({
+  tallFrame: { paddingTop: SPACING.xl, paddingBottom: SPACING.xs },
+  // The height is reserved, so that a message does not move the fields.
   status: { minHeight: SPACING.xl, alignItems: 'center', justifyContent: 'center' },
   editorStatus: { minHeight: SIZES.touchTarget },
 });

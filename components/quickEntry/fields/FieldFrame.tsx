@@ -4,6 +4,7 @@ import { FieldError } from '@/components/ui/fields/Field';
 import { FocusedFieldContext } from '@/components/ui/layout/ContentScrollView';
 import { Text } from '@/components/ui/text/Text';
 import { SIZES, SPACING } from '@/constants/layout';
+import { useHasSpareHeight } from '@/hooks/quickEntry/useHasSpareHeight';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 /** Stays scrolled into view while it is active, also when an error makes it taller. */
@@ -35,9 +36,10 @@ type FieldRowProps = {
 /** One line of the card of fields. */
 export function FieldRow({ label, onPressLabel, isActive, error, children }: FieldRowProps) {
   const styles = useStyles();
+  const hasSpareHeight = useHasSpareHeight();
   return (
     <FieldFrame isActive={isActive} style={isActive && styles.activeRow}>
-      <View style={styles.line}>
+      <View style={[styles.line, hasSpareHeight && styles.tallLine]}>
         {label !== undefined && (
           <Pressable aria-hidden tabIndex={-1} onPress={onPressLabel} style={styles.label}>
             <Text variant="chip" color={isActive ? 'text' : 'textMuted'}>
@@ -59,6 +61,7 @@ export function FieldRow({ label, onPressLabel, isActive, error, children }: Fie
 const useStyles = createThemedStyles((colors) => ({
   activeRow: { backgroundColor: colors.pressedOverlay },
   line: { flexDirection: 'row', paddingRight: SIZES.rowPaddingHorizontal },
+  tallLine: { paddingVertical: (SIZES.input - SIZES.touchTarget) / 2 },
   label: { minWidth: 98, justifyContent: 'center', paddingHorizontal: SIZES.rowPaddingHorizontal },
   error: { paddingHorizontal: SIZES.rowPaddingHorizontal, paddingBottom: SPACING.sm },
 }));

@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { getCategoryDisplay } from '@/components/ledger/categoryDisplay';
 import { Chip } from '@/components/ui/controls/Chip';
 import type { EntryForm } from '@/hooks/quickEntry/useEntryForm';
@@ -30,20 +31,17 @@ export function PayeeChips({ entry }: Props) {
   }
   const completion = findPayeeCompletion(payees, text);
   const highlightedKey = (completion ?? values.knownPayee)?.payeeKey;
-  return (
-    <>
-      {payees.map((knownPayee) => (
-        <Chip
-          key={knownPayee.payeeKey}
-          label={knownPayee.payee}
-          icon={getPayeeIcon(knownPayee)}
-          isSelected={knownPayee.payeeKey === highlightedKey}
-          onPress={() => choosePayee(knownPayee)}
-        />
-      ))}
-      {completion && completion.payee.length > text.length && (
+  return payees.map((knownPayee) => (
+    <Fragment key={knownPayee.payeeKey}>
+      <Chip
+        label={knownPayee.payee}
+        icon={getPayeeIcon(knownPayee)}
+        isSelected={knownPayee.payeeKey === highlightedKey}
+        onPress={() => choosePayee(knownPayee)}
+      />
+      {knownPayee === completion && completion.payee.length > text.length && (
         <Chip label={`Keep “${text}”`} onPress={() => entry.focusField('category')} />
       )}
-    </>
-  );
+    </Fragment>
+  ));
 }

@@ -37,6 +37,7 @@ export function TypedAmountField({
   isPositive,
   isActive = true,
   size = 'large',
+  placeholder,
   ...inputProps
 }: Props) {
   const styles = useStyles();
@@ -46,6 +47,7 @@ export function TypedAmountField({
   // Rows show every decimal unless they are being typed in, so that their column aligns.
   const displayedText = isLarge || isActive ? text : padDecimals(text, amountNotation);
   const sign = isPositive ? '+' : MINUS_SIGN;
+  const amountText = (isPositive === undefined ? '' : sign) + formatTypedMoney(displayedText);
   const amount = (
     <View style={styles.line}>
       <Text
@@ -53,7 +55,7 @@ export function TypedAmountField({
         color={getAmountColor(text, isPositive)}
         style={styles.digits}
       >
-        {(isPositive === undefined ? '' : sign) + formatTypedMoney(displayedText)}
+        {text === '' ? (placeholder ?? amountText) : amountText}
       </Text>
       <View style={[styles.caret, isLarge && styles.largeCaret, !isActive && styles.hidden]} />
     </View>

@@ -8,9 +8,8 @@ import { selectLinkableTransaction } from '@/lib/db/repositories/transactions/cl
 import { deleteTransactionsByIds } from '@/lib/db/repositories/transactions/deletion';
 import type { SqlConnection } from '@/lib/db/sqlConnection';
 import { addDays } from '@/lib/domain/dates/dates';
+import { MAX_PAIRING_DAYS } from '@/lib/domain/import/datePairing';
 import { buildTransferPair, type Transaction } from '@/lib/domain/ledger/transaction';
-
-const MAX_LINK_DISTANCE_DAYS = 7;
 
 type TransactionEdit = {
   stored: Transaction;
@@ -51,8 +50,8 @@ async function attachOtherSide(
     accountId,
     date,
     amount: -amount,
-    startDate: addDays(date, -MAX_LINK_DISTANCE_DAYS),
-    endDate: addDays(date, MAX_LINK_DISTANCE_DAYS),
+    startDate: addDays(date, -MAX_PAIRING_DAYS),
+    endDate: addDays(date, MAX_PAIRING_DAYS),
     excludedId: id,
   });
   if (oppositeRow) {
