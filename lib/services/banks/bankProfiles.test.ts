@@ -1,0 +1,93 @@
+import { updateSettings } from '@/lib/db/repositories/ledger/settings';
+import type { ImportDraft } from '@/lib/domain/banks/importDraft';
+import { readTransactions } from '@/test/database/ledgerState';
+import { seedAccount } from '@/test/database/seeds';
+import { buildCsv, importCsv, openCsv, reviewCsv } from '@/test/importCsv';
+import { createTestLedger, type TestDependencies } from '@/test/testDependencies';
+import { confirmImport } from '../import/confirmImport';
+import { prepareReview } from '../import/prepareReview';
+import { deleteBankProfile, listBankProfiles, updateBankProfile } from './bankProfiles';
+
+const FIRST_BANK_CSV = buildCsv('23/04/2027,METRO,-2.80');
+const SECOND_BANK_CSV = 'Buchungstag;Empfänger;Betrag\n24.04.2027;Bäckerei;-3,20';
+
+let ledger: TestDependencies;
+let accountId: string;
+
+beforeEach(async () => {
+  ledger = await createTestLedger();
+  await seedAccount(ledger, { name: 'Wallet' });
+  accountId = await seedAccount(ledger);
+  await importCsv(ledger, accountId, FIRST_BANK_CSV);
+});
+
+const setPremium = (premium: boolean) =>
+  ledger.database.runTransaction((connection) => updateSettings(connection, { premium }));
+
+async function confirmSecondBank(changes: Partial<ImportDraft> = {}) {
+  const draft = await openCsv(ledger, accountId, SECOND_BANK_CSV);
+  const outcome = await prepareReview(ledger, { ...draft, ...changes });
+  return outcome.status === 'ready'
+    ? (await confirmImport(ledger, outcome.review)).status
+    : outcome.status;
+}
+
+it('reads an ambiguous date in the saved order, not that of the locale', async () => {
+  const { rows } = await reviewCsv(ledger, accountId, buildCsv('04/05/2027,METRO,-2.80'));
+
+  expect(rows[0].bankRow.date).toBe('2027-05-04');
+});
+
+it('preselects the account of the first import', async () => {
+  expect((await openCsv(ledger, undefined, FIRST_BANK_CSV)).accountId).toBe(accountId);
+});
+
+it('keeps one profile and its default account when a file goes to another account', async () => {
+  await importCsv(ledger, await seedAccount(ledger), FIRST_BANK_CSV);
+
+  expect(await listBankProfiles(ledger)).toMatchObject([{ accountId }]);
+});
+
+it('reads with the edited mapping', async () => {
+  const [profile] = await listBankProfiles(ledger);
+  await updateBankProfile(ledger, {
+    ...profile,
+    mapping: { ...profile.mapping, signRule: 'positiveIsOutflow' },
+  });
+
+  const { rows } = await reviewCsv(ledger, accountId, FIRST_BANK_CSV);
+
+  expect(rows[0].bankRow.amount).toBe(2_80);
+});
+
+it('requires Premium for a second profile', async () => {
+  expect(await confirmSecondBank()).toBe('premiumRequired');
+});
+
+it('updates the one free profile to another layout', async () => {
+  const [{ id }] = await listBankProfiles(ledger);
+
+  await confirmSecondBank({ profileId: id });
+
+  expect(await listBankProfiles(ledger)).toMatchObject([{ id, mapping: { decimalSep: ',' } }]);
+});
+
+it('keeps a second profile usable after Premium lapses', async () => {
+  await setPremium(true);
+  await confirmSecondBank();
+  await setPremium(false);
+
+  expect(await confirmSecondBank()).toBe('imported');
+});
+
+it('allows a new free profile after the first is deleted', async () => {
+  await deleteBankProfile(ledger, (await listBankProfiles(ledger))[0].id);
+
+  expect(await confirmSecondBank()).toBe('imported');
+});
+
+it('keeps the transactions of a deleted profile', async () => {
+  await deleteBankProfile(ledger, (await listBankProfiles(ledger))[0].id);
+
+  expect(await readTransactions(ledger)).toHaveLength(1);
+});
