@@ -2,18 +2,20 @@ import type { AccountType } from '../../ledger/account';
 import type { ChunkedTask } from '../chunkedTask';
 import type { BalanceKind, CsvMapping } from '../csvMapping';
 import { getRatio } from '../statistics';
-import {
-  findAmountLayout,
-  findBalanceColumn,
-  findFeeColumn,
-  type AmountLayout,
-} from './amountColumns';
+import { findAmountLayout, findBalanceColumn, type AmountLayout } from './amounts/amountColumns';
 import { hasRole, type ColumnProfile } from './columnProfiles';
-import { findCurrencyColumn, isCurrencyColumn } from './currencyColumn';
+import {
+  contradictsBalance,
+  hasIrregularFirstRow,
+  isNamedAsOtherFigure,
+} from './consistencyChecks';
+import { findCurrencyColumn, isCurrencyColumn } from './amounts/currencyColumn';
 import type { DetectionContext } from './detectionContext';
-import { getSignAgreement, type RowOrder } from './runningBalance';
-import { listSignFields } from './signFields';
-import { findMemoColumn, findPayeeColumn, findPayerColumn, findStatusColumn } from './textColumns';
+import { findFeeColumn } from './amounts/feeColumn';
+import { findPayeeColumns } from './payeeColumns';
+import { getSignAgreement, type RowOrder } from './amounts/runningBalance';
+import { listSignFields } from './sign/signFields';
+import { findMemoColumn, findStatusColumn } from './textColumns';
 
 type ColumnAssignment = {
   fields: Omit<
@@ -40,21 +42,25 @@ export function* assignColumns(
   yield 0;
   const layout = findAmountLayout(columns, rowOrder, currencyCode);
   const balance = findBalanceColumn(columns, layout);
-  const fee = findFeeColumn(columns, layout);
+  const fee = findFeeColumn(columns, layout, balance, rowOrder);
   const currency = findCurrencyColumn(columns, layout.columns, currencyCode);
   yield 0.25;
 
-  const textColumns = excludeColumns(columns, [...layout.columns, balance, fee]).filter(
+  const textColumns = excludeColumns(columns, [...layout.columns, balance, fee.column]).filter(
     (column) => column.kind !== 'date' && !isCurrencyColumn(column),
   );
-  const payee = findPayeeColumn(textColumns) ?? columns[0];
+  const { payee = columns[0], payer } = findPayeeColumns(textColumns, layout.amounts);
   yield 0.5;
-  const payer = findPayerColumn(textColumns, payee);
   const status = findStatusColumn(excludeColumns(textColumns, [payee]));
   const memo = findMemoColumn(excludeColumns(textColumns, [payee, payer, status]));
   yield 0.75;
 
-  const signOptions = listSignFields(textColumns, layout, payee, accountType);
+  const signOptions = listSignFields(
+    excludeColumns(textColumns, [payee]),
+    layout,
+    payee,
+    accountType,
+  );
   const fields: ColumnAssignment['fields'] = {
     amountCol: layout.columns.length === 1 ? layout.columns[0].index : null,
     debitCol: null,
@@ -63,7 +69,7 @@ export function* assignColumns(
     directionCol: null,
     inflowLabel: null,
     ...signOptions[0],
-    feeCol: fee?.index ?? null,
+    feeCol: fee.column?.index ?? null,
     payeeCol: payee.index,
     payerCol: payer?.index ?? null,
     memoCol: memo?.index ?? null,
@@ -74,7 +80,14 @@ export function* assignColumns(
   };
   const hasPayee = payee.kind === 'text' || hasRole(payee, 'payee', 'name', 'description');
   const lacksDirection = fields.directionCol === null && contradictsBalance(layout);
-  return { fields, signOptions, isUncertain: layout.isContested || !hasPayee || lacksDirection };
+  const isUncertain =
+    layout.isContested ||
+    !fee.isCertain ||
+    !hasPayee ||
+    lacksDirection ||
+    isNamedAsOtherFigure(layout) ||
+    hasIrregularFirstRow(columns);
+  return { fields, signOptions, isUncertain };
 }
 
 function getBalanceKind(
@@ -85,16 +98,8 @@ function getBalanceKind(
   const balances = balance?.numbers.filter(Boolean) ?? [];
   const isMostlyPositive = getRatio(balances, (number = 0) => number > 0) > 0.5;
   if (accountType === 'credit' && isMostlyPositive) return 'amountOwed';
-  return layout.balance?.fit.isBeforeRow ? 'beforeRow' : 'afterRow';
-}
-
-/** Whether amounts of one sign both raise and lower the balance, which no sign rule can explain. */
-function contradictsBalance({ balance, amounts }: AmountLayout): boolean {
-  if (!balance) return false;
-  const agreementRatio = getSignAgreement(balance.fit, amounts);
-  // Signed amounts can disagree by chance where the bank reorders the rows of one day.
-  const tolerance = amounts.some((amount = 0) => amount < 0) ? 0.2 : 0;
-  return agreementRatio > tolerance && agreementRatio < 1 - tolerance;
+  const fit = layout.balance?.fit;
+  return fit?.isBeforeRow && getSignAgreement(fit, layout.amounts) > 0 ? 'beforeRow' : 'afterRow';
 }
 
 function excludeColumns(columns: ColumnProfile[], excluded: (ColumnProfile | undefined)[]) {

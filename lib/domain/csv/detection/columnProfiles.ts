@@ -5,7 +5,7 @@ import { parseNumeral, splitAmountText, type AmountText } from '../values/amount
 import { getFieldKind, hasDateAndNumber, type FieldKind } from '../values/fieldKind';
 import { findHeaderRoles, type HeaderRole } from '../vocabulary/headerRoles';
 import { isBalanceLabel } from '../vocabulary/summaryWords';
-import { estimateDecimalSeparator } from './decimalSeparator';
+import { estimateDecimalSeparator } from './amounts/decimalSeparator';
 
 /** One column of the sampled transactions. `values` and `numbers` have one item per transaction. */
 export type ColumnProfile = {

@@ -1,10 +1,11 @@
 import { getLocaleDateOrder, type DateOrder } from '../../dates/dateOrder';
 import { countDaysBetween, MAX_DATE, MIN_DATE, type IsoDate } from '../../dates/dates';
 import { visitInChunks, type ChunkedTask } from '../chunkedTask';
-import { getField, type CsvFile } from '../csvFile';
+import type { CsvFile } from '../csvFile';
 import { DATE_FORMATS } from '../csvMapping';
+import { createDateTextGetter } from '../reading/dateTextGetter';
 import { countItems } from '../statistics';
-import { parseDate, removeTrailingTime, resolveDate, splitDateText } from '../values/dateText';
+import { parseDate, resolveDate, splitDateText } from '../values/dateText';
 import type { ColumnProfile } from './columnProfiles';
 import type { DetectionContext } from './detectionContext';
 
@@ -59,9 +60,10 @@ function* readColumn(file: CsvFile, columnIndex: number): ChunkedTask<ColumnRead
     minDate: MAX_DATE,
     maxDate: MIN_DATE,
   }));
+  const getDateText = createDateTextGetter(file, columnIndex);
   const seenValues = new Set<string>();
   yield* visitInChunks(file.records, (record) => {
-    const value = removeTrailingTime(getField(record, columnIndex));
+    const value = getDateText(record);
     if (seenValues.has(value)) return;
     seenValues.add(value);
     const dateText = splitDateText(value);

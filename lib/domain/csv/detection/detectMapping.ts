@@ -7,10 +7,10 @@ import { assignColumns } from './assignColumns';
 import { profileColumns } from './columnProfiles';
 import { findDateColumn } from './dateColumn';
 import { listDateFormats } from './dateFormat';
-import { listDecimalSeparators } from './decimalSeparator';
+import { listDecimalSeparators } from './amounts/decimalSeparator';
 import type { DetectionContext } from './detectionContext';
 import { buildQuestion, type OpenChoice } from './questions';
-import { getRowOrder } from './runningBalance';
+import { getRowOrder } from './amounts/runningBalance';
 
 const MAX_INVALID_RATIO = 0.34;
 

@@ -13,7 +13,7 @@ const NUMBER_END_PATTERN = /^(?:\d{3}(?:\.\d+)?|\d\d)\)?$/;
  */
 export function joinSplitFields(fields: string[], layout: TableLayout): string[] {
   const excessCount = fields.length - layout.columnKinds.length;
-  if (excessCount <= 0 || excessCount > MAX_EXCESS_FIELD_COUNT) return fields;
+  if (excessCount > MAX_EXCESS_FIELD_COUNT) return fields;
   return joinSplitText(
     layout.delimiter === ',' ? joinSplitNumbers(fields, layout) : fields,
     layout,

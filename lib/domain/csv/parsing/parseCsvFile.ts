@@ -3,10 +3,9 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import type { ChunkedTask } from '../chunkedTask';
 import type { CsvEncoding } from '../csvEncodings';
 import { MAX_CSV_BYTE_COUNT, type CsvFile, type CsvFileError, type CsvRecord } from '../csvFile';
-import { createSectionAligner } from './alignSections';
-import { joinSplitFields } from './joinSplitFields';
+import { createFieldAligner } from './fieldAligner';
 import { locateTable, type TableLayout } from './locateTable';
-import { scanRecords, splitLines, trimField } from './scanRecords';
+import { scanRecords, splitLines } from './scanRecords';
 
 const CHUNK_FIELD_COUNT = 2000;
 const SIGNATURE_BYTE_COUNT = 16;
@@ -39,7 +38,7 @@ function* collectRecords(
   lines: string[],
   layout: TableLayout,
 ): ChunkedTask<Pick<CsvFile, 'records' | 'columnCount'>> {
-  const alignFields = createSectionAligner(layout.header ?? []);
+  const alignFields = createFieldAligner(layout);
   const records: CsvRecord[] = [];
   let columnCount = layout.columnKinds.length;
   let chunkFieldCount = 0;
@@ -52,7 +51,7 @@ function* collectRecords(
     }
     if (lineNumber < layout.firstLineNumber) continue;
 
-    const fields = alignFields(joinSplitFields(rawFields, layout).map(trimField)) ?? [];
+    const fields = alignFields(rawFields);
     const filledLength = fields.findLastIndex(Boolean) + 1;
     if (filledLength === 0) continue;
     columnCount = Math.max(columnCount, filledLength);

@@ -30,7 +30,12 @@ export function* scanRecords(
     if (lines[lineIndex].includes(QUOTE)) {
       const { fields, lastLineIndex } = scanQuotedRecord(lines, lineIndex, delimiter);
       lineIndex = lastLineIndex;
-      yield { lineNumber, fields };
+      // A spreadsheet that expects another delimiter saves each line as one quoted field.
+      const isQuotedLine = fields.length === 1 && fields[0].includes(delimiter);
+      yield {
+        lineNumber,
+        fields: isQuotedLine ? scanQuotedRecord(fields, 0, delimiter).fields : fields,
+      };
     } else {
       yield { lineNumber, fields: lines[lineIndex].split(delimiter, MAX_FIELD_COUNT) };
     }

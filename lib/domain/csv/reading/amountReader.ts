@@ -59,7 +59,9 @@ export function createAmountReader(
 
   function readDirection(label: string): Direction | undefined {
     if (mapping.inflowLabel === null) return parseLabel(label);
-    return label.toLowerCase() === mapping.inflowLabel.toLowerCase() ? 'inflow' : 'outflow';
+    if (label.toLowerCase() === mapping.inflowLabel.toLowerCase()) return 'inflow';
+    // A letter's meaning varies by language, and a word such as "Refund" does not.
+    return (label.length > 1 ? parseLabel(label) : undefined) ?? 'outflow';
   }
 
   /** Banks write a debit, credit or fee column with either sign. The rarer sign is a reversal. */

@@ -11,7 +11,10 @@ import {
 } from '../vocabulary/summaryWords';
 import { getAmountField } from './amountReader';
 
-const DIGIT_PATTERN = /\d/;
+/** A first or last line that lacks this many columns is not a row of the table. */
+const MIN_MISSING_FIELD_COUNT = 3;
+const DATE_LIKE_PATTERN = /\d\D{1,12}\d|\d{8}/;
+const SEPARATOR_PATTERN = /^[*=_-]*$/;
 /** A date and then an amount in one field: a row that uses another delimiter. */
 const UNSPLIT_ROW_PATTERN = /^"?\d{1,4}[./-]\w{1,3}[./-]\d{1,4}\b.*\d[.,]\d\d(?![./\d])/;
 
@@ -19,8 +22,11 @@ const UNSPLIT_ROW_PATTERN = /^"?\d{1,4}[./-]\w{1,3}[./-]\d{1,4}\b.*\d[.,]\d\d(?!
 export function isBalanceLine(record: CsvRecord, file: CsvFile, mapping: CsvMapping): boolean {
   const payee = getField(record, mapping.payeeCol);
   const labels = payee === '' ? record.fields.filter(Boolean) : [payee];
-  const isFirstOrLast = record === file.records[0] || record === file.records.at(-1);
-  return labels.some(isBalanceLabel) || (isFirstOrLast && labels.some(isBareBalanceLabel));
+  if (labels.some(isBalanceLabel)) return true;
+  if (record !== file.records[0] && record !== file.records.at(-1)) return false;
+  const isShort =
+    payee === '' && file.columnCount - record.fields.length >= MIN_MISSING_FIELD_COUNT;
+  return (isShort && !file.header) || labels.some(isBareBalanceLabel);
 }
 
 /** Whether a record with an invalid date or amount is a transaction, not a title or a total. */
@@ -38,12 +44,14 @@ export function resemblesTransaction(
     if (hasAmountText) return true;
     return payee === '' ? filledCount > 2 : !mentionsSummary(payee);
   }
-  if (mentionsSummary(dateField)) return false;
+  if (dateField.endsWith(':') || mentionsSummary(dateField)) return false;
   if (!hasAmountText) {
     if (UNSPLIT_ROW_PATTERN.test(record.fields.join(','))) return true;
     const isShifted = filledCount > 2 && hasDateAndNumber(record.fields.map(getFieldKind));
     return isShifted && !record.fields.some(mentionsSummary);
   }
-  if (DIGIT_PATTERN.test(dateField)) return true;
-  return payee !== '' && (dateField !== '' || !record.fields.some(isTotalLabel));
+  if (DATE_LIKE_PATTERN.test(dateField)) return true;
+  const isSeparatorLine = record.fields.every((field) => SEPARATOR_PATTERN.test(field));
+  if (payee === '' || isSeparatorLine) return false;
+  return dateField !== '' || !record.fields.some(isTotalLabel);
 }

@@ -1,7 +1,9 @@
+import { sumAmounts } from '../../money/money';
 import { visitInChunks, type ChunkedTask } from '../chunkedTask';
 import type { CsvFile } from '../csvFile';
 import type { CsvMapping } from '../csvMapping';
-import type { CsvRows } from '../csvRow';
+import type { CsvRow, CsvRows } from '../csvRow';
+import { isTotalLabel } from '../vocabulary/summaryWords';
 import { createRecordReader } from './recordReader';
 
 /** Reads every record as a row in `currencyCode`, as a skipped row, or as no transaction. */
@@ -18,5 +20,13 @@ export function* readRows(
     if ('reason' in row) result.skippedRows.push(row);
     else result.rows.push(row);
   });
+  if (endsWithTotal(result.rows)) result.rows.pop();
   return result;
+}
+
+/** A payee can be called "Total", so a dated total must also equal the sum of the rows above it. */
+function endsWithTotal(rows: CsvRow[]): boolean {
+  const lastRow = rows.at(-1);
+  if (!lastRow || rows.length < 3 || !isTotalLabel(lastRow.payee)) return false;
+  return sumAmounts(rows.slice(0, -1).map(({ amount }) => amount)) === lastRow.amount;
 }

@@ -4,9 +4,10 @@ import type { CsvMapping } from '../csvMapping';
 import type { CsvRow, SkippedRow, SkipReason } from '../csvRow';
 import { memoizeByText } from '../memoizeByText';
 import { findCurrencyCode } from '../values/currencyText';
-import { parseDate, removeTrailingTime } from '../values/dateText';
+import { parseDate } from '../values/dateText';
 import { parseStatus } from '../vocabulary/statusWords';
 import { createAmountReader } from './amountReader';
+import { createDateTextGetter } from './dateTextGetter';
 import { isBalanceLine, resemblesTransaction } from './nonTransactions';
 
 /** Returns undefined for a record that is not a transaction, such as a total. */
@@ -19,14 +20,14 @@ export function createRecordReader(
 ): RecordReader {
   const minorUnitDigits = getMinorUnitDigits(currencyCode);
   const { readAmount, readBalance } = createAmountReader(file, mapping, minorUnitDigits);
+  const getDateText = createDateTextGetter(file, mapping.dateCol);
   const readDate = memoizeByText((text) => parseDate(text, mapping.dateFormat));
   const readStatus = memoizeByText(parseStatus);
   const readCurrencyCode = memoizeByText((text) => findCurrencyCode(text) ?? currencyCode);
 
   return (record) => {
     if (isBalanceLine(record, file, mapping)) return undefined;
-    const dateField = getField(record, mapping.dateCol);
-    const date = readDate(removeTrailingTime(dateField));
+    const date = readDate(getDateText(record));
     const amount = readAmount(record);
     const hasAmount = typeof amount === 'number';
     if (!(date && hasAmount) && !resemblesTransaction(record, mapping, date !== undefined)) {
@@ -36,7 +37,7 @@ export function createRecordReader(
     const status = readStatus(getField(record, mapping.statusCol));
     if (status && status !== 'posted') return skipRecord(record, status, mapping.statusCol);
     if (!date) {
-      const isPending = readStatus(dateField) === 'pending';
+      const isPending = readStatus(getField(record, mapping.dateCol)) === 'pending';
       return skipRecord(record, isPending ? 'pending' : 'invalidDate', mapping.dateCol);
     }
     if (readCurrencyCode(getField(record, mapping.currencyCol)) !== currencyCode) {

@@ -32,6 +32,7 @@ const SIGNS = new Map<string, AmountText['sign']>([
   ['', undefined],
   ['+', '+'],
   ['-', '-'],
+  ['--', '+'],
   ['()', '-'],
   ['(-)', '-'],
   ['(+)', '+'],

@@ -4,6 +4,7 @@ import { createExactMatcher, normalizeWords } from '../vocabulary/termMatcher';
 const CODES_BY_NAME = new Map<string, string>([
   ...CURRENCIES.map(({ code }): [string, string] => [code, code]),
   ['EURO', 'EUR'],
+  ['EUROS', 'EUR'],
   ['RUR', 'RUB'],
   ['RMB', 'CNY'],
   ['NIS', 'ILS'],

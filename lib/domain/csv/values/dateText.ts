@@ -14,7 +14,6 @@ const CLOCK_TIME_PATTERN =
 const DOTTED_TIME_PATTERN = /^(\d+[./-]\d+[./-]\d+)[ T-][\d.]+$/;
 const COMPACT_TIME_PATTERN = /^((?:19|20)\d{6})[ T]?[0-2]\d[0-5]\d[0-5]\d(?:[.[Z].*)?$/;
 const NUMERIC_DATE_PATTERN = /^\d[\d\s./-]*$/;
-const TRAILING_TIME_PATTERN = /[ T]\d\d?:[\d:.]+(?: ?(?:[AP]M|Z|UTC|[+-][\d:]+))?$/;
 const YEAR_LAST_PATTERN = /^(\d\d)(\d\d)(\d\d|\d{4})$/;
 const COMPACT_DATE_PATTERNS: Record<DateOrder, RegExp> = {
   DMY: YEAR_LAST_PATTERN,
@@ -29,6 +28,8 @@ const SERIAL_DATE_EPOCH = '1899-12-30';
 const MIN_TWO_DIGIT_YEAR = 70;
 const BUDDHIST_ERA_OFFSET = 543;
 const MIN_BUDDHIST_YEAR = 2513;
+const JAPANESE_YEAR_PATTERN = /^(H|R|平成|令和)(\d\d?)(?=[./年])/;
+const JAPANESE_ERA_OFFSETS: Record<string, number> = { H: 1988, 平成: 1988, R: 2018, 令和: 2018 };
 const MINGUO_ERA_OFFSET = 1911;
 const MINGUO_YEAR_PATTERN = /^1[0-2]\d$/;
 
@@ -36,6 +37,9 @@ const MINGUO_YEAR_PATTERN = /^1[0-2]\d$/;
 export function splitDateText(text: string): DateText | undefined {
   if (text.length > MAX_DATE_LENGTH) return undefined;
   const dateText = normalizeNumberText(text)
+    .replace(JAPANESE_YEAR_PATTERN, (_, era, year) =>
+      String(JAPANESE_ERA_OFFSETS[era] + Number(year)),
+    )
     .replace(COMPACT_TIME_PATTERN, '$1')
     .replace(CLOCK_TIME_PATTERN, ' ')
     .replace(DOTTED_TIME_PATTERN, '$1');
@@ -94,9 +98,4 @@ function toGregorianYear(digits: string): number {
   if (digits.length === 2) return year + (year < MIN_TWO_DIGIT_YEAR ? 2000 : 1900);
   if (MINGUO_YEAR_PATTERN.test(digits)) return year + MINGUO_ERA_OFFSET;
   return year >= MIN_BUDDHIST_YEAR ? year - BUDDHIST_ERA_OFFSET : year;
-}
-
-/** Removes a trailing time, so that the rows of one day share a cache key. */
-export function removeTrailingTime(text: string): string {
-  return text.includes(':') ? text.replace(TRAILING_TIME_PATTERN, '') : text;
 }

@@ -4,8 +4,12 @@ export type Direction = 'inflow' | 'outflow';
 
 const MAX_LABEL_LENGTH = 40;
 
-const isOutflowCode = createExactMatcher('d, dr, db, dbit, deb, s, af, out, ut, 借, 支, 出');
-const isInflowCode = createExactMatcher('c, cr, crdt, cre, k, h, bij, in, inn, 贷, 收, 入');
+const isOutflowCode = createExactMatcher(
+  'd, dr, db, dbit, deb, s, af, out, ut, wn, χ, д, 借, 支, 出',
+);
+const isInflowCode = createExactMatcher(
+  'c, cr, crdt, cre, k, h, bij, in, inn, ma, π, к, 贷, 收, 入',
+);
 
 const hasOutflowWord = createTermMatcher(`
   debit*, debet*, withdraw*, outflow, outgoing, expense*, purchase*, sale, spend, sent, charge, fee

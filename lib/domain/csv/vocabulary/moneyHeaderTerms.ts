@@ -36,15 +36,16 @@ export const MONEY_HEADER_TERMS = {
   /** An amount or currency of the account, beside that of the purchase. */
   billed: `
     billing, billed, settled, settlement, account currency, home, domestic, converted, charged
-    kontowährung, abrechnung*, rachunku, účtu, счета, карты, картки, платежа, חיוב, *记账*, *入账*
+    kontowährung, abrechnung*, rachunku, účtu, sąskaitos, счета, карты, картки, платежа, חיוב, *记账*, *入账*
     *人民币*, *請求*, *臺幣*, *台幣*`,
   foreign: `
     foreign, orig*, local, fx, exchange*, instructed, *fremd*, ursprung*, étrang*, extranjer*
     estera, vreemde, oorspronkelijk*, utl, utländsk*, valutabel*, původní, oryginaln*, eredeti
+    currency amount, amount currency, transaction currency, i valuta, en devise, w walucie
     валюте операции, валюті операції, *外币*, *外幣*, *原币*, *外貨*, *現地*, *海外*, *해외*`,
   /** A figure that is not the transaction's amount. */
   otherFigure: `
     rate, tax, vat, gst, tip, cashback, points, reward*, limit, quantity, qty, price, shares, units
-    interest, principal, float, round, installment*, *kurs, kurz, *koers, taux, tva, cambio, cotação
+    cents, reserved, blokad*, interest, principal, float, round, installment*, *kurs, kurz, *koers, taux, tva, cambio, cotação
     cuota*, parcela*, mwst, árfolyam, курс, кэшбэк, кешбек*, бонус*, округлени*, *汇率*, *レート*, *回数*`,
 };

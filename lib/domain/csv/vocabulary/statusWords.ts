@@ -6,6 +6,7 @@ const MAX_STATUS_LENGTH = 32;
 
 const hasDeclinedWord = createTermMatcher(`
   declined, denied, rejected, failed, cancelled, canceled, reverted, void, voided, expired, abgelehnt
+  deleted, removed, refused, unsuccessful, slettet, annulleret, makulerad, peruttu, zrušen*
   storniert, fehlgeschlagen, rückgängig*, refusé*, rejeté*, annulé*, rechazad*, cancelad*, anulad*
   recusad*, rifiutat*, annullat*, geweigerd, geannuleerd, mislukt, nekad, avvist, afvist, hylätty
   odrzucon*, anulowan*, cofnięt*, zamítnut*, elutasít*, iptal, отклон*, отмен*, відхил*, *失败*, *失敗*
@@ -14,7 +15,7 @@ const hasDeclinedWord = createTermMatcher(`
 const hasPendingWord = createTermMatcher(`
   pending, processing, authorised, authorized, authorisation, authorization, hold, reserved, unposted
   unsettled, not posted, scheduled, vorgemerkt*, offen, ausstehend, nicht gebucht, en attente, en cours
-  pendiente, pendente, in sospeso, in attesa, non contabilizzat*, in behandeling, in afwachting
+  pendiente, pendente, in sospeso, in attesa, autorizzato, non contabilizzat*, in behandeling, in afwachting
   gereserveerd, reserverat, reserverad, reservert, reserveret, prel, preliminär*, venter, afventer
   *varaus, oczekując*, w toku, blokada, blokace, čekající, függő*, bekle*, в обработке, ожида*
   *处理中*, *等待*, *未确认*, *未確定*, *保留*, *대기*`);

@@ -18,7 +18,7 @@ export const TEXT_HEADER_TERMS = {
     receiver, to, *empfänger*, *empfaenger*, begünstigte*, beguenstigte*, *partner*, händler*
     zahlungsbeteiligte*, bénéficiaire, contrepartie, commerçant, tiers, comercio, establecimiento
     estabelecimento, destinatario, favorecido, contraparte, controparte, esercente, *tegenpartij
-    begunstigde, handelaar, *mottagare*, *mottaker*, modtager, *saaja*, odbiorc*, kontrahent*
+    tegenrekening*, begunstigde, handelaar, *mottagare*, *mottaker*, modtager, *saaja*, odbiorc*, kontrahent*
     protistran*, příjemce, obchodník*, název protiúčtu, kedvezményezett*, ellenoldali, primatelj*
     prejemnik*, gavėj*, saņēmēj*, alıcı, получател*, контрагент*, отримувач*, δικαιούχος, *עסק
     *对方*, *對方*, *商户*, *商店*, *交易场所*, *店名*, *利用先*, *取引先*, *가맹점*, *받는분*, *거래처*`,
@@ -26,9 +26,11 @@ export const TEXT_HEADER_TERMS = {
     payer*, sender, from, remitter, *auftraggeber*, zahlungspflichtige*, absender*, émetteur, ordenante
     remitente, ordinante, avsändare*, avsender*, afsender*, *maksaja*, nadawc*, plátce, platitelj*
     mokėtoj*, maksātāj*, gönderen, плательщик*, отправител*, платник*, *보낸분*`,
-  name: 'name, nom, nombre, nome, naam, namn, navn, nimi, nazwa, název, názov, név, neve, naziv, nume',
+  name: `
+    name, nom, nombre, nome, naam, *houder, namn, navn, nimi, nazwa, název, názov, név, neve, naziv
+    nume, pavadinimas, nosaukums, наименование, название, назва, *户名*, *名称*`,
   description: `
-    descri*, desc, detail*, narrati*, particulars, title, *beschreibung*, buchungstext, umsatztext
+    descri*, desc, detail*, narrati*, particulars, title, label, *beschreibung*, buchungstext, umsatztext
     text, tekst, texti, avisierungstext, libellé*, intitulé, concepto, concepte, detalle*, glosa
     histórico, lançamento, título, omschrijving*, beskriv*, rubrik, specifikation, spesifikasjon
     forklaring, kuvaus, otsikko, selite, skýring, lýsing, opis*, popis*, leírás, detalii, açıklama*
@@ -49,7 +51,7 @@ export const TEXT_HEADER_TERMS = {
     *方式*, *区分*, *구분*`,
   direction: `
     direction, sign, indicator, flag, d c, c d, dc, cd, d k, s h, drcr, crdr, cdt dbt, sens, signo, segno
-    natureza, b a, *收 支*, *收支*, *借贷*`,
+    natureza, b a, πρόσημο, *收 支*, *收支*, *借贷*`,
   status: `
     *status*, state, statut, état, estado, situação, stato, tila, stav, stan, állapot, durum, статус
     *状态*, *狀態*, *状態*, *상태*`,
@@ -61,6 +63,7 @@ export const TEXT_HEADER_TERMS = {
   /** A property of the user or of the payee that is not the payee's name. */
   attribute: `
     *holder*, member, owner, user*, account name, *inhaber*, kontoname, titul, titular, titulaire, *houder
-    felhasználó*, address, adres*, city, town, state, county, country, zip, postal, postcode, location
+    felhasználó*, address, adres*, city, town, merchant state, county, country, zip, postal, postcode, location
+    area, region, place, street, sted, stad, plaats, ciudad, cidade, città, místo, miejsce
     branch, bank, ort, land, ville, pays, país, locatie, sucursal, cím, címe, город, страна, *国家*, *银行*`,
 };

@@ -1,10 +1,10 @@
-import { getMinorUnitDigits } from '../../money/currencies';
-import type { DecimalSeparator } from '../../money/typedAmount';
-import { visitInChunks, type ChunkedTask } from '../chunkedTask';
-import { getField, sampleRecords, type CsvFile, type CsvRecord } from '../csvFile';
-import type { CsvMapping } from '../csvMapping';
-import { isWellFormedNumeral, splitAmountText } from '../values/amountText';
-import type { DetectionContext } from './detectionContext';
+import { getMinorUnitDigits } from '../../../money/currencies';
+import type { DecimalSeparator } from '../../../money/typedAmount';
+import { visitInChunks, type ChunkedTask } from '../../chunkedTask';
+import { getField, sampleRecords, type CsvFile, type CsvRecord } from '../../csvFile';
+import type { CsvMapping } from '../../csvMapping';
+import { isWellFormedNumeral, splitAmountText } from '../../values/amountText';
+import type { DetectionContext } from '../detectionContext';
 
 type SeparatorEvidence = {
   /** The count of numerals that are well formed only with this decimal separator. */

@@ -1,10 +1,10 @@
-import type { AccountType } from '../../ledger/account';
-import type { CsvMapping, SignRule } from '../csvMapping';
-import { getRatio } from '../statistics';
-import { getSide } from './amountCandidates';
-import type { AmountLayout } from './amountColumns';
-import type { ColumnProfile } from './columnProfiles';
-import { findDirectionColumn, type DirectionColumn } from './directionColumn';
+import type { AccountType } from '../../../ledger/account';
+import type { CsvMapping, SignRule } from '../../csvMapping';
+import { getRatio } from '../../statistics';
+import { getSide } from '../amounts/amountCandidates';
+import type { AmountLayout } from '../amounts/amountColumns';
+import type { ColumnProfile } from '../columnProfiles';
+import { findDirectionColumn, findUnknownLabels, type DirectionColumn } from './directionColumn';
 import { weighSignEvidence } from './signEvidence';
 
 /** The mapping fields that decide which rows are outflows. */
@@ -53,7 +53,7 @@ function listStatedFields(
   if (markers.has('outflow')) return [{ signRule: 'negativeIsOutflow' }];
   if (markers.has('inflow') && !markers.has('-')) return [{ signRule: 'unsignedIsOutflow' }];
 
-  const direction = findDirectionColumn(columns, layout.balance?.fit, accountType);
+  const direction = findDirectionColumn(columns, layout, accountType);
   if (direction) {
     const byDirection = {
       directionCol: direction.column.index,
@@ -66,10 +66,15 @@ function listStatedFields(
       return [byDirection, { directionCol: null, inflowLabel: null }];
     }
   }
-  if (markers.has('+') && markers.has(undefined) && !markers.has('-')) {
+  if (markers.has('-')) return undefined;
+  if (markers.has('+') && markers.has(undefined)) {
     return [{ signRule: 'unsignedIsOutflow' }, { signRule: 'negativeIsOutflow' }];
   }
-  return undefined;
+  const unknown = findUnknownLabels(columns, layout);
+  return unknown?.labels.map((inflowLabel) => ({
+    directionCol: unknown.column.index,
+    inflowLabel,
+  }));
 }
 
 /** Signed amounts also get reversals right, so a direction column only selects their rule. */

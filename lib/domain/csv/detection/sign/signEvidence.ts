@@ -1,15 +1,17 @@
-import type { AccountType } from '../../ledger/account';
-import { countItems, getRatio } from '../statistics';
-import { describesCardPayment, describesIncome } from '../vocabulary/directionWords';
-import { normalizeWords } from '../vocabulary/termMatcher';
-import type { AmountLayout } from './amountColumns';
-import type { ColumnProfile } from './columnProfiles';
-import { getSignAgreement } from './runningBalance';
+import type { AccountType } from '../../../ledger/account';
+import { countItems, getRatio } from '../../statistics';
+import { describesCardPayment, describesIncome } from '../../vocabulary/directionWords';
+import { normalizeWords } from '../../vocabulary/termMatcher';
+import type { AmountLayout } from '../amounts/amountColumns';
+import type { ColumnProfile } from '../columnProfiles';
+import { getSignAgreement } from '../amounts/runningBalance';
 
 /** `isInverted` means that the positive values of `AmountLayout.amounts` are the outflows. */
 type SignVerdict = { isInverted: boolean; isCertain: boolean };
 
 const MAX_DESCRIPTION_LENGTH = 60;
+/** A longer statement without one negative amount more likely lists spending. */
+const MAX_INCOME_ONLY_COUNT = 5;
 
 /** Weighs the running balance, the descriptions, and the rule that most transactions are outflows. */
 export function weighSignEvidence(
@@ -17,28 +19,38 @@ export function weighSignEvidence(
   payeeColumn: ColumnProfile,
   accountType: AccountType,
 ): SignVerdict {
-  const { amounts, balance } = layout;
-  // A card's balance can be stated as debt or as funds, so it proves nothing.
-  if (balance && accountType !== 'credit') {
-    const agreementRatio = getSignAgreement(balance.fit, amounts);
-    if (agreementRatio === 1) return { isInverted: false, isCertain: true };
-    // Amounts that all lower the balance can be unsigned, with an inflow in a row that is not checked.
-    if (agreementRatio === 0) return { isInverted: true, isCertain: layout.columns.length === 2 };
-  }
-
+  const { amounts, balance, columns } = layout;
+  const isPair = columns.length === 2;
   const negativeCount = countItems(amounts, (amount = 0) => amount < 0);
   const positiveCount = countItems(amounts, (amount = 0) => amount > 0);
   const isMostlyPositive = positiveCount > negativeCount;
-  const inflowSign = findDescribedInflowSign(amounts, payeeColumn, accountType);
 
-  if (accountType === 'credit' || layout.columns.length === 2) {
+  // A card's balance can be stated as debt or as funds, so it proves nothing.
+  if (balance && accountType !== 'credit') {
+    const agreementRatio = getSignAgreement(balance.fit, amounts);
+    // The arithmetic skips the oldest row, so it cannot prove amounts without any sign.
+    const isCertain = negativeCount > 0 || balance.fit.changes.length > 1;
+    if (agreementRatio === 1) return { isInverted: false, isCertain };
+    if (agreementRatio === 0 && !balance.fit.isBeforeRow) {
+      return { isInverted: isPair || isMostlyPositive, isCertain: isPair };
+    }
+  }
+
+  const inflowSign = findDescribedInflowSign(amounts, payeeColumn, accountType);
+  if (accountType === 'credit' || isPair) {
     const isInverted = inflowSign === 0 ? isMostlyPositive : inflowSign < 0;
     const isCertain = inflowSign !== 0 && inflowSign === Math.sign(negativeCount - positiveCount);
     return { isInverted, isCertain };
   }
+  if (negativeCount === 0) {
+    const isLikelyIncome =
+      inflowSign > 0 ||
+      accountType === 'savings' ||
+      (layout.isNamedByHeader && positiveCount <= MAX_INCOME_ONLY_COUNT);
+    return { isInverted: !isLikelyIncome, isCertain: false };
+  }
   if (inflowSign < 0 && isMostlyPositive) return { isInverted: true, isCertain: false };
-  const hasUsualSigns = 2 * negativeCount >= positiveCount || inflowSign > 0;
-  return { isInverted: false, isCertain: negativeCount > 0 && hasUsualSigns };
+  return { isInverted: false, isCertain: 2 * negativeCount >= positiveCount || inflowSign > 0 };
 }
 
 /** Returns the sign whose rows are more often described as inflows, or 0 when neither's are. */

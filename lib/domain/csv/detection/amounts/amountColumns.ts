@@ -1,6 +1,6 @@
-import { findMaxItem } from '../statistics';
+import { findMaxItem } from '../../statistics';
 import { listAmountCandidates, type AmountCandidate } from './amountCandidates';
-import { hasRole, type ColumnProfile } from './columnProfiles';
+import { hasRole, type ColumnProfile } from '../columnProfiles';
 import { fitRunningBalance, type BalanceFit, type RowOrder } from './runningBalance';
 
 type BalanceColumn = { column: ColumnProfile; fit: BalanceFit };
@@ -49,25 +49,6 @@ function createFallbackLayout(columns: ColumnProfile[]): AmountLayout {
     balance: undefined,
     isContested: true,
   };
-}
-
-/** Returns a fee column, unless the header or the running balance shows that amounts include it. */
-export function findFeeColumn(
-  columns: ColumnProfile[],
-  layout: AmountLayout,
-): ColumnProfile | undefined {
-  const feeColumn = columns.find(
-    (column) =>
-      hasRole(column, 'fee') &&
-      !hasRole(column, 'net', 'foreign') &&
-      (column.kind === 'number' || column.kind === 'blank') &&
-      !layout.columns.includes(column),
-  );
-  if (!feeColumn || hasRole(layout.columns[0], 'net')) return undefined;
-  const isIncluded = layout.balance?.fit.changes.some(
-    ({ rowIndex }) => feeColumn.numbers[rowIndex],
-  );
-  return isIncluded ? undefined : feeColumn;
 }
 
 /** A short file has too few rows for arithmetic, so the header alone can name the balance. */

@@ -1,6 +1,7 @@
-import { getRatio } from '../statistics';
-import { findCurrencyCode } from '../values/currencyText';
-import { hasRole, isConstant, type ColumnProfile } from './columnProfiles';
+import { getRatio } from '../../statistics';
+import { findCurrencyCode } from '../../values/currencyText';
+import { isDateInAnyOrder } from '../../values/dateText';
+import { hasRole, isConstant, type ColumnProfile } from '../columnProfiles';
 
 /** One way to read the amounts: a single column, or a debit and a credit column in that order. */
 export type AmountCandidate = {
@@ -41,7 +42,7 @@ function createSingle(column: ColumnProfile, currencyCode: string): AmountCandid
     scoreQualifiers(column, currencyCode) +
     scoreCoverage(column.numbers) +
     scoreShape(column.filledValues) +
-    (hasBothSigns(column) ? 1 : 0) -
+    scoreSigns(column) -
     (isConstant(column) ? 1 : 0);
   return { columns: [column], amounts: column.numbers, isNamedByHeader, score };
 }
@@ -59,10 +60,11 @@ function createPair(
     column.values.filter((_, index) => column.numbers[index]),
   );
   const score =
-    (isNamedByHeader ? 4.25 : 0) +
+    (isNamedByHeader ? 4.8 : 0) +
     Math.min(scoreQualifiers(debit, currencyCode), scoreQualifiers(credit, currencyCode)) +
     scoreCoverage(amounts) +
     scoreShape(nonZeroValues) -
+    4 * getOverlapRatio(debit, credit) -
     Math.abs(debit.index - credit.index) / 100;
   return { columns: [debit, credit], amounts, isNamedByHeader, score };
 }
@@ -93,8 +95,12 @@ function areComplementary(first: ColumnProfile, second: ColumnProfile): boolean 
     Math.abs(first.index - second.index) <= MAX_PAIR_DISTANCE &&
     first.numbers.some(Boolean) &&
     second.numbers.some(Boolean) &&
-    !first.numbers.some((number, index) => number && second.numbers[index])
+    getOverlapRatio(first, second) === 0
   );
+}
+
+function getOverlapRatio(first: ColumnProfile, second: ColumnProfile): number {
+  return getRatio(first.numbers, (number, index) => Boolean(number && second.numbers[index]));
 }
 
 /** Scores the header words that tell the account's amount from other figures. */
@@ -103,14 +109,17 @@ function scoreQualifiers(column: ColumnProfile, currencyCode: string): number {
   if (hasRole(column, 'fee', 'otherFigure')) return -4;
   const isMoney = hasRole(column, 'amount', 'debit', 'credit');
   if (!isMoney && hasRole(column, 'identifier', 'reference', 'date', 'attribute')) return -4;
+  if (hasRole(column, 'date') && getRatio(column.filledValues, isDateInAnyOrder) === 1) return -6;
   const namedCode = findCurrencyCode(column.name);
   if (namedCode) return namedCode === currencyCode ? 1.5 : -1;
+  if (hasRole(column, 'billed')) return 1.5;
   if (hasRole(column, 'foreign')) return -2;
-  return hasRole(column, 'billed', 'net') ? 1.5 : 0;
+  return hasRole(column, 'net') ? 1.5 : 0;
 }
 
-function hasBothSigns({ numbers }: ColumnProfile): boolean {
-  return numbers.some((number = 0) => number < 0) && numbers.some((number = 0) => number > 0);
+function scoreSigns({ numbers }: ColumnProfile): number {
+  if (!numbers.some((number = 0) => number < 0)) return 0;
+  return numbers.some((number = 0) => number > 0) ? 1 : 0.7;
 }
 
 function scoreCoverage(amounts: (number | undefined)[]): number {

@@ -1,6 +1,6 @@
-import { findMaxItem, getRatio } from '../statistics';
-import { findCurrencyCode, isCurrencyCode } from '../values/currencyText';
-import { getFillRatio, hasRole, type ColumnProfile } from './columnProfiles';
+import { findMaxItem, getRatio } from '../../statistics';
+import { findCurrencyCode, isCurrencyCode } from '../../values/currencyText';
+import { getFillRatio, hasRole, type ColumnProfile } from '../columnProfiles';
 
 /** Returns the column that states the currency of `amountColumns`, which can be one of them. */
 export function findCurrencyColumn(
@@ -15,7 +15,9 @@ export function findCurrencyColumn(
 
   const currencyColumns = columns.filter(isCurrencyColumn);
   const candidate = findMaxItem(
-    currencyColumns.filter((column) => getFillRatio(column) > 0.9 && !hasRole(column, 'foreign')),
+    currencyColumns.filter(
+      (column) => getFillRatio(column) > 0.9 && !hasRole(column, 'foreign', 'fee'),
+    ),
     (column) => Number(hasRole(column, 'billed')) / 1000 - getRatio(column.filledValues, isForeign),
   );
   if (!candidate || currencyColumns.length > 1) return candidate;

@@ -1,5 +1,5 @@
-import type { IsoDate } from '../../dates/dates';
-import { countItems, findMaxItem, getRatio } from '../statistics';
+import type { IsoDate } from '../../../dates/dates';
+import { countItems, findMaxItem, getRatio } from '../../statistics';
 
 export type RowOrder = 'oldestFirst' | 'newestFirst' | 'unknown';
 

@@ -1,0 +1,19 @@
+import { createExactMatcher } from './termMatcher';
+
+const MAX_CODE_LENGTH = 2;
+
+const isTypeWord = createExactMatcher(`
+  debit, credit, card, purchase, payment, transfer, deposit, withdrawal, direct, standing, order, bill
+  online, electronic, external, internal, miscellaneous, inter, bank, faster, contactless, automatic
+  point, sale, fee, charge, interest, check, cheque, visa, pos, eftpos, eft, atm, ach, sepa, other
+  lastschrift, basislastschrift, folgelastschrift, gutschrift, überweisung, ueberweisung, dauerauftrag
+  kartenzahlung, belastung, übertrag, paiement, carte, virement, vir, prélèvement, facture, retrait
+  reçu, émis, compra, pago, tarjeta, transferencia, recibo, pagamento, cartão, bonifico, addebito
+  betaalautomaat, overschrijving, incasso, kortköp, överföring, varekjøp, korttiosto, tilisiirto
+  przelew, płatność, kartą, platba, kartou, покупка, перевод, оплата`);
+
+/** Whether normalized `words` only name a kind of transaction, as "Card payment" does. */
+export function isTransactionType(words: string): boolean {
+  const longWords = words.split(' ').filter((word) => word.length > MAX_CODE_LENGTH);
+  return longWords.length > 0 && longWords.every(isTypeWord);
+}
