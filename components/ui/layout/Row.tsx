@@ -17,6 +17,8 @@ export type RowProps = Omit<PressableProps, 'style' | 'children'> & {
   leading?: ReactNode;
   /** Stacked and aligned right. Moves below the title when both do not fit. */
   trailing?: ReactNode;
+  /** A full-width line under both columns, such as a badge. */
+  footer?: ReactNode;
   hasChevron?: boolean;
 };
 
@@ -27,6 +29,7 @@ export function Row({
   icon,
   leading,
   trailing,
+  footer,
   hasChevron,
   ...pressableProps
 }: RowProps) {
@@ -48,6 +51,7 @@ export function Row({
           )}
         </View>
         {trailing ? <View style={styles.trailingColumn}>{trailing}</View> : null}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
       {hasChevron && <Icon name="chevron-forward" size={16} color="textMuted" />}
     </>
@@ -90,5 +94,6 @@ const useStyles = createThemedStyles((colors) => ({
     rowGap: 2,
   },
   textColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 88, gap: 2 },
+  footer: { width: '100%', paddingTop: SPACING.xs },
   trailingColumn: { maxWidth: '100%', alignItems: 'flex-end', gap: 2 },
 }));
