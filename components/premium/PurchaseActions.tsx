@@ -9,9 +9,9 @@ export function PurchaseActions() {
   const purchaseLabel = localizedPrice ? `Unlock for ${localizedPrice}` : 'Unlock Premium';
   return (
     <>
-      <PurchaseStatus result={result} />
+      <PurchaseStatus result={result} isWaiting={isPurchasing || isRestoring} />
       <Button
-        label={isPurchasing ? 'Waiting for the store' : purchaseLabel}
+        label={purchaseLabel}
         isLoading={isPurchasing}
         isDisabled={isRestoring}
         onPress={startPurchase}

@@ -4,7 +4,7 @@ import { Notice } from '@/components/ui/layout/Notice';
 import { Text } from '@/components/ui/text/Text';
 import type { RestoreResult } from '@/lib/domain/premium/billingResults';
 
-type Props = { result: RestoreResult | undefined };
+type Props = { result: RestoreResult | undefined; isWaiting: boolean };
 
 const NOTICES: Record<RestoreResult, ComponentProps<typeof Notice> | undefined> = {
   success: undefined,
@@ -17,7 +17,7 @@ const NOTICES: Record<RestoreResult, ComponentProps<typeof Notice> | undefined> 
     icon: 'cloud-offline-outline',
     tone: 'warning',
     title: 'Purchase needs a connection',
-    message: 'Connect to the internet and try again.',
+    message: 'Go online, then try again.',
   },
   pending: {
     icon: 'time-outline',
@@ -45,8 +45,8 @@ const NOTICES: Record<RestoreResult, ComponentProps<typeof Notice> | undefined> 
 };
 
 /** The terms of the purchase, replaced by the store's answer when there is one. */
-export function PurchaseStatus({ result }: Props) {
-  const notice = result && NOTICES[result];
+export function PurchaseStatus({ result, isWaiting }: Props) {
+  const notice = result && !isWaiting ? NOTICES[result] : undefined;
 
   useEffect(() => {
     if (notice) AccessibilityInfo.announceForAccessibility(`${notice.title}. ${notice.message}`);
@@ -55,7 +55,7 @@ export function PurchaseStatus({ result }: Props) {
   if (notice) return <Notice {...notice} />;
   return (
     <Text variant="label" color="textMuted" align="center">
-      One purchase. No subscription.
+      {isWaiting ? 'Waiting for the store…' : 'One purchase. No subscription.'}
     </Text>
   );
 }

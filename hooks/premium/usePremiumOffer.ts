@@ -30,8 +30,7 @@ export function usePremiumOffer() {
   const priceError = price && 'error' in price ? price.error : undefined;
   return {
     localizedPrice: price && 'localizedPrice' in price ? price.localizedPrice : undefined,
-    /** The latest answer from the store. Undefined while a request is in progress. */
-    result: purchase.isPending || restore.isPending ? undefined : (latestResult ?? priceError),
+    result: latestResult ?? priceError,
     isPurchasing: purchase.isPending,
     isRestoring: restore.isPending,
     startPurchase: () => startRequest(purchase),
