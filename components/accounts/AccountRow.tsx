@@ -25,7 +25,8 @@ export function AccountRow({ account }: Props) {
       aria-label={warning ? `${description}, ${describeWarning(warning, formatters)}` : description}
       icon={icon}
       title={name}
-      subtitle={warning ? <LowBalanceBadge warning={warning} /> : typeLabel}
+      subtitle={typeLabel}
+      footer={warning && <LowBalanceBadge warning={warning} />}
       trailing={
         <>
           <MoneyText amount={balance} color={isOverdrawn(account) ? 'negative' : undefined} />

@@ -15,7 +15,7 @@ export function EmptyTransactions({ filter, onClearFilter }: Props) {
       <EmptyState
         icon="receipt-outline"
         title="No transactions yet"
-        message="Add one in seconds, or bring in your history from a bank statement."
+        message="Add one in seconds, or import a bank statement."
       >
         <Button
           label="Add a transaction"
@@ -24,7 +24,7 @@ export function EmptyTransactions({ filter, onClearFilter }: Props) {
         {accountId === undefined && (
           <Button
             label="Import a CSV file"
-            variant="secondary"
+            variant="plain"
             onPress={() => router.navigate('/import')}
           />
         )}
@@ -39,17 +39,13 @@ export function EmptyTransactions({ filter, onClearFilter }: Props) {
       <EmptyState
         icon="checkmark-done-outline"
         title="All categorized"
-        message="Nothing here is waiting for a category."
+        message="Nothing needs a category."
       >
         {clearButton}
       </EmptyState>
     );
   return (
-    <EmptyState
-      icon="search-outline"
-      title="No matches"
-      message="Try another word, amount or filter."
-    >
+    <EmptyState icon="search-outline" title="No matches" message="Try another word or filter.">
       {clearButton}
     </EmptyState>
   );

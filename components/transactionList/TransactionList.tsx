@@ -51,6 +51,11 @@ function PagedList({
     setOpenRowId((rowId) => (rowId === transactionId ? undefined : rowId));
   }, []);
 
+  function handleScrollStart() {
+    Keyboard.dismiss();
+    setOpenRowId(undefined);
+  }
+
   function editCategorizingRow(transactionId: string) {
     setCategorizingRow(undefined);
     openEditor(transactionId);
@@ -100,8 +105,7 @@ function PagedList({
             ListEmptyComponent={emptyState}
             onEndReached={itemsQuery.loadNextPage}
             onEndReachedThreshold={2}
-            onScrollBeginDrag={() => setOpenRowId(undefined)}
-            keyboardDismissMode="on-drag"
+            onScrollBeginDrag={handleScrollStart}
             keyboardShouldPersistTaps="handled"
             // Otherwise a row added at the top would appear above the viewport.
             maintainVisibleContentPosition={{ disabled: true }}

@@ -113,6 +113,6 @@ export function TransactionRow({
 
 const useStyles = createThemedStyles((colors) => ({
   uncategorized: { backgroundColor: colors.warningTint },
-  selected: { backgroundColor: colors.controlOnCard },
+  selected: { backgroundColor: colors.positiveTint },
   selectionMark: { width: SIZES.iconTile, alignItems: 'center' },
 }));

@@ -19,7 +19,7 @@ export function TransactionSearchField({ searchText, onSearch }: Props) {
 
   return (
     <SearchField
-      placeholder="Search payee, memo or amount"
+      placeholder="Search payee, memo, amount"
       value={pendingText ?? searchText}
       onChangeText={setPendingText}
     />
