@@ -41,7 +41,7 @@ export function RecurringScreen() {
             {month !== currentMonth && (
               <IconButton
                 icon="today-outline"
-                label="This month"
+                label="Back to this month"
                 onPress={() => selectMonth(currentMonth)}
               />
             )}

@@ -26,7 +26,7 @@ function MissingCategory() {
     <EmptyState
       icon="pricetag-outline"
       title="This category is gone"
-      message="It was deleted, or merged into another one."
+      message="It was deleted or merged."
     >
       <Button label="Go back" variant="secondary" onPress={closeScreen} />
     </EmptyState>

@@ -31,7 +31,12 @@ function SpendingProgress({ report: { category, month } }: Pick<Props, 'report'>
   const elapsedRatio = getElapsedRatio(month, today);
   return (
     <View style={styles.progress}>
-      <ProgressBar {...progress} markerRatio={elapsedRatio} isLarge />
+      <ProgressBar
+        ratio={progress.ratio}
+        tone={progress.tone ?? 'positive'}
+        markerRatio={elapsedRatio}
+        isLarge
+      />
       <View style={styles.captions}>
         <Text variant="label" color="textMuted">
           {isOverspent(category)
@@ -66,7 +71,7 @@ export function CategorySummary({ report, onEdit }: Props) {
         label={isOverspent(category) ? 'Overspent' : 'Available'}
         amount={category.available}
         amountColor={isOverspent(category) ? 'negative' : 'text'}
-        action={<IconTile icon={getCategoryIconName(category.icon)} />}
+        action={<IconTile icon={getCategoryIconName(category.icon)} isRound />}
         statistics={[
           { label: 'Carried over', value: formatMoney(category.carriedOver) },
           { label: 'Assigned', value: formatMoney(category.assigned) },
@@ -81,13 +86,13 @@ export function CategorySummary({ report, onEdit }: Props) {
       </SummaryCard>
       <RowGroup>
         <Row
-          title={`Spent in ${formatMonth(previousMonth, 'long')}`}
-          subtitle={
-            change.amount === 0
-              ? `The same in ${formatMonth(month, 'long')}`
-              : `${formatMonthChange(change, formatSignedMoney)} in ${formatMonth(month, 'long')}`
+          title={`Change from ${formatMonth(previousMonth, 'short')}`}
+          subtitle={`${formatMoney(negateAmount(previousActivity))} spent then`}
+          trailing={
+            <Text variant="row" align="right">
+              {change.amount === 0 ? 'No change' : formatMonthChange(change, formatSignedMoney)}
+            </Text>
           }
-          trailing={<MoneyText amount={negateAmount(previousActivity)} />}
           hasChevron
           onPress={() => openMonth(previousMonth)}
         />

@@ -8,6 +8,7 @@ import type { SpendingReport } from '@/lib/domain/reports/spendingReport';
 type Props = { report: SpendingReport };
 
 const LABELED_DAYS = [1, 8, 15, 22, 29];
+const ORIGIN = { x: 0, y: 0 };
 
 function toPoints(cumulativeSpending: readonly CumulativeSpending[]) {
   return cumulativeSpending.map(({ spent }, index) => ({ x: index + 1, y: spent }));
@@ -41,10 +42,23 @@ export function CumulativeChart({ report }: Props) {
     <LineChart
       summary={`Spending by day: ${totalsText}`}
       series={[
-        { ...current, color: 'positiveFill', curve: 'smooth', isFilled: true, hasEndDot: true },
-        { ...previous, color: 'textMuted', curve: 'smooth', isDashed: true },
+        {
+          ...current,
+          points: [ORIGIN, ...current.points],
+          color: 'positiveFill',
+          curve: 'smooth',
+          isFilled: true,
+          hasEndDot: true,
+        },
+        {
+          ...previous,
+          points: [ORIGIN, ...previous.points],
+          color: 'textMuted',
+          curve: 'smooth',
+          isDashed: true,
+        },
       ]}
-      xDomain={[1, dayCount]}
+      xDomain={[0, dayCount]}
       xLabels={LABELED_DAYS.filter((day) => day <= dayCount).map((day) => ({
         x: day,
         text: String(day),

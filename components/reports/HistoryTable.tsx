@@ -16,19 +16,27 @@ export function HistoryTable({ rows }: Props) {
   const styles = useStyles();
   const { formatMoney } = useFormatters();
 
-  function renderCell(title: string, { label, amount, onPress }: HistoryCell) {
+  function renderCell(title: string, { label, amount, onPress }: HistoryCell, hasHeading: boolean) {
     const accessibilityLabel = `${label} in ${title}, ${formatMoney(amount)}`;
     const content = (
       <>
-        <Text variant="caption" color="textMuted">
-          {label}
-        </Text>
+        {hasHeading && (
+          <Text variant="caption" color="textMuted">
+            {label}
+          </Text>
+        )}
         <MoneyText amount={amount} variant="chip" />
       </>
     );
     if (!onPress)
       return (
-        <View key={label} accessible style={styles.cell}>
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={accessibilityLabel}
+          style={styles.cell}
+        >
           {content}
         </View>
       );
@@ -46,12 +54,14 @@ export function HistoryTable({ rows }: Props) {
 
   return (
     <View style={styles.table}>
-      {rows.map(({ title, cells }) => (
+      {rows.map(({ title, cells }, rowIndex) => (
         <View key={title} style={styles.row}>
           <Text variant="chip" color="textSecondary" style={styles.title}>
             {title}
           </Text>
-          <View style={styles.cells}>{cells.map((cell) => renderCell(title, cell))}</View>
+          <View style={styles.cells}>
+            {cells.map((cell) => renderCell(title, cell, rowIndex === 0))}
+          </View>
         </View>
       ))}
     </View>
@@ -65,6 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
+    columnGap: SPACING.md,
     paddingVertical: 2,
     borderTopWidth: SIZES.border,
     borderColor: colors.border,
@@ -75,7 +86,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.md,
   },
   cell: {
     minWidth: 84,

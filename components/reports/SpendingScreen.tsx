@@ -23,9 +23,10 @@ function SpendingSections({ report }: { report: SpendingReport }) {
   const { formatMonth } = useFormatters();
   const { budget, monthlyIncome, monthlySpending } = report;
   const rankedCategories = rankCategories(budget);
+  const hasMonthStarted = report.cumulativeSpending.length > 0;
   return (
     <>
-      {rankedCategories.length > 0 ? (
+      {hasMonthStarted && rankedCategories.length > 0 ? (
         <>
           <SpendingSummary report={report} />
           <CategoryRanking budget={budget} rankedCategories={rankedCategories} />

@@ -58,7 +58,7 @@ export function SpendingSummary({ report }: Props) {
   ];
   if (sameDay) {
     statistics.unshift({
-      label: `${formatMonth(previousMonth, 'short')}, to day ${cumulativeSpending.length}`,
+      label: `${formatMonth(previousMonth, 'short')} 1–${cumulativeSpending.length}`,
       value: formatMoney(sameDay.spent),
       onPress: () => openSpendingActivity({ ...previousRange, endDate: sameDay.date }),
     });

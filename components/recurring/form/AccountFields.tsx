@@ -10,9 +10,8 @@ type Props = { form: RuleForm; editorData: RuleEditorData };
 
 const UNTRACKED_ACCOUNT_OPTION: Option<string | null> = {
   value: null,
-  label: 'Another account',
-  description: 'One that isn’t in Tallyfern',
-  icon: 'open-outline',
+  label: 'Outside Tallyfern',
+  icon: 'exit-outline',
 };
 
 const SPLIT_HINT = 'A recurring transaction has one category, so this is the split’s largest.';

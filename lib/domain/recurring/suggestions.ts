@@ -47,15 +47,25 @@ type SuggestionSources = {
 /** Below half a month, so that a rule for the 1st does not hide pay on the 15th. */
 const SAME_PAYMENT_DAYS = 10;
 
+/** Removes the dates and references that differ between two payments. */
+function getStablePayee(latestRow: HistoryRow, previousRow: HistoryRow): string {
+  const previousWords = previousRow.payee.split(' ');
+  const stablePayee = latestRow.payee
+    .split(' ')
+    .filter((word) => previousWords.includes(word))
+    .join(' ');
+  return toPayeeKey(stablePayee) === latestRow.payeeKey ? stablePayee : latestRow.payee;
+}
+
 function buildSuggestion(series: PaymentSeries<HistoryRow>, today: IsoDate): RuleSuggestion {
   const { frequency, payments } = series;
-  const { accountId, transferAccountId, payee, payeeKey, amount, date } = payments[0];
+  const { accountId, transferAccountId, payeeKey, amount, date } = payments[0];
   const classifiedRow = payments.find((row) => row.kind !== 'split' && !isUncategorized(row));
   const template: RuleTemplate = {
     ...toClassification(classifiedRow ? toCategoryChoice(classifiedRow) : 'uncategorized'),
     accountId,
     transferAccountId,
-    payee,
+    payee: getStablePayee(payments[0], payments[1]),
     memo: '',
     amount,
     frequency,

@@ -189,6 +189,14 @@ describe('a rule from a transaction', () => {
     expect(await readRules(dependencies)).toMatchObject([{ categoryId, amount: -180_00 }]);
   });
 
+  it('is paused when the transaction’s account is archived', async () => {
+    const archivedAccountId = await seedAccount(dependencies, { archived: true });
+
+    await saveDraft(await seedTransaction(dependencies, { accountId: archivedAccountId }));
+
+    expect(await readRules(dependencies)).toMatchObject([{ active: false }]);
+  });
+
   it('edits the existing rule of a transaction that has one', async () => {
     const transactionId = await seedTransaction(dependencies, { accountId });
     await saveDraft(transactionId);

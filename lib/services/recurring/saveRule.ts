@@ -12,7 +12,11 @@ import {
   type OpeningBalanceAnswers,
 } from '@/lib/domain/recurring/backfill';
 import { findNextDate } from '@/lib/domain/recurring/nextDate';
-import type { RuleSource, RuleTemplate } from '@/lib/domain/recurring/ruleDraft';
+import {
+  findArchivedAccount,
+  type RuleSource,
+  type RuleTemplate,
+} from '@/lib/domain/recurring/ruleDraft';
 import { commitChange } from '../commitChange';
 import type { Dependencies } from '../dependencies';
 import { insertDueOccurrences } from './createDueTransactions';
@@ -36,6 +40,11 @@ export function saveRule(
     if (!draft) throw new RangeError(`source ${JSON.stringify(source)} does not exist`);
 
     const account = await selectAccount(connection, template.accountId);
+    const affectedAccounts = [account];
+    if (template.transferAccountId !== null) {
+      affectedAccounts.push(await selectAccount(connection, template.transferAccountId));
+    }
+    const wasActive = draft.storedRule?.active ?? true;
     const rule: RecurringRule = {
       ...template,
       id: draft.storedRule?.id ?? dependencies.crypto.createId(),
@@ -43,16 +52,12 @@ export function saveRule(
         ? getDefaultKind(template.amount, account.type)
         : template.kind,
       nextDate: findNextDate(template, draft, today),
-      active: draft.storedRule?.active ?? true,
+      active: wasActive && !findArchivedAccount(template, affectedAccounts),
     };
     if (draft.storedRule) await updateRecurringRule(connection, rule);
     else await insertRecurringRule(connection, rule);
     await linkTransactionsToRule(connection, draft.transactionIds, rule.id);
 
-    const affectedAccounts = [account];
-    if (rule.transferAccountId !== null) {
-      affectedAccounts.push(await selectAccount(connection, rule.transferAccountId));
-    }
     const choices = affectedAccounts.flatMap((affectedAccount) =>
       listOpeningBalanceChoices(rule, affectedAccount, openingBalanceAnswers, today),
     );

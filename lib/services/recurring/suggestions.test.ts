@@ -58,6 +58,10 @@ describe('listSuggestions', () => {
     ]);
   });
 
+  it('names the rule without the changing reference', async () => {
+    expect((await seedSuggestion()).template.payee).toBe('FITCO DD');
+  });
+
   it('offers regular pay as income', async () => {
     await seedPayments({ kind: 'income', amount: 1900_00 }, [
       '2027-04-16',
