@@ -7,10 +7,10 @@ import { ShrinkToFit } from '@/components/ui/text/ShrinkToFit';
 import { Text } from '@/components/ui/text/Text';
 import { SIZES, SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/app/useFormatters';
-import { setDraftText, useBudgetStore } from '@/hooks/budget/budgetStore';
+import { updateDraft, useBudgetStore } from '@/hooks/budget/budgetStore';
 import type { AssignmentEditor } from '@/hooks/budget/useAssignmentEditor';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
-import { parseAssignmentText, splitSign, toggleSign } from '@/lib/domain/budget/assignmentText';
+import { parseDraftAmount } from '@/lib/domain/budget/assignmentDraft';
 import type { CategoryBudget } from '@/lib/domain/budget/budgetMonth';
 import type { MinorUnits } from '@/lib/domain/money/money';
 import { toTypedAmount } from '@/lib/domain/money/typedAmount';
@@ -22,10 +22,12 @@ type Props = { category: CategoryBudget; toAssign: MinorUnits; editor: Assignmen
 export function AssignmentKeypad({ category, toAssign, editor }: Props) {
   const styles = useStyles();
   const { amountNotation } = useFormatters();
-  const { text, error } = useBudgetStore((state) => state.draft) ?? {};
-  const { sign, unsignedText } = splitSign(text ?? '');
+  const draft = useBudgetStore((state) => state.draft);
+  if (!draft) return null;
+
+  const { text = '', isNegative, error } = draft;
   const { assigned, targetAmount } = category;
-  const result = text === undefined ? undefined : parseAssignmentText(text, amountNotation);
+  const result = parseDraftAmount(draft, amountNotation);
   const typedAmount = result && 'amount' in result ? result.amount : assigned;
   const nextToAssign = toAssign + assigned - typedAmount;
   return (
@@ -46,15 +48,17 @@ export function AssignmentKeypad({ category, toAssign, editor }: Props) {
           <Chip
             label="Use target"
             icon="flag-outline"
-            onPress={() => setDraftText(toTypedAmount(targetAmount, amountNotation))}
+            onPress={() =>
+              updateDraft({ text: toTypedAmount(targetAmount, amountNotation), isNegative: false })
+            }
           />
         )}
         <Chip label="Cancel" onPress={editor.cancelEditing} />
       </View>
       <AmountKeypad
-        text={unsignedText}
-        onChangeText={(nextText) => setDraftText(sign + nextText)}
-        onToggleSign={() => setDraftText(toggleSign(text ?? ''))}
+        text={text}
+        onChangeText={(nextText) => updateDraft({ text: nextText })}
+        onToggleSign={() => updateDraft({ text, isNegative: !isNegative })}
         onNext={() => editor.editCategoryAfter(category.id)}
         onSubmit={editor.finishEditing}
         submitLabel="Save"

@@ -62,7 +62,8 @@ export function BudgetContent({ overview, editor, onOpenOverlay }: Props) {
           onPress={() => router.navigate('/categories')}
         />
         <Chip
-          label="Move money"
+          label="Move"
+          accessibilityLabel="Move money"
           icon="swap-horizontal-outline"
           onPress={() => onOpenOverlay({ name: 'moveMoney' })}
         />
@@ -73,7 +74,7 @@ export function BudgetContent({ overview, editor, onOpenOverlay }: Props) {
         <BudgetGroup
           key={group.id}
           group={group}
-          month={month}
+          budget={budget}
           editor={editor}
           scrollViewRef={scrollViewRef}
           onCoverOverspending={coverOverspending}

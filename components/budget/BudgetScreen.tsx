@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { MonthArrows } from '@/components/ledger/MonthArrows';
+import { IconButton } from '@/components/ui/controls/IconButton';
 import { TabScreen } from '@/components/ui/layout/TabScreen';
 import { QueryBoundary } from '@/components/ui/states/QueryBoundary';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
@@ -8,7 +10,7 @@ import { useBudgetOverview } from '@/hooks/budget/useBudgetQueries';
 import { getMonth, type IsoMonth } from '@/lib/domain/dates/months';
 import { AssignmentKeypad } from './AssignmentKeypad';
 import { BudgetContent } from './BudgetContent';
-import { MonthArrows, MonthPickerButton } from './MonthControls';
+import { MonthPickerButton } from './MonthPickerButton';
 import { BudgetOverlays, type BudgetOverlay } from './sheets/BudgetOverlays';
 
 export function BudgetScreen() {
@@ -34,7 +36,18 @@ export function BudgetScreen() {
       subtitle={
         <MonthPickerButton month={month} onPress={() => openOverlay({ name: 'monthPicker' })} />
       }
-      actions={<MonthArrows month={month} onChange={changeMonth} />}
+      actions={
+        <>
+          {month !== currentMonth && (
+            <IconButton
+              icon="today-outline"
+              label="Back to this month"
+              onPress={() => changeMonth(currentMonth)}
+            />
+          )}
+          <MonthArrows month={month} onChange={changeMonth} />
+        </>
+      }
       isAddButtonHidden={editor.editedCategory !== undefined}
       footer={
         overview &&

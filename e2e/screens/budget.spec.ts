@@ -77,7 +77,7 @@ test('empty and invalid budget sheets @layout', async ({ page, captureState }) =
   await closeSheet(page);
 
   await getButton(page, 'Move money').click();
-  await getButton(page, 'Move').click();
+  await getButton(page, 'Move it').click();
   await captureState('budget-invalid-move');
   await closeSheet(page);
 

@@ -1,14 +1,6 @@
 import { create } from 'zustand';
+import type { AssignmentDraft } from '@/lib/domain/budget/assignmentDraft';
 import type { IsoMonth } from '@/lib/domain/dates/months';
-
-/** The assigned amount that is being typed. */
-export type AssignmentDraft = {
-  categoryId: string;
-  month: IsoMonth;
-  /** Undefined until the first key press. Empty text is zero. */
-  text?: string;
-  error?: string;
-};
 
 type BudgetState = {
   /** Undefined follows the current month. */
@@ -27,8 +19,8 @@ export function setDraft(draft: AssignmentDraft | undefined): void {
   useBudgetStore.setState({ draft });
 }
 
-export function setDraftText(text: string): void {
+export function updateDraft(changes: Pick<AssignmentDraft, 'text' | 'isNegative'>): void {
   useBudgetStore.setState(({ draft }) => ({
-    draft: draft && { ...draft, text, error: undefined },
+    draft: draft && { ...draft, ...changes, error: undefined },
   }));
 }

@@ -4,11 +4,11 @@ import { useFormatters } from '@/hooks/app/useFormatters';
 import { useServiceMutation } from '@/hooks/app/useServiceMutation';
 import { playHaptic } from '@/hooks/ui/haptics';
 import { useAndroidBack } from '@/hooks/ui/navigation';
-import { parseAssignmentText } from '@/lib/domain/budget/assignmentText';
+import { parseDraftAmount, type AssignmentDraft } from '@/lib/domain/budget/assignmentDraft';
 import type { BudgetMonth } from '@/lib/domain/budget/budgetMonth';
 import { isListedInBudget } from '@/lib/domain/budget/categoryStatus';
 import { assignAmounts } from '@/lib/services/budget/assignAmounts';
-import { setDraft, setSelectedMonth, useBudgetStore, type AssignmentDraft } from './budgetStore';
+import { setDraft, setSelectedMonth, useBudgetStore } from './budgetStore';
 
 export type AssignmentEditor = ReturnType<typeof useAssignmentEditor>;
 
@@ -28,8 +28,8 @@ export function useAssignmentEditor(budget: BudgetMonth | undefined) {
   /** Returns false when the text is invalid. A failed write reopens the draft with its text. */
   function saveDraft(): boolean {
     const { draft } = useBudgetStore.getState();
-    if (draft?.text === undefined) return true;
-    const result = parseAssignmentText(draft.text, amountNotation);
+    const result = draft && parseDraftAmount(draft, amountNotation);
+    if (!result) return true;
     if ('error' in result) {
       // The keypad refuses every other kind of invalid text.
       setDraft({ ...draft, error: 'That amount is too large.' });

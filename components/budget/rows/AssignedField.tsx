@@ -1,14 +1,12 @@
 import { View } from 'react-native';
 import { ScalePressable } from '@/components/ui/controls/ScalePressable';
-import { TextInput } from '@/components/ui/fields/TextInput';
+import { TypedAmountField } from '@/components/ui/fields/TypedAmountField';
 import { MoneyText } from '@/components/ui/text/MoneyText';
 import { Text } from '@/components/ui/text/Text';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
-import { FONT_FAMILIES } from '@/constants/typography';
 import { useFormatters } from '@/hooks/app/useFormatters';
-import { setDraftText, useBudgetStore } from '@/hooks/budget/budgetStore';
+import { updateDraft, useBudgetStore } from '@/hooks/budget/budgetStore';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
-import { applyKeyboardEdit } from '@/lib/domain/budget/assignmentText';
 import type { CategoryBudget } from '@/lib/domain/budget/budgetMonth';
 
 type Props = { category: CategoryBudget };
@@ -32,26 +30,26 @@ export function AssignedButton({ category, onPress }: Props & { onPress: () => v
   );
 }
 
-/** The keypad edits its text. It holds the focus for hardware keyboards and screen readers. */
+/** Shows the stored amount until the first key press replaces it. */
 export function AssignedInput({ category, onSubmit }: Props & { onSubmit: () => void }) {
   const styles = useStyles();
-  const { amountNotation, formatMoney } = useFormatters();
-  const draft = useBudgetStore((state) => state.draft);
-  const text = draft?.text ?? '';
+  const { formatMoney } = useFormatters();
+  const { text, isNegative, error } = useBudgetStore(({ draft }) => draft) ?? {};
   return (
-    <View style={[styles.inputBox, draft?.error !== undefined && styles.invalidInputBox]}>
-      <TextInput
-        aria-label={`Assigned to ${category.name}`}
-        value={text}
-        placeholder={draft?.text === undefined ? formatMoney(category.assigned) : '0'}
-        onChangeText={(nextText) => setDraftText(applyKeyboardEdit(text, nextText, amountNotation))}
+    <View style={styles.input}>
+      <View style={[styles.outline, error !== undefined && styles.invalidOutline]} />
+      <TypedAmountField
+        size="row"
+        label={`Assigned to ${category.name}`}
+        text={text ?? ''}
+        placeholder={text === undefined ? formatMoney(category.assigned) : undefined}
+        isPositive={isNegative ? false : undefined}
+        onChangeText={(nextText) => updateDraft({ text: nextText })}
+        onChangeSign={(isPositive) => updateDraft({ isNegative: !isPositive })}
         onSubmitEditing={() => onSubmit()}
         autoFocus
-        autoCorrect={false}
-        showSoftInputOnFocus={false}
         submitBehavior="submit"
         blurOnSubmit={false}
-        style={styles.input}
       />
     </View>
   );
@@ -73,24 +71,17 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.round,
     backgroundColor: colors.controlOnCard,
   },
-  inputBox: {
-    // Takes the line's free width before the activity figure does.
-    flexGrow: 100,
-    flexBasis: 120,
-    minWidth: 0,
-    flexDirection: 'row',
-    marginVertical: SPACING.xs,
-    paddingHorizontal: 10,
-    borderRadius: RADII.iconTile,
+  input: { paddingHorizontal: 10 },
+  // The outline is shorter than the input, which keeps a full touch target.
+  outline: {
+    position: 'absolute',
+    top: 6,
+    bottom: 6,
+    left: 0,
+    right: 0,
+    borderRadius: RADII.round,
     borderWidth: SIZES.border,
     borderColor: colors.positiveFill,
-    backgroundColor: colors.control,
   },
-  invalidInputBox: { borderColor: colors.negative },
-  // The negative margin keeps the row's height when the input replaces the button.
-  input: {
-    marginVertical: -(SPACING.xs + SIZES.border),
-    fontFamily: FONT_FAMILIES.semiBold,
-    fontVariant: ['tabular-nums'],
-  },
+  invalidOutline: { borderColor: colors.negative },
 }));

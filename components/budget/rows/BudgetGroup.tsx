@@ -7,21 +7,20 @@ import { Text } from '@/components/ui/text/Text';
 import { SIZES, SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import type { AssignmentEditor } from '@/hooks/budget/useAssignmentEditor';
-import type { CategoryBudget, GroupBudget } from '@/lib/domain/budget/budgetMonth';
+import type { BudgetMonth, CategoryBudget, GroupBudget } from '@/lib/domain/budget/budgetMonth';
 import { isListedInBudget } from '@/lib/domain/budget/categoryStatus';
-import type { IsoMonth } from '@/lib/domain/dates/months';
 import { CategoryBudgetRow } from './CategoryBudgetRow';
 import { ActivityFigure } from './RowFigures';
 
 type Props = {
   group: GroupBudget;
-  month: IsoMonth;
+  budget: BudgetMonth;
   editor: AssignmentEditor;
   scrollViewRef: AnimatedRef<ScrollView>;
   onCoverOverspending: (category: CategoryBudget) => void;
 };
 
-export function BudgetGroup({ group, month, editor, scrollViewRef, onCoverOverspending }: Props) {
+export function BudgetGroup({ group, budget, editor, scrollViewRef, onCoverOverspending }: Props) {
   const { formatMoney } = useFormatters();
   const categories = group.categories.filter(isListedInBudget);
   if (categories.length === 0) return null;
@@ -35,7 +34,7 @@ export function BudgetGroup({ group, month, editor, scrollViewRef, onCoverOversp
           renderRow={(category, reorderProps) => (
             <CategoryBudgetRow
               category={category}
-              month={month}
+              budget={budget}
               editor={editor}
               reorderProps={reorderProps}
               onCoverOverspending={() => onCoverOverspending(category)}

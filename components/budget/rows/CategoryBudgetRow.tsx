@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
-import { use, useEffect, useRef } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReorderProps } from '@/components/categories/SortableList';
 import { getCategoryIconName } from '@/components/ledger/categoryDisplay';
-import { FocusedFieldContext } from '@/components/ui/layout/ContentScrollView';
 import { ProgressBar } from '@/components/ui/layout/ProgressBar';
 import { IconTile } from '@/components/ui/layout/Tiles';
 import { Text } from '@/components/ui/text/Text';
@@ -11,16 +9,16 @@ import { SIZES, SPACING } from '@/constants/layout';
 import { useBudgetStore } from '@/hooks/budget/budgetStore';
 import type { AssignmentEditor } from '@/hooks/budget/useAssignmentEditor';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
-import type { CategoryBudget } from '@/lib/domain/budget/budgetMonth';
+import type { BudgetMonth, CategoryBudget } from '@/lib/domain/budget/budgetMonth';
 import { getSpendingProgress } from '@/lib/domain/budget/categoryStatus';
-import type { IsoMonth } from '@/lib/domain/dates/months';
 import { AssignedButton, AssignedInput } from './AssignedField';
 import { CategoryStatusLine } from './CategoryStatusLine';
 import { ActivityFigure, AvailableFigure } from './RowFigures';
+import { useRevealedRow } from './useRevealedRow';
 
 type Props = {
   category: CategoryBudget;
-  month: IsoMonth;
+  budget: BudgetMonth;
   editor: AssignmentEditor;
   reorderProps: ReorderProps;
   onCoverOverspending: () => void;
@@ -31,7 +29,7 @@ const MIN_INDENTED_WINDOW_WIDTH = 375;
 
 export function CategoryBudgetRow({
   category,
-  month,
+  budget,
   editor,
   reorderProps,
   onCoverOverspending,
@@ -40,13 +38,7 @@ export function CategoryBudgetRow({
   const isIndented = useWindowDimensions().width >= MIN_INDENTED_WINDOW_WIDTH;
   const { id: categoryId, name, icon } = category;
   const isEdited = useBudgetStore(({ draft }) => draft?.categoryId === categoryId);
-  const rowRef = useRef<View>(null);
-  const revealField = use(FocusedFieldContext);
-  useEffect(() => {
-    if (!isEdited) return;
-    revealField?.(rowRef.current);
-    return () => revealField?.(null);
-  }, [isEdited, revealField]);
+  const rowRef = useRevealedRow(isEdited, budget);
 
   return (
     <View ref={rowRef} collapsable={false} style={styles.row}>
@@ -55,7 +47,10 @@ export function CategoryBudgetRow({
         role="button"
         aria-label={`${name} details`}
         onPress={() =>
-          router.navigate({ pathname: '/category-detail', params: { categoryId, month } })
+          router.navigate({
+            pathname: '/category-detail',
+            params: { categoryId, month: budget.month },
+          })
         }
         style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
         {...reorderProps}

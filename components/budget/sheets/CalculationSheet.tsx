@@ -88,7 +88,7 @@ function TargetCalculation({ budget: { month, groups, income, expectedIncome } }
       />
       {expectedIncome !== income && (
         <Footnote
-          text={`The expected targets and the bars also count ${formatMoney(expectedIncome - income)} of recurring income that is still to come.`}
+          text={`The expected targets also count ${formatMoney(expectedIncome - income)} of recurring income that is still to come.`}
         />
       )}
     </>

@@ -78,7 +78,7 @@ export function MoveMoneySheet({ budget, coveringMove, onClose }: Props) {
       title={coveringMove ? 'Cover overspending' : 'Move money'}
       hasUnsavedInput={formState.dirtyFields.amount}
       onClose={onClose}
-      footer={<Button label="Move" onPress={submitForm} />}
+      footer={<Button label={coveringMove ? 'Cover it' : 'Move it'} onPress={submitForm} />}
     >
       <Select label="From" {...getSelectProps(source, destination.field.value)} />
       <Select label="To" {...getSelectProps(destination, source.field.value)} />

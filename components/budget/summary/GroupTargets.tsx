@@ -25,7 +25,10 @@ function GroupTarget({ group, target, expectedTarget }: GroupTargetProps) {
         </Text>
         <Text variant="chip" style={[styles.text, styles.amount]}>
           {formatMoney(assigned)}
-          <Text variant="label" color="textMuted">{` of ${formatMoney(target)}`}</Text>
+          <Text
+            variant="label"
+            color="textMuted"
+          >{` of ${formatMoney(expectedTarget)}${isIncomeExpected ? ' expected' : ''}`}</Text>
         </Text>
       </View>
       <ProgressBar
@@ -41,7 +44,7 @@ function GroupTarget({ group, target, expectedTarget }: GroupTargetProps) {
           )}
           {isIncomeExpected && (
             <Text variant="caption" color="textMuted" style={[styles.text, styles.expected]}>
-              {`${formatMoney(expectedTarget)} expected`}
+              {`Target so far ${formatMoney(target)}`}
             </Text>
           )}
         </View>
@@ -57,7 +60,7 @@ export function GroupTargets({ budget: { groups, income, expectedIncome } }: Pro
   return (
     <View style={styles.targets}>
       <Text variant="heading" color="textMuted">
-        Assigned of target
+        Assigned against target
       </Text>
       {groups.map((group, index) => (
         <GroupTarget

@@ -39,18 +39,31 @@ export function createMoneyMoveSchema(
     .transform((fields) => ({ ...fields, month }));
 }
 
-/** Prefers "To assign" when it covers all of the overspending, and otherwise the largest source. */
+/**
+ * Takes the whole shortfall from "To assign" or from a category of the same group. When neither
+ * has enough, it takes what it can from the largest source.
+ */
 export function suggestCoveringMove(
   { month, categories, toAssign }: BudgetMonth,
   overspentCategory: CategoryBudget,
 ): MoneyMove {
   const shortfall = -overspentCategory.available;
-  const [largestSource] = [{ id: TO_ASSIGN_ID, available: toAssign }, ...categories].sort(
-    (left, right) => right.available - left.available,
-  );
-  const move = { month, destinationId: overspentCategory.id };
-  if (toAssign >= shortfall || largestSource.available <= 0)
-    return { ...move, sourceId: TO_ASSIGN_ID, amount: shortfall };
-  const amount = Math.min(shortfall, largestSource.available);
-  return { ...move, sourceId: largestSource.id, amount };
+  const move = {
+    month,
+    sourceId: TO_ASSIGN_ID,
+    destinationId: overspentCategory.id,
+    amount: shortfall,
+  };
+  if (toAssign >= shortfall) return move;
+
+  const sources = [{ id: TO_ASSIGN_ID, groupId: null, available: toAssign }, ...categories]
+    .filter(({ available }) => available > 0)
+    .sort((left, right) => right.available - left.available);
+  const source =
+    sources.find(
+      ({ groupId, available }) => groupId === overspentCategory.groupId && available >= shortfall,
+    ) ?? sources.at(0);
+  return source
+    ? { ...move, sourceId: source.id, amount: Math.min(shortfall, source.available) }
+    : move;
 }
