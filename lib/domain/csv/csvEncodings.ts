@@ -26,13 +26,15 @@ export type CsvEncoding = (typeof CSV_ENCODINGS)[number];
 
 export type EncodingSample = { encoding: CsvEncoding; sample: string };
 
+const SEARCH_BYTE_COUNT = 512 * 1024;
 const LEADING_BYTE_COUNT = 12;
 const SAMPLE_BYTE_COUNT = 128;
 const SAMPLE_LENGTH = 32;
 
 /** Returns the text around the first non-ASCII byte as each encoding reads it. */
 export function listEncodingSamples(bytes: Uint8Array): EncodingSample[] {
-  const leadingIndex = Math.max(0, findNonAsciiIndex(bytes) - LEADING_BYTE_COUNT);
+  const nonAsciiIndex = bytes.subarray(0, SEARCH_BYTE_COUNT).findIndex((byte) => byte > 0x7f);
+  const leadingIndex = Math.max(0, nonAsciiIndex - LEADING_BYTE_COUNT);
   // UTF-16 code units start at even offsets.
   const startIndex = leadingIndex - (leadingIndex % 2);
   const sampleBytes = bytes.subarray(startIndex, startIndex + SAMPLE_BYTE_COUNT);
@@ -43,11 +45,4 @@ export function listEncodingSamples(bytes: Uint8Array): EncodingSample[] {
       .replace(/[\s\0",;]+/g, ' ')
       .trim(),
   }));
-}
-
-function findNonAsciiIndex(bytes: Uint8Array): number {
-  for (let index = 0; index < bytes.length; index += 1) {
-    if (bytes[index] > 0x7f) return index;
-  }
-  return 0;
 }

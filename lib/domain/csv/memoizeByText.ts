@@ -1,3 +1,5 @@
+const MAX_CACHE_SIZE = 20_000;
+
 /** Caches `compute`, for columns that repeat a few values over many rows. */
 export function memoizeByText<Result>(compute: (text: string) => Result): (text: string) => Result {
   const cache = new Map<string, { result: Result }>();
@@ -5,7 +7,7 @@ export function memoizeByText<Result>(compute: (text: string) => Result): (text:
     let entry = cache.get(text);
     if (!entry) {
       entry = { result: compute(text) };
-      cache.set(text, entry);
+      if (cache.size < MAX_CACHE_SIZE) cache.set(text, entry);
     }
     return entry.result;
   };

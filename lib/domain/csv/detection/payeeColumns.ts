@@ -30,7 +30,8 @@ function findPayeeColumn(columns: ColumnProfile[]): ColumnProfile | undefined {
   const findFirstColumn = (nameScore: number) =>
     columns.find(
       (column, index) =>
-        nameScores[index] === nameScore && (column.roles.size > 0 || isProseColumn(column)),
+        nameScores[index] === nameScore &&
+        (column.roles.size > 0 ? !isConstant(column) : isProseColumn(column)),
     );
   return findMaxItem(columns, (column) => {
     const nameScore = nameScores[columns.indexOf(column)];
@@ -68,7 +69,7 @@ function scoreValues(column: ColumnProfile): number {
     2 * getRatio(filledValues, hasWord) +
     getRatio(filledValues, isPhrase) / 2 +
     Math.sqrt(distinctCount / filledValues.length) -
-    1.5 * getRatio(valueWords, isTransactionType) -
+    1.5 * getRatio(valueWords, isTransactionType) ** 2 -
     Number(hasConstantWords) -
     Number(isConstant(column))
   );

@@ -35,7 +35,7 @@ export function findMemoColumn(columns: ColumnProfile[]): ColumnProfile | undefi
   });
   return findMaxItem(
     candidates,
-    (column) => getFillRatio(column) + (hasRole(column, 'memo') ? 0.75 : 0),
+    (column) => Math.min(1, 2 * getFillRatio(column)) + (hasRole(column, 'memo') ? 0.75 : 0),
   );
 }
 

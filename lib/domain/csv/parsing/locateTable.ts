@@ -20,6 +20,7 @@ const SEPARATOR_LINE_PATTERN = /^"?sep=([\t;,|])/i;
 const SAMPLE_LINE_COUNT = 200;
 /** Pending rows and subheadings can lie between a header and its first dated row. */
 const MAX_HEADER_DISTANCE = 30;
+const MAX_DATED_TITLE_COUNT = 4;
 
 /** Finds the delimiter, the header and the first row of data from the start of the file. */
 export function* locateTable(lines: readonly string[]): ChunkedTask<TableLayout | undefined> {
@@ -67,6 +68,7 @@ function* findNamedHeader(records: TypedRecord[]): ChunkedTask<TypedRecord | und
   for (const [index, record] of records.entries()) {
     const nextRecords = records.slice(index + 1, index + 1 + MAX_HEADER_DISTANCE);
     if (!isTextRecord(record) || nextRecords.every(isTextRecord)) continue;
+    if (isBelowData(records, index)) continue;
     const score = scoreHeader(record.fields);
     if (score > 0) candidates.push({ record, score });
     yield 0;
@@ -74,6 +76,15 @@ function* findNamedHeader(records: TypedRecord[]): ChunkedTask<TypedRecord | und
   const minFieldCount = getUsualFilledCount(records) / 2;
   const wideCandidates = candidates.filter(({ record }) => countFilled(record) > minFieldCount);
   return findMaxItem(wideCandidates, ({ score }) => score)?.record;
+}
+
+/** A summary table can follow the transactions. A few dated records above a header are titles. */
+function isBelowData(records: TypedRecord[], index: number): boolean {
+  const isRow = (record: TypedRecord) => isDataRecord(record) && countFilled(record) > 2;
+  const rowCountBelow = countItems(records.slice(index), isRow);
+  return (
+    countItems(records.slice(0, index), isRow) > Math.max(MAX_DATED_TITLE_COUNT, rowCountBelow)
+  );
 }
 
 /** Returns the row of text directly above the data, for a header in an unknown language. */

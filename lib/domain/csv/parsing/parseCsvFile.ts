@@ -12,6 +12,16 @@ const SIGNATURE_BYTE_COUNT = 16;
 /** ZIP (xlsx, ods, numbers), the xls container, and the markup that some banks name ".xls". */
 const SPREADSHEET_SIGNATURE_PATTERN =
   /^(?:PK\x03\x04|\xd0\xcf\x11\xe0|\s*<(?:html|table|!doctype))/i;
+const BINARY_PATTERN = /[\x01-\x08]/;
+const BINARY_SAMPLE_LENGTH = 1024;
+
+/** The wrong encoding can hide every date. This layout lets the user get as far as picking one. */
+const UNDECODED_LAYOUT: TableLayout = {
+  delimiter: ',',
+  header: null,
+  firstLineNumber: 1,
+  columnKinds: ['text', 'text'],
+};
 
 export function* parseCsvFile(
   bytes: Uint8Array,
@@ -26,11 +36,14 @@ export function* parseCsvFile(
   yield 0;
   const lines = splitLines(text);
   yield 0;
-  const layout = yield* locateTable(lines);
+  const hasUndecodableText = text.includes('\ufffd');
+  const needsEncoding =
+    hasUndecodableText && !BINARY_PATTERN.test(text.slice(0, BINARY_SAMPLE_LENGTH));
+  const layout = (yield* locateTable(lines)) ?? (needsEncoding ? UNDECODED_LAYOUT : undefined);
   if (!layout) return { error: 'noTransactions' };
 
   const { records, columnCount } = yield* collectRecords(lines, layout);
-  const hasUndecodableText = text.includes('\ufffd');
+  if (records.length === 0) return { error: 'noTransactions' };
   return { file: { encoding, hasUndecodableText, header: layout.header, columnCount, records } };
 }
 

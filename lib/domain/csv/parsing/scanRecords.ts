@@ -12,12 +12,7 @@ type Position = { lineIndex: number; offset: number };
 type ScannedField = { value: string; end: Position };
 
 export function splitLines(text: string): string[] {
-  return text
-    .replaceAll('\0', '')
-    .replaceAll('\r\n', '\n')
-    .replaceAll('\r', '\n')
-    .split('\n')
-    .map((line) => line.slice(0, MAX_LINE_LENGTH));
+  return text.replaceAll('\0', '').split(/\r\n?|\n/);
 }
 
 /** Yields every record, empty ones too. Unquoted fields keep their surrounding white space. */
@@ -27,7 +22,8 @@ export function* scanRecords(
 ): Generator<CsvRecord, void, void> {
   for (let lineIndex = 0; lineIndex < lines.length; lineIndex += 1) {
     const lineNumber = lineIndex + 1;
-    if (lines[lineIndex].includes(QUOTE)) {
+    const line = lines[lineIndex];
+    if (line.length <= MAX_LINE_LENGTH && line.includes(QUOTE)) {
       const { fields, lastLineIndex } = scanQuotedRecord(lines, lineIndex, delimiter);
       lineIndex = lastLineIndex;
       // A spreadsheet that expects another delimiter saves each line as one quoted field.
@@ -37,7 +33,10 @@ export function* scanRecords(
         fields: isQuotedLine ? scanQuotedRecord(fields, 0, delimiter).fields : fields,
       };
     } else {
-      yield { lineNumber, fields: lines[lineIndex].split(delimiter, MAX_FIELD_COUNT) };
+      yield {
+        lineNumber,
+        fields: line.slice(0, MAX_LINE_LENGTH).split(delimiter, MAX_FIELD_COUNT),
+      };
     }
   }
 }
@@ -78,6 +77,7 @@ function scanQuotedField(
   let offset = start.offset;
   for (let lineIndex = start.lineIndex; lineIndex < endLineIndex; lineIndex += 1) {
     const line = lines[lineIndex];
+    if (line.length > MAX_LINE_LENGTH) return undefined;
     let quoteOffset = line.indexOf(QUOTE, offset);
     while (quoteOffset >= 0) {
       value += line.slice(offset, quoteOffset);

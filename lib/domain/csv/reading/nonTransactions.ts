@@ -1,5 +1,6 @@
 import { getField, type CsvFile, type CsvRecord } from '../csvFile';
 import type { CsvMapping } from '../csvMapping';
+import { memoizeByText } from '../memoizeByText';
 import { countItems } from '../statistics';
 import { isBlankAmount } from '../values/amountText';
 import { getFieldKind, hasDateAndNumber } from '../values/fieldKind';
@@ -13,20 +14,29 @@ import { getAmountField } from './amountReader';
 
 /** A first or last line that lacks this many columns is not a row of the table. */
 const MIN_MISSING_FIELD_COUNT = 3;
+const DIGITS_PATTERN = /\d+/g;
 const DATE_LIKE_PATTERN = /\d\D{1,12}\d|\d{8}/;
 const SEPARATOR_PATTERN = /^[*=_-]*$/;
 /** A date and then an amount in one field: a row that uses another delimiter. */
 const UNSPLIT_ROW_PATTERN = /^"?\d{1,4}[./-]\w{1,3}[./-]\d{1,4}\b.*\d[.,]\d\d(?![./\d])/;
 
-/** Whether `record` states a balance, which it can do with a valid date and amount. */
-export function isBalanceLine(record: CsvRecord, file: CsvFile, mapping: CsvMapping): boolean {
-  const payee = getField(record, mapping.payeeCol);
-  const labels = payee === '' ? record.fields.filter(Boolean) : [payee];
-  if (labels.some(isBalanceLabel)) return true;
-  if (record !== file.records[0] && record !== file.records.at(-1)) return false;
-  const isShort =
-    payee === '' && file.columnCount - record.fields.length >= MIN_MISSING_FIELD_COUNT;
-  return (isShort && !file.header) || labels.some(isBareBalanceLabel);
+/** Returns a test for a record that states a balance, which it can do with a date and an amount. */
+export function createBalanceLineMatcher(
+  file: CsvFile,
+  mapping: CsvMapping,
+): (record: CsvRecord) => boolean {
+  const isKnownLabel = memoizeByText(isBalanceLabel);
+  // Without their store and reference numbers, payees repeat, and so hit the cache.
+  const isLabel = (text: string) => isKnownLabel(text.replace(DIGITS_PATTERN, ''));
+
+  return (record) => {
+    const payee = getField(record, mapping.payeeCol);
+    const labels = payee === '' ? record.fields.filter(Boolean) : [payee];
+    if (labels.some(isLabel)) return true;
+    if (record !== file.records[0] && record !== file.records.at(-1)) return false;
+    const isShort = file.columnCount - record.fields.length >= MIN_MISSING_FIELD_COUNT;
+    return (isShort && payee === '' && !file.header) || labels.some(isBareBalanceLabel);
+  };
 }
 
 /** Whether a record with an invalid date or amount is a transaction, not a title or a total. */

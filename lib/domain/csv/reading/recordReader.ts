@@ -8,7 +8,7 @@ import { parseDate } from '../values/dateText';
 import { parseStatus } from '../vocabulary/statusWords';
 import { createAmountReader } from './amountReader';
 import { createDateTextGetter } from './dateTextGetter';
-import { isBalanceLine, resemblesTransaction } from './nonTransactions';
+import { createBalanceLineMatcher, resemblesTransaction } from './nonTransactions';
 
 /** Returns undefined for a record that is not a transaction, such as a total. */
 type RecordReader = (record: CsvRecord) => CsvRow | SkippedRow | undefined;
@@ -20,13 +20,14 @@ export function createRecordReader(
 ): RecordReader {
   const minorUnitDigits = getMinorUnitDigits(currencyCode);
   const { readAmount, readBalance } = createAmountReader(file, mapping, minorUnitDigits);
+  const isBalanceLine = createBalanceLineMatcher(file, mapping);
   const getDateText = createDateTextGetter(file, mapping.dateCol);
   const readDate = memoizeByText((text) => parseDate(text, mapping.dateFormat));
   const readStatus = memoizeByText(parseStatus);
   const readCurrencyCode = memoizeByText((text) => findCurrencyCode(text) ?? currencyCode);
 
   return (record) => {
-    if (isBalanceLine(record, file, mapping)) return undefined;
+    if (isBalanceLine(record)) return undefined;
     const date = readDate(getDateText(record));
     const amount = readAmount(record);
     const hasAmount = typeof amount === 'number';

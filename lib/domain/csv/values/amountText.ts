@@ -18,8 +18,11 @@ const PLAIN_AMOUNT_PATTERN = /^-?\d+(?:[.,]\d+)*$/;
 const AMOUNT_PATTERN = /^(\D*)(\d+(?:[.,'’\s]\d+)*)(\D*)$/;
 const MARKER_PATTERN = /^(?:cr|dr|db|c|d|h|s|af|bij|credit|debit)$/i;
 /** U+FFFD is a currency symbol in the wrong encoding, which is asked about separately. */
-const CURRENCY_SYMBOL_PATTERN = /(?:\b[CS])?\$|[¢-¥฿֏\u20a0-\u20bf\ufffd\\]|S\//g;
+const CURRENCY_SYMBOL_PATTERN =
+  /(?:\b[A-Z]{1,2})?[$¥](?: ?(?:US|CA)\b)?|[¢-¥฿֏\u20a0-\u20bf\ufffd\\]|S\//g;
 const AFFIX_WORD_PATTERN = /[^\s+\-().'*]+/g;
+/** Some exporters negate a value by prefixing a minus sign, whatever its own sign. */
+const DOUBLE_MINUS_PATTERN = /^--/;
 /** The dash in "12,-" stands for zero cents. */
 const ZERO_CENTS_PATTERN = /^[.,:/]-+/;
 /** The separator in "$.50", but not the period in "Rs.50". */
@@ -32,7 +35,6 @@ const SIGNS = new Map<string, AmountText['sign']>([
   ['', undefined],
   ['+', '+'],
   ['-', '-'],
-  ['--', '+'],
   ['()', '-'],
   ['(-)', '-'],
   ['(+)', '+'],
@@ -58,7 +60,7 @@ export function splitAmountText(text: string): AmountText | undefined {
 }
 
 function splitDecoratedAmount(text: string): AmountText | undefined {
-  const match = AMOUNT_PATTERN.exec(normalizeNumberText(text));
+  const match = AMOUNT_PATTERN.exec(normalizeNumberText(text).replace(DOUBLE_MINUS_PATTERN, '+'));
   if (!match) return undefined;
   const [, prefix, digits, suffix] = match;
   const leadingSeparator = LEADING_SEPARATOR_PATTERN.exec(prefix)?.[1] ?? '';

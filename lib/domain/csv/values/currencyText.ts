@@ -18,10 +18,10 @@ const CODES_BY_NAME = new Map<string, string>([
 
 const NAME_PATTERN = /[A-Z]+|[\u4e00-\u9fff]+/g;
 
-/** Local abbreviations, and the letters that precede a dollar or yen sign. */
+/** Abbreviations that name no single ISO 4217 code. */
 const isCurrencyAbbreviation = createExactMatcher(`
-  kr, zł, kč, ft, lei, kn, km, din, fr, sfr, tl, rs, rp, rm, r, s, sr, ksh, đ, руб, р, грн, лв, 円, 元
-  원, บาท, us, u, a, au, c, ca, nz, hk, sg, mx, nt, cn, jp`);
+  kr, zł, kč, ft, lei, kn, km, din, fr, sfr, tl, rs, rp, rm, r, sr, ksh, đ, руб, р, грн, лв, 円, 元
+  원, บาท`);
 
 /** Returns the ISO 4217 code that `text` contains as a word. */
 export function findCurrencyCode(text: string): string | undefined {

@@ -1,0 +1,105 @@
+import { readCsvText } from '@/test/readCsvText';
+
+const CREDIT_ACCOUNT = { accountType: 'credit' } as const;
+
+it.each([
+  ['Debit', 'Credit'],
+  ['S', 'H'],
+  ['Af', 'Bij'],
+  ['-', '+'],
+  ['支出', '收入'],
+  ['', 'CR'],
+])('reads the direction labels %j and %j', (outflowLabel, inflowLabel) => {
+  const result = readCsvText(`
+    2027-03-14,Corner Bakery,3.10,${outflowLabel}
+    2027-03-15,Acme Works,900.00,${inflowLabel}`);
+
+  expect(result).toMatchObject({ amounts: [-3_10, 900_00], ambiguities: [] });
+});
+
+it('learns unknown direction labels from the running balance', () => {
+  const result = readCsvText(`
+    Date,Payee,Amount,Kind,Balance
+    2027-03-14,Bakery,3.00,X,97.00
+    2027-03-15,Acme,900.00,Y,997.00
+    2027-03-16,Kiosk,2.00,X,995.00`);
+
+  expect(result).toMatchObject({ amounts: [-3_00, 900_00, -2_00], ambiguities: [] });
+});
+
+it('asks which unknown label is the inflow when there is no balance', () => {
+  const { ambiguities } = readCsvText(`
+    Date,Payee,Amount,Kind
+    2027-03-14,Bakery,3.00,X
+    2027-03-15,Acme,900.00,Y
+    2027-03-16,Kiosk,2.00,X`);
+
+  expect(ambiguities).toMatchObject([
+    {
+      kind: 'sign',
+      readings: [{ changes: { inflowLabel: 'Y' } }, { changes: { inflowLabel: 'X' } }],
+    },
+  ]);
+});
+
+it('does not read a card type as a direction', () => {
+  const text = 'Date,Payee,Amount,Card type\n2027-03-14,Bakery,3.10,Credit';
+
+  expect(readCsvText(text, CREDIT_ACCOUNT).amounts).toEqual([-3_10]);
+});
+
+it.each(['50.00 CR', '+50.00'])('reads unmarked amounts beside %s as outflows', (inflow) => {
+  const { amounts } = readCsvText(`2027-03-14,Bakery,3.10\n2027-03-15,Acme,${inflow}`);
+
+  expect(amounts).toEqual([-3_10, 50_00]);
+});
+
+it('inverts a card file whose purchases are positive and whose payment is negative', () => {
+  const text = `
+    2027-03-14,Bakery,3.10
+    2027-03-15,Kiosk,2.00
+    2027-03-16,Payment - thank you,-50.00`;
+
+  expect(readCsvText(text, CREDIT_ACCOUNT)).toMatchObject({
+    amounts: [-3_10, -2_00, 50_00],
+    ambiguities: [],
+  });
+});
+
+it('keeps the signs of a card file whose purchases are negative', () => {
+  expect(readCsvText('2027-03-14,Bakery,-3.10', CREDIT_ACCOUNT).amounts).toEqual([-3_10]);
+});
+
+it('asks with a row of the file when no amount has a sign', () => {
+  expect(readCsvText('2027-03-14,Bakery,3.10').ambiguities).toMatchObject([
+    {
+      kind: 'sign',
+      fieldValue: '3.10',
+      readings: [{ row: { amount: -3_10 } }, { row: { amount: 3_10 } }],
+    },
+  ]);
+});
+
+it('orders unnamed debit and credit columns by the running balance', () => {
+  const result = readCsvText(`
+    2027-03-14,Bakery,,3.00,97.00
+    2027-03-15,Acme,900.00,,997.00`);
+
+  expect(result).toMatchObject({ mapping: { creditCol: 2, debitCol: 3 }, ambiguities: [] });
+});
+
+it('asks which unnamed column is the debit when there is no balance', () => {
+  const { ambiguityKinds } = readCsvText('2027-03-14,Bakery,3.00,\n2027-03-15,Acme,,900.00');
+
+  expect(ambiguityKinds).toEqual(['sign']);
+});
+
+it('asks about the columns when unsigned amounts move the balance both ways', () => {
+  const { ambiguityKinds } = readCsvText(`
+    Date,Payee,Amount,Balance
+    2027-03-14,Bakery,3.00,97.00
+    2027-03-15,Acme,900.00,997.00
+    2027-03-16,Kiosk,2.00,995.00`);
+
+  expect(ambiguityKinds).toContain('columns');
+});
