@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addDays } from '@/lib/domain/dates/dates';
 import { getDailyBalance } from '@/lib/domain/forecast/projection';
 import { FREQUENCIES } from '@/lib/domain/ledger/recurringRule';
