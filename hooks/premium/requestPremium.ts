@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { closeScreen } from '@/hooks/ui/navigation';
-import { showToast } from '@/hooks/ui/toastStore';
+import { clearToasts, showToast } from '@/hooks/ui/toastStore';
 import type { PremiumReason } from '@/lib/domain/premium/premiumReason';
 
 type PremiumRequest = { reason: PremiumReason; resolve: (isOwned: boolean) => void };
@@ -19,6 +19,7 @@ export function requestPremium(reason: PremiumReason): Promise<boolean> {
   return new Promise((resolve) => {
     usePremiumRequestStore.setState({ request: { reason, resolve } });
     Keyboard.dismiss();
+    clearToasts(); // An earlier confirmation would suggest that the blocked action succeeded.
     router.push('/premium');
   });
 }
