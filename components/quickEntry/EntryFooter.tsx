@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState, useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/controls/Button';
 import { ChipRow } from '@/components/ui/controls/ChipRow';
 import { SIZES, SPACING } from '@/constants/layout';
 import type { EntryForm } from '@/hooks/quickEntry/useEntryForm';
+import { useKeyboardOverlap } from '@/hooks/quickEntry/useKeyboardOverlap';
 import type { DisplayOptions } from './entryDisplay';
 import { EntryKeypad } from './EntryKeypad';
 import { Suggestions } from './suggestions/Suggestions';
@@ -17,21 +16,15 @@ type Props = { entry: EntryForm; options: DisplayOptions };
  * it, so the suggestions stay in place, and Save then moves beside them.
  */
 export function EntryFooter({ entry, options }: Props) {
-  const bottomInset = useSafeAreaInsets().bottom;
-  // iOS reports a keyboard of height 0 for the amount's input.
-  const isKeyboardOpen = useKeyboardState((keyboard) => keyboard.isVisible && keyboard.height > 0);
-  const { height: keyboardOffset, progress } = useReanimatedKeyboardAnimation();
-  // Cancels the padding that Overlay adds for the keyboard. keyboardOffset is negative.
-  const keypadStyle = useAnimatedStyle(() => ({
-    marginBottom: Math.min(0, keyboardOffset.get() + progress.get() * bottomInset),
-  }));
+  const { isKeyboardOpen, overlapHeight } = useKeyboardOverlap();
+  const keypadStyle = useAnimatedStyle(() => ({ marginBottom: -overlapHeight.get() }));
 
   return (
     <View>
       <View style={styles.toolbar}>
         <View style={styles.suggestions}>
-          {/* The key resets the scroll position for each field. */}
-          <ChipRow key={entry.activeFieldName}>
+          {/* The key resets the scroll position for each field and each entry. */}
+          <ChipRow key={`${entry.activeFieldName} ${entry.submittedAt}`}>
             <Suggestions entry={entry} options={options} />
           </ChipRow>
         </View>

@@ -28,7 +28,7 @@ export function QuickEntryScreen({ accountId, transactionId }: Props) {
         <EmptyState
           icon="wallet-outline"
           title="Add an account first"
-          message="Every transaction belongs to an account, such as checking, a card or cash."
+          message="Every transaction needs one, such as checking, a card or cash."
         >
           <Button label="Add an account" onPress={() => router.push('/account')} />
         </EmptyState>

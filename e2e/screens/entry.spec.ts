@@ -24,7 +24,10 @@ test('Quick Entry is accessible', async ({ page, captureState }) => {
   await page.keyboard.type('45.50');
   await captureState('entry-saved');
 
-  await enterFields(page, ['', 'Paws & Claws', 'Pets', '31/31']);
+  await enterFields(page, ['', 'Paws & Claws']);
+  await captureState('entry-category');
+
+  await enterFields(page, ['Pets', '31/31']);
   await getButton(page, 'Save').click();
   await captureState('entry-errors');
 

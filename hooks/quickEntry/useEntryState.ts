@@ -52,6 +52,7 @@ export function useEntryState(context: EntryContext, accountId: string | undefin
   }
 
   function moveCategoryToFirstPart() {
+    if (values.parts[0].category.selection !== null) return;
     const isCategory = context.categories.some(({ id }) => id === resolved.categoryChoice);
     if (isCategory) setField('parts.0.category', createChoiceValue(resolved.categoryChoice));
   }

@@ -47,6 +47,7 @@ export function useSaveEntry(state: EntryState) {
     saveEntry: () => submitOnce(submitEntry),
     /** Saves first, because the rule form starts from the stored transaction. */
     makeRecurring: () => submitOnce(submitAndOpenRule),
+    submittedAt: mutation.submittedAt,
     savedInput: mutation.isSuccess ? mutation.variables : undefined,
   };
 }

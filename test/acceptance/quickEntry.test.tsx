@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { Account } from '@/lib/domain/ledger/account';
 import type { Settings } from '@/lib/domain/ledger/settings';
 import { readTransactions } from '@/test/database/ledgerState';
@@ -26,6 +27,13 @@ async function closeAndFindAccountRow(balanceText: string) {
   await pressButton('Close');
   return screen.findByLabelText(`Checking, ${balanceText},`, { exact: false });
 }
+
+function setKeyboardHeight(height: number) {
+  const keyboard = { isVisible: height > 0, height };
+  jest.mocked(useKeyboardState).mockImplementation((selectState) => selectState(keyboard));
+}
+
+beforeEach(() => setKeyboardHeight(0));
 
 it('check 2: an expense of 45.50 entered with the keyboard leaves 954.50', async () => {
   const { dependencies } = await createLedger({ openingBalance: 1000_00 });
@@ -104,6 +112,17 @@ it('repeats a purchase with the digits, the payee chip and Save', async () => {
   });
 });
 
+it('can save while the system keyboard covers the keypad', async () => {
+  const { dependencies } = await createLedger();
+  setKeyboardHeight(336);
+  renderApp(dependencies, '/quick-entry');
+
+  await saveAmount('5');
+
+  expect(screen.queryByRole('button', { name: 'Next' })).not.toBeOnTheScreen();
+  expect(await readTransactions(dependencies)).toHaveLength(1);
+});
+
 it('saves once on a double tap', async () => {
   const { dependencies } = await createLedger();
   renderApp(dependencies, '/quick-entry');
@@ -115,6 +134,17 @@ it('saves once on a double tap', async () => {
   await screen.findByLabelText(/^Saved/);
 
   expect(await readTransactions(dependencies)).toHaveLength(1);
+});
+
+it('keeps the confirmation when the second tap of a double tap follows the save', async () => {
+  const { dependencies } = await createLedger();
+  renderApp(dependencies, '/quick-entry');
+  await saveAmount('5');
+
+  await pressButton('Save');
+  await act(() => jest.advanceTimersByTimeAsync(100));
+
+  expect(screen.getByLabelText('Saved −$5.00')).toBeOnTheScreen();
 });
 
 it('shows an error and keeps the values when the write fails', async () => {

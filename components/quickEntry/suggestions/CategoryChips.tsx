@@ -21,6 +21,8 @@ export function CategoryChips({ entry, name, options }: Props) {
   const choice = useWatch({ control: entry.form.control, name });
   const text = choice.text.trim();
   const selection = name === 'category' ? entry.resolved.categoryChoice : choice.selection;
+  // The row scrolls to the highlighted chip, and a blank field must start at the frequent ones.
+  const highlightedChoice = selection === 'uncategorized' ? null : selection;
   const fieldOptions = listFieldOptions(name, options, entry.resolved.account.id);
   const matches = matchOptions(fieldOptions, text);
   const isNewName =
@@ -57,7 +59,12 @@ export function CategoryChips({ entry, name, options }: Props) {
           onPress={openList}
         />
       )}
-      <OptionChips matches={matches} text={text} selection={selection} onChoose={chooseCategory} />
+      <OptionChips
+        matches={matches}
+        text={text}
+        selection={highlightedChoice}
+        onChoose={chooseCategory}
+      />
       {isNewName && (
         <Chip
           label={`Create “${text}”`}

@@ -1,19 +1,11 @@
 import { z } from 'zod';
 import { createTypedAmountSchema, nonZeroAmountSchema } from '../fieldSchemas';
 import { toClassification } from '../ledger/categoryChoice';
+import { createMemoSchema, createPayeeSchema } from '../transactions/textSchemas';
 import type { TransactionInput } from '../transactions/transactionInput';
 import type { EntryContext } from './entryContext';
 import { UNTRACKED_ACCOUNT, type ChoiceValue, type EntryValues } from './entryValues';
 import { resolveEntry, type ResolvedEntry } from './resolveEntry';
-
-const MAX_PAYEE_LENGTH = 100;
-const MAX_MEMO_LENGTH = 500;
-
-/** An imported text can exceed `maxLength`, and must not prevent editing its transaction. */
-function createTextSchema(maxLength: number, storedText = '') {
-  const allowedLength = Math.max(maxLength, storedText.length);
-  return z.string().trim().max(allowedLength, `Use ${allowedLength} characters or fewer.`);
-}
 
 /** Text with a match becomes a selection before validation, so any text that remains has none. */
 function createChoiceSchema(noMatchMessage: string) {
@@ -29,11 +21,11 @@ function createFieldsSchema(entry: ResolvedEntry, context: EntryContext) {
   const amountSchema = createTypedAmountSchema(context.amountNotation).pipe(nonZeroAmountSchema);
   const schema = z.object({
     amountText: amountSchema,
-    payee: createTextSchema(MAX_PAYEE_LENGTH, context.editedTransaction?.payee),
+    payee: createPayeeSchema(context.editedTransaction?.payee),
     category: categorySchema,
     date: dateSchema,
     account: accountSchema,
-    memo: createTextSchema(MAX_MEMO_LENGTH, context.editedTransaction?.memo),
+    memo: createMemoSchema(context.editedTransaction?.memo),
   });
 
   if (entry.categoryChoice === 'transfer') {

@@ -5,7 +5,7 @@ import {
   selectTransactionsByIds,
   updateTransaction,
 } from '@/lib/db/repositories/ledger/transactions';
-import { deleteSplitParts } from '@/lib/db/repositories/transactions/classification';
+import { deleteSplitParts } from '@/lib/db/repositories/transactions/deletion';
 import type { SqlConnection } from '@/lib/db/sqlConnection';
 import type { Account } from '@/lib/domain/ledger/account';
 import { toClassification } from '@/lib/domain/ledger/categoryChoice';

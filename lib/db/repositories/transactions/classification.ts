@@ -56,9 +56,3 @@ export async function selectLinkableTransaction(
   );
   return row && toStoredTransaction(row);
 }
-
-export function deleteSplitParts(connection: SqlConnection, transactionId: string): Promise<void> {
-  return connection.runAsync('DELETE FROM split_parts WHERE transaction_id = $transactionId', {
-    transactionId,
-  });
-}

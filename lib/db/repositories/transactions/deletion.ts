@@ -55,3 +55,9 @@ export async function selectReferenceableIds(connection: SqlConnection): Promise
   );
   return new Set(rows.map(({ id }) => id));
 }
+
+export function deleteSplitParts(connection: SqlConnection, transactionId: string): Promise<void> {
+  return connection.runAsync('DELETE FROM split_parts WHERE transaction_id = $transactionId', {
+    transactionId,
+  });
+}
