@@ -21,7 +21,7 @@ const ERROR_TEXTS: Record<CsvFileError, { title: string; message: string }> = {
   },
   pdf: {
     title: 'That file is a PDF',
-    message: 'Download the CSV version of the statement from your bank, then choose that.',
+    message: 'Download the CSV version of this statement from your bank.',
   },
   spreadsheet: {
     title: 'That file is a spreadsheet',

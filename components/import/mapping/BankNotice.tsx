@@ -21,7 +21,7 @@ function describeChoice({ profiles, profileId, needsPremium }: Props) {
   return needsPremium
     ? {
         title: 'A second bank needs Premium',
-        message: 'If your bank only changed its layout, updating it is free.',
+        message: 'Free includes one bank. If yours only changed its layout, updating it is free.',
       }
     : {
         title: 'Is this a new bank?',

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, Pressable } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 import type { OptionListProps } from '@/components/ui/fields/OptionList';
 import { OptionSheet } from '@/components/ui/fields/Select';
 import { Icon } from '@/components/ui/text/Icon';
@@ -39,23 +39,21 @@ export function MappingRow<Value>({ label, sheetTitle, sample, ...listProps }: P
         <Text variant="label" color="textMuted" style={styles.label}>
           {label}
         </Text>
-        <Text
-          variant="row"
-          color={listProps.value === null ? 'textSecondary' : 'text'}
-          numberOfLines={2}
-          style={styles.value}
-        >
-          {valueText}
-        </Text>
-        <Text
-          variant="label"
-          color="textMuted"
-          align="right"
-          numberOfLines={1}
-          style={styles.sample}
-        >
-          {sample}
-        </Text>
+        <View style={styles.texts}>
+          <Text
+            variant="row"
+            color={listProps.value === null ? 'textSecondary' : 'text'}
+            numberOfLines={2}
+            style={styles.value}
+          >
+            {valueText}
+          </Text>
+          {sample !== undefined && (
+            <Text variant="label" color="textMuted" numberOfLines={1} style={styles.value}>
+              {sample}
+            </Text>
+          )}
+        </View>
         <Icon name="chevron-forward" size={16} color="textMuted" />
       </Pressable>
       {isOpen && <OptionSheet title={sheetTitle} onClose={() => setIsOpen(false)} {...listProps} />}
@@ -75,5 +73,12 @@ const useStyles = createThemedStyles((colors) => ({
   pressed: { backgroundColor: colors.pressedOverlay },
   label: { minWidth: LABEL_WIDTH, flexShrink: 0 },
   value: { flexShrink: 1 },
-  sample: { flex: 1 },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
 }));

@@ -15,24 +15,25 @@ const PERIODS = ['before', 'on'] as const;
 export function OpeningBalanceSection({ review, summary, onEdit }: Props) {
   const { formatDate, formatMoney } = useFormatters();
   const { account, openingInclusion, newOpeningBalance } = review;
-  const { impliedOpeningBalance } = summary;
+  const offeredBalance = newOpeningBalance ?? summary.impliedOpeningBalance;
   const periods = PERIODS.filter((period) => summary.periods[period].rowCount > 0);
-  if (periods.length === 0 && impliedOpeningBalance === null) return null;
+  if (periods.length === 0 && offeredBalance === null) return null;
 
   const dateText = formatDate(account.openingDate);
   const enteredText = formatMoney(account.openingBalance);
   return (
-    <Section title="Opening balance">
+    <Section
+      title="Opening balance"
+      detail={formatMoney(newOpeningBalance ?? account.openingBalance)}
+    >
       <RowGroup>
-        {impliedOpeningBalance !== null && (
+        {offeredBalance !== null && (
           <SwitchRow
-            title={`Use ${formatMoney(newOpeningBalance ?? impliedOpeningBalance)} from your bank`}
+            title={`Use ${formatMoney(offeredBalance)} from your bank`}
             subtitle={`You entered ${enteredText}, which doesn’t agree with this file’s balances.`}
             value={newOpeningBalance !== null}
             onChange={(isUsed) =>
-              onEdit((current) =>
-                setNewOpeningBalance(current, isUsed ? impliedOpeningBalance : null),
-              )
+              onEdit((current) => setNewOpeningBalance(current, isUsed ? offeredBalance : null))
             }
           />
         )}

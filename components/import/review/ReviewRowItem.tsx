@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { getCategoryDisplay } from '@/components/ledger/categoryDisplay';
 import { Chip } from '@/components/ui/controls/Chip';
@@ -11,10 +10,17 @@ import { SIZES, SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import type { ImportFlow } from '@/hooks/import/useImportFlow';
 import { playHaptic } from '@/hooks/ui/haptics';
+import type { MatchCandidate } from '@/lib/domain/import/matches';
 import { setRowAction, setTransferLinked } from '@/lib/domain/import/reviewEdits';
 import type { ReviewRow, RowAction } from '@/lib/domain/import/reviewRows';
 import type { Category } from '@/lib/domain/ledger/category';
-import { describeMatch, describeTransfer, getRowTitle, STATUS_LABELS } from './rowText';
+import {
+  describeMatch,
+  describeRow,
+  describeTransfer,
+  getRowTitle,
+  STATUS_LABELS,
+} from './rowText';
 
 type Props = {
   row: ReviewRow;
@@ -26,107 +32,140 @@ type Props = {
 const MARK_SIZE = 24;
 const TEXT_INSET = SIZES.rowPaddingHorizontal + MARK_SIZE + SPACING.md;
 
-export function ReviewRowItem({ row, categories, onEdit, onPressCategory }: Props) {
+function changeAction({ row, onEdit }: Props, action: RowAction) {
+  playHaptic('selection');
+  onEdit((review) => setRowAction(review, row.bankRow.lineNumber, action));
+}
+
+function MatchedRow({ match, ...props }: Props & { match: MatchCandidate }) {
   const formatters = useFormatters();
-  const { bankRow, status, action, match, transfer, isTransferLinked, categoryChoice } = row;
-  const { lineNumber, amount } = bankRow;
-  const title = getRowTitle(row);
-  const dateText = formatters.formatDate(bankRow.date);
-  const rowLabel = `${title}, ${formatters.formatSignedMoney(amount)}, ${dateText}`;
-  const isSelected = action === 'import';
+  const { row } = props;
+  const matchText = `Matches ${describeMatch(match, row.bankRow, formatters)}`;
+  return (
+    <Row
+      aria-label={`${describeRow(row, formatters)}. ${matchText}. Not the same`}
+      title={getRowTitle(row)}
+      subtitle={`${formatters.formatDate(row.bankRow.date)} · ${matchText}`}
+      leading={<Icon name="link-outline" size={MARK_SIZE} color="textMuted" />}
+      trailing={
+        <>
+          <MoneyText amount={row.bankRow.amount} isSigned />
+          <Text variant="label" color="textSecondary" style={styles.link}>
+            Not the same
+          </Text>
+        </>
+      }
+      onPress={() => changeAction(props, 'import')}
+    />
+  );
+}
 
-  function changeAction(nextAction: RowAction) {
-    playHaptic('selection');
-    onEdit((review) => setRowAction(review, lineNumber, nextAction));
-  }
-
-  function renderRow(label: string, mark: ReactNode, subtitle: ReactNode, onPress: () => void) {
-    return (
-      <Row
-        aria-label={label}
-        title={title}
-        titleColor={action === 'skip' ? 'textSecondary' : undefined}
-        leading={<View style={styles.mark}>{mark}</View>}
-        subtitle={subtitle}
-        trailing={
-          <MoneyText amount={amount} isSigned color={action === 'skip' ? 'textMuted' : undefined} />
-        }
-        onPress={onPress}
-      />
-    );
-  }
-
-  if (match && action === 'match') {
-    const matchText = `Matches ${describeMatch(match, amount, formatters)}`;
-    return renderRow(
-      `${rowLabel}. ${matchText}. Not the same`,
-      <Icon name="link-outline" size={MARK_SIZE} color="textMuted" />,
-      <>
-        <Text variant="label" color="textMuted">{`${dateText} · ${matchText}`}</Text>
-        <Text variant="chip">Not the same</Text>
-      </>,
-      () => changeAction('import'),
-    );
-  }
-
-  const linkedTransfer = isTransferLinked ? transfer : null;
-  const needsCategory = isSelected && !linkedTransfer && categoryChoice === 'uncategorized';
+function SelectableRow(props: Props) {
+  const formatters = useFormatters();
+  const { row, categories, onPressCategory } = props;
+  const { bankRow, categoryChoice } = row;
+  const isSelected = row.action === 'import';
+  const linkedTransfer = row.isTransferLinked ? row.transfer : null;
   const categoryText = linkedTransfer
     ? describeTransfer(linkedTransfer)
     : getCategoryDisplay(categoryChoice, categories).label;
-  const statusText = STATUS_LABELS[status];
+  const needsCategory = isSelected && !linkedTransfer && categoryChoice === 'uncategorized';
+  const detailText = isSelected ? categoryText : (STATUS_LABELS[row.status] ?? 'Left out');
   return (
     <View>
-      {renderRow(
-        `Category of ${title}, ${categoryText}`,
-        <SelectionMark isSelected={isSelected} />,
-        <Text variant="label" color="textMuted">
-          {`${dateText} · `}
-          {needsCategory ? (
-            <Text variant="label" color="warning">
-              Choose a category
-            </Text>
-          ) : (
-            (!isSelected && statusText) || categoryText
-          )}
-        </Text>,
-        () => onPressCategory(row),
-      )}
       <Pressable
         role="checkbox"
-        aria-label={statusText ? `${rowLabel}, ${statusText}` : rowLabel}
+        aria-label={describeRow(row, formatters)}
         aria-checked={isSelected}
-        onPress={() => changeAction(isSelected ? 'skip' : 'import')}
-        style={styles.checkbox}
+        onPress={() => changeAction(props, isSelected ? 'skip' : 'import')}
+        style={({ pressed }) => [styles.checkbox, pressed && styles.pressed]}
+      >
+        <SelectionMark isSelected={isSelected} />
+      </Pressable>
+      <Row
+        aria-label={
+          isSelected
+            ? `Category of ${getRowTitle(row)}, ${categoryText}`
+            : `Include ${getRowTitle(row)}`
+        }
+        title={getRowTitle(row)}
+        titleColor={isSelected ? undefined : 'textSecondary'}
+        subtitle={
+          <Text variant="label" color="textMuted">
+            {`${formatters.formatDate(bankRow.date)} · `}
+            <Text variant="label" color={needsCategory ? 'warning' : 'textMuted'}>
+              {needsCategory ? 'Choose a category' : detailText}
+            </Text>
+          </Text>
+        }
+        leading={<View style={styles.checkboxSpace} />}
+        trailing={
+          <MoneyText
+            amount={bankRow.amount}
+            isSigned
+            color={isSelected ? undefined : 'textMuted'}
+          />
+        }
+        onPress={() => (isSelected ? onPressCategory(row) : changeAction(props, 'import'))}
       />
-      {match && (
-        <View style={styles.suggestion}>
-          <Chip
-            icon="link-outline"
-            label={`Same as ${describeMatch(match, amount, formatters)}`}
-            onPress={() => changeAction('match')}
-          />
-        </View>
-      )}
-      {transfer && isSelected && (
-        <View style={styles.suggestion}>
-          <Chip
-            icon={isTransferLinked ? 'unlink-outline' : 'swap-horizontal-outline'}
-            label={isTransferLinked ? 'Unlink' : `${describeTransfer(transfer)}?`}
-            onPress={() =>
-              onEdit((review) => setTransferLinked(review, lineNumber, !isTransferLinked))
-            }
-          />
-        </View>
-      )}
     </View>
   );
 }
 
+/** Restores a rejected match, or links and unlinks a suggested transfer. */
+function SuggestionChip(props: Props) {
+  const formatters = useFormatters();
+  const { bankRow, action, match, transfer, isTransferLinked } = props.row;
+
+  function toggleTransfer() {
+    props.onEdit((review) => setTransferLinked(review, bankRow.lineNumber, !isTransferLinked));
+  }
+
+  if (match) {
+    const label = `Same as ${describeMatch(match, bankRow, formatters)}`;
+    return (
+      <View style={styles.suggestion}>
+        <Chip icon="link-outline" label={label} onPress={() => changeAction(props, 'match')} />
+      </View>
+    );
+  }
+  if (!transfer || action !== 'import') return null;
+  return (
+    <View style={styles.suggestion}>
+      <Chip
+        icon={isTransferLinked ? 'unlink-outline' : 'swap-horizontal-outline'}
+        label={isTransferLinked ? 'Unlink' : `${describeTransfer(transfer)}?`}
+        onPress={toggleTransfer}
+      />
+    </View>
+  );
+}
+
+export function ReviewRowItem(props: Props) {
+  const { action, match } = props.row;
+  if (match && action === 'match') return <MatchedRow {...props} match={match} />;
+  return (
+    <>
+      <SelectableRow {...props} />
+      <SuggestionChip {...props} />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  mark: { width: MARK_SIZE },
-  // A sibling above the row's mark, because a pressable must not contain another.
-  checkbox: { position: 'absolute', top: 0, bottom: 0, left: 0, width: TEXT_INSET },
+  link: { textDecorationLine: 'underline' },
+  // The checkbox lies above the row instead of inside it, because pressables must not nest.
+  checkbox: {
+    position: 'absolute',
+    zIndex: 1,
+    top: 0,
+    bottom: 0,
+    width: TEXT_INSET,
+    justifyContent: 'center',
+    paddingLeft: SIZES.rowPaddingHorizontal,
+  },
+  checkboxSpace: { width: MARK_SIZE },
+  pressed: { opacity: 0.7 },
   suggestion: {
     flexDirection: 'row',
     marginTop: -SPACING.sm,

@@ -1,9 +1,10 @@
 import type { ImportReview } from '@/lib/domain/import/review';
 import type { ReviewRow } from '@/lib/domain/import/reviewRows';
 
-const SECTION_NAMES = ['matches', 'new', 'duplicates'] as const;
+/** More matches than this would push the new rows off the screen, so they follow them. */
+const MAX_LEADING_MATCH_COUNT = 3;
 
-export type ReviewSection = { name: (typeof SECTION_NAMES)[number]; rows: ReviewRow[] };
+export type ReviewSection = { name: 'matches' | 'new' | 'duplicates'; rows: ReviewRow[] };
 
 export type ReviewItem = ReviewSection | ReviewRow;
 
@@ -26,8 +27,12 @@ export function listReviewItems(rows: ImportReview['rows']): ReviewItem[] {
   };
   rows.forEach((row) => rowsBySection[getSectionName(row)].push(row));
 
+  const sectionNames: ReviewSection['name'][] =
+    rowsBySection.matches.length <= MAX_LEADING_MATCH_COUNT
+      ? ['matches', 'new', 'duplicates']
+      : ['new', 'matches', 'duplicates'];
   let items: ReviewItem[] = [];
-  for (const name of SECTION_NAMES) {
+  for (const name of sectionNames) {
     const sectionRows = rowsBySection[name].reverse();
     if (sectionRows.length > 0) items = items.concat({ name, rows: sectionRows }, sectionRows);
   }

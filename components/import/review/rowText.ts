@@ -1,8 +1,8 @@
 import type { Formatters } from '@/lib/domain/appEnvironment';
+import type { BankRow } from '@/lib/domain/import/bankRow';
 import type { MatchCandidate } from '@/lib/domain/import/matches';
 import type { ReviewRow } from '@/lib/domain/import/reviewRows';
 import type { TransferCandidate } from '@/lib/domain/import/transferSuggestions';
-import type { MinorUnits } from '@/lib/domain/money/money';
 
 export const STATUS_LABELS: Record<ReviewRow['status'], string | undefined> = {
   new: undefined,
@@ -14,17 +14,30 @@ export function getRowTitle({ bankRow }: ReviewRow): string {
   return bankRow.payee || 'No payee';
 }
 
-/** Returns "Rent, Jan 1", with the ledger's amount when the bank's differs. */
+/** Returns the payee of the match, and its date and amount where the bank's differ. */
 export function describeMatch(
   { transactionId, payee, date, amount }: MatchCandidate,
-  bankAmount: MinorUnits,
+  bankRow: BankRow,
   { formatDate, formatSignedMoney }: Formatters,
 ): string {
   const dateText = transactionId === null ? `due ${formatDate(date)}` : formatDate(date);
-  const amountText = amount === bankAmount ? '' : `, was ${formatSignedMoney(amount)}`;
-  return `${payee || 'your entry'}, ${dateText}${amountText}`;
+  return [
+    payee || 'your entry',
+    date !== bankRow.date && dateText,
+    amount !== bankRow.amount && `was ${formatSignedMoney(amount)}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
 }
 
 export function describeTransfer({ amount, accountName }: TransferCandidate): string {
   return `Transfer ${amount > 0 ? 'to' : 'from'} ${accountName}`;
+}
+
+/** Returns the row as a screen reader announces it. */
+export function describeRow(row: ReviewRow, { formatDate, formatSignedMoney }: Formatters): string {
+  const { amount, date } = row.bankRow;
+  return [getRowTitle(row), formatSignedMoney(amount), formatDate(date), STATUS_LABELS[row.status]]
+    .filter(Boolean)
+    .join(', ');
 }

@@ -64,8 +64,12 @@ export function* orderChronologically(rows: readonly CsvRow[]): ChunkedTask<CsvR
 
   const isNewestFirst = rows.length > 1 && rows[0].date > rows[rows.length - 1].date;
   const isDayReversed = forwardScore === 0 ? isNewestFirst : forwardScore < 0;
-  if (isNewestFirst) days.reverse();
-  return days.flatMap((dayRows) => (isDayReversed ? dayRows.reverse() : dayRows));
+  const orderedRows: CsvRow[] = [];
+  yield* visitInChunks(isNewestFirst ? days.reverse() : days, (dayRows) => {
+    if (isDayReversed) dayRows.reverse();
+    dayRows.forEach((row) => orderedRows.push(row));
+  });
+  return orderedRows;
 }
 
 /**

@@ -10,7 +10,7 @@ import {
   listBankBalances,
   orderChronologically,
 } from '@/lib/domain/import/bankBalances';
-import { buildBankRow, buildFingerprintText, type BankRow } from '@/lib/domain/import/bankRow';
+import { createBankRowBuilder, type BankRow } from '@/lib/domain/import/bankRow';
 import { getDefaultInclusion } from '@/lib/domain/import/openingBalance';
 import type { ImportReview, Statement } from '@/lib/domain/import/review';
 import { inferOpeningInclusion } from '@/lib/domain/import/reviewSummary';
@@ -29,11 +29,13 @@ async function fingerprintRows(
   rows: readonly CsvRow[],
   { accountId, currency }: Pick<Statement, 'accountId' | 'currency'>,
 ): Promise<BankRow[]> {
-  const minorUnitDigits = getMinorUnitDigits(currency);
+  const { buildFingerprintText, buildBankRow } = createBankRowBuilder(
+    accountId,
+    getMinorUnitDigits(currency),
+  );
   const bankRows: BankRow[] = [];
   async function appendChunk(chunk: CsvRow[]) {
-    const texts = chunk.map((row) => buildFingerprintText(row, accountId, minorUnitDigits));
-    const fingerprints = await crypto.hashTexts(texts);
+    const fingerprints = await crypto.hashTexts(chunk.map(buildFingerprintText));
     chunk.forEach((row, index) => bankRows.push(buildBankRow(row, fingerprints[index])));
   }
   await scheduler.forEachChunk(rows, appendChunk, 0.9);

@@ -1,7 +1,7 @@
 import { splitIntoChunks } from '@/lib/domain/collections';
 import type { ChunkedTask } from '@/lib/domain/csv/chunkedTask';
 
-const TIME_SLICE_MS = 30;
+const TIME_SLICE_MS = 25;
 const ITEMS_PER_CHUNK = 500;
 
 export type TaskControl = {
