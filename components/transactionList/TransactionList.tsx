@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/controls/Button';
 import { RowGroupItem } from '@/components/ui/layout/Card';
 import { SectionHeading } from '@/components/ui/layout/SectionHeading';
