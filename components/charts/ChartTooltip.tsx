@@ -13,16 +13,25 @@ type Props = {
   chartWidth: number;
 };
 
+/** The approximate height of one line, and of the padding around all lines. */
+const LINE_HEIGHT = 18;
+
 const TEXT_PROPS = { maxFontSizeMultiplier: MAX_FONT_SCALES.title, numberOfLines: 1 };
 
-/** Sits on the side of `anchor` that has more room, and never leaves the chart's width. */
+/** Sits beside `anchor` where the chart's width allows, and always above or below it. */
 export function ChartTooltip({ content, anchor, chartWidth }: Props) {
   const styles = useStyles();
   const isLeftOfAnchor = anchor.x > chartWidth / 2;
-  const isBelowAnchor = anchor.y < PLOT_HEIGHT / 2;
+  const fitsAboveAnchor = (content.lines.length + 2) * LINE_HEIGHT < anchor.y - SPACING.sm;
   const offset = (isLeftOfAnchor ? chartWidth - anchor.x : anchor.x) + SPACING.md;
   return (
-    <View style={[styles.track, isLeftOfAnchor && styles.reversed, isBelowAnchor && styles.bottom]}>
+    <View
+      style={[
+        styles.track,
+        isLeftOfAnchor && styles.reversed,
+        !fitsAboveAnchor && [styles.bottom, { paddingTop: anchor.y + SPACING.md }],
+      ]}
+    >
       <View style={[styles.shrinking, { width: offset }]} />
       <View style={styles.tooltip}>
         <Text variant="chip" {...TEXT_PROPS}>

@@ -13,7 +13,7 @@ const HEIGHT = 56;
 /** Leaves room for the fill beneath the lowest value. */
 const BOTTOM_INSET = 12;
 
-/** A trend line without axes. It is green unless the last value is negative. */
+/** A trend line without axes. It is green, or neutral when the last value is negative. */
 export function Sparkline({ values, accessibilityLabel }: Props) {
   const colors = useColors();
   const { width, onLayout } = useLayoutWidth();

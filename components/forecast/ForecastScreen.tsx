@@ -60,7 +60,7 @@ function ForecastContent({ forecast, accountId, onTryPurchase }: ContentProps) {
         <Row
           icon="calculator-outline"
           title="Can I afford this?"
-          subtitle="Try a purchase before you make it"
+          subtitle="Try out a purchase first"
           hasChevron
           onPress={onTryPurchase}
         />

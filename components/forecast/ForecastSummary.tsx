@@ -33,6 +33,11 @@ const RANGE_OPTIONS = [1, 3, FORECAST_MONTH_COUNT].map((value) => ({
   description: value === FORECAST_MONTH_COUNT ? 'Month by month' : 'Day by day',
 }));
 
+/** No-break spaces make a narrow label wrap before `detail` rather than inside it. */
+function joinLabel(name: string, detail: string): string {
+  return `${name} · ${detail.replaceAll(' ', '\u00A0')}`;
+}
+
 export function ForecastSummary({ forecast, accounts, monthCount, onChangeMonthCount }: Props) {
   const { formatDate, formatMoney } = useFormatters();
   const [openSheet, setOpenSheet] = useState<'range' | 'safeToSpend'>();
@@ -45,7 +50,7 @@ export function ForecastSummary({ forecast, accounts, monthCount, onChangeMonthC
   const monthEnd = getDailyBalance(projection, getMonthEnd(getMonth(today)));
   const headline = safeToSpend
     ? {
-        label: `Safe to spend · next ${SAFE_TO_SPEND_DAY_COUNT} days`,
+        label: joinLabel('Safe to spend', `next ${SAFE_TO_SPEND_DAY_COUNT} days`),
         amount: safeToSpend.amount,
         onPressAmount: () => setOpenSheet('safeToSpend'),
       }
@@ -69,7 +74,7 @@ export function ForecastSummary({ forecast, accounts, monthCount, onChangeMonthC
         }
         statistics={[
           buildStatistic('Today', currentBalance),
-          buildStatistic(`Lowest · ${formatDate(lowest.date)}`, lowest.balance),
+          buildStatistic(joinLabel('Lowest', formatDate(lowest.date)), lowest.balance),
           buildStatistic(`In ${rangeLabel}`, getDailyBalance(projection, range.endDate).balance),
         ]}
       >

@@ -129,6 +129,10 @@ test('the forecast sheets are accessible', async ({ page, captureState }) => {
 
   await page.getByRole('dialog').getByRole('radio', { name: 'Savings' }).click();
   await captureState('forecast-afford-yes');
+
+  await getButton(page, /^Date/).click();
+  await page.getByRole('radio', { name: 'January 4' }).click();
+  await captureState('forecast-afford-past-date');
 });
 
 test('the forecast holds long names and nine-digit amounts @layout', async ({

@@ -67,8 +67,3 @@ export function sliceProjection(
 export function findLowestBalance(projection: Projection): DailyBalance {
   return projection.reduce((lowest, entry) => (entry.balance < lowest.balance ? entry : lowest));
 }
-
-/** Returns the earliest of the entries that have the highest balance. */
-export function findHighestBalance(projection: Projection): DailyBalance {
-  return projection.reduce((highest, entry) => (entry.balance > highest.balance ? entry : highest));
-}
