@@ -86,8 +86,8 @@ export function CategorySummary({ report, onEdit }: Props) {
       </SummaryCard>
       <RowGroup>
         <Row
-          title={`Change from ${formatMonth(previousMonth, 'short')}`}
-          subtitle={`${formatMoney(negateAmount(previousActivity))} spent then`}
+          title="Change"
+          subtitle={`${formatMonth(previousMonth, 'short')}: ${formatMoney(negateAmount(previousActivity))}`}
           trailing={
             <Text variant="row" align="right">
               {change.amount === 0 ? 'No change' : formatMonthChange(change, formatSignedMoney)}

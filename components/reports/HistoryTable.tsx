@@ -75,7 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: SPACING.md,
+    columnGap: SPACING.sm,
     paddingVertical: 2,
     borderTopWidth: SIZES.border,
     borderColor: colors.border,
@@ -89,7 +89,7 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: SPACING.md,
   },
   cell: {
-    minWidth: 84,
+    minWidth: 78,
     minHeight: SIZES.touchTarget,
     alignItems: 'flex-end',
     justifyContent: 'center',

@@ -85,6 +85,12 @@ test('the first rule of an empty ledger is accessible', async ({ page, captureSt
 
   await selectOption(page, 'Transfer');
   await captureState('recurring-form-transfer');
+
+  await getButton(page, /^Ends/).click();
+  await selectOption(page, 'January 5, 2027');
+  await getButton(page, 'Save and add 2 transactions').click();
+  await page.getByRole('heading', { name: 'Ended' }).waitFor();
+  await captureState('recurring-list-ended');
 });
 
 test('recurring screens hold long names and large amounts @layout', async ({

@@ -18,7 +18,7 @@ export function useRuleForm({ draft, accounts }: RuleEditorData): RuleForm {
   const { amountNotation } = useFormatters();
   const activeAccountIds = accounts.filter(({ archived }) => !archived).map(({ id }) => id);
   return useForm({
-    resolver: zodResolver(createRuleFormSchema(amountNotation)),
+    resolver: zodResolver(createRuleFormSchema(amountNotation, draft.template)),
     defaultValues: draft.template
       ? toRuleFormValues(draft.template, amountNotation)
       : createBlankRuleFormValues(activeAccountIds, today),

@@ -6,7 +6,7 @@ import {
 } from './ruleForm';
 
 const amountNotation = { minorUnitDigits: 2, decimalSeparator: '.' } as const;
-const schema = createRuleFormSchema(amountNotation);
+const schema = createRuleFormSchema(amountNotation, null);
 
 function buildValues(fields: Partial<RuleFormValues>): RuleFormValues {
   const blankValues = createBlankRuleFormValues(['checking', 'savings'], '2027-05-15');
@@ -45,6 +45,7 @@ it.each(VALID_CASES)('leaves %s unchanged when it is saved without edits', (_tit
 it.each<[Partial<RuleFormValues>, string[]]>([
   [{ amount: '0' }, ['amount']],
   [{ amount: '', payee: ' ' }, ['amount', 'payee']],
+  [{ payee: 'x'.repeat(101) }, ['payee']],
   [{ endDate: '2027-05-14' }, ['endDate']],
   [{ type: 'transfer', toAccountId: 'checking' }, ['toAccountId']],
   [{ type: 'transfer', fromAccountId: null, toAccountId: null }, ['toAccountId']],

@@ -4,6 +4,7 @@ import { createTypedAmountSchema, dateSchema, nonZeroAmountSchema } from '../fie
 import { toCategoryChoice, toClassification } from '../ledger/categoryChoice';
 import { FREQUENCIES } from '../ledger/recurringRule';
 import { toTypedAmount, type AmountNotation } from '../money/typedAmount';
+import { createMemoSchema, createPayeeSchema } from '../transactions/textSchemas';
 import type { OpeningBalanceAnswers } from './backfill';
 import type { RuleTemplate } from './ruleDraft';
 
@@ -11,7 +12,7 @@ import type { RuleTemplate } from './ruleDraft';
 
 const fieldsSchema = z.object({
   type: z.enum(['expense', 'income', 'transfer']),
-  payee: z.string().trim(),
+  payee: z.string(),
   amount: z.string(),
   frequency: z.enum(FREQUENCIES),
   startDate: dateSchema,
@@ -22,7 +23,7 @@ const fieldsSchema = z.object({
   /** Read for a transfer. Null is an account that is not in the ledger. */
   fromAccountId: z.string().nullable(),
   toAccountId: z.string().nullable(),
-  memo: z.string().trim(),
+  memo: z.string(),
   openingBalanceAnswers: z.record(z.string(), z.boolean()),
 });
 
@@ -51,9 +52,14 @@ function buildIssue(fieldName: keyof RuleFormValues, message: string) {
 
 export function createRuleFormSchema(
   amountNotation: AmountNotation,
+  initialTemplate: RuleTemplate | null,
 ): z.ZodType<RuleFormOutput, RuleFormValues> {
   return fieldsSchema
-    .extend({ amount: createTypedAmountSchema(amountNotation).pipe(nonZeroAmountSchema) })
+    .extend({
+      payee: createPayeeSchema(initialTemplate?.payee),
+      memo: createMemoSchema(initialTemplate?.memo),
+      amount: createTypedAmountSchema(amountNotation).pipe(nonZeroAmountSchema),
+    })
     .refine(
       ({ type, payee }) => type === 'transfer' || payee !== '',
       buildIssue('payee', 'Enter a payee.'),
