@@ -89,6 +89,9 @@ test('empty and invalid budget sheets @layout', async ({ page, captureState }) =
 test('unbudgeted history and starting balances @layout', async ({ page, captureState }) => {
   await openBudget(page, 'sample=household&method=envelope');
   await page.goto('/budget?today=2027-03-09');
+  await getButton(page, /^Starting balances/).click();
+  await page.getByRole('switch', { name: /^Checking/ }).click();
+  await closeSheet(page);
   await getButton(page, /^Assigned to Housing/).click();
   await page.keyboard.type('20000');
   await getButton(page, 'Save').click();

@@ -1,12 +1,14 @@
+import { useId } from 'react';
 import { useServiceQuery } from '@/hooks/app/useServiceQuery';
+import type { Category, CategoryGroup } from '@/lib/domain/ledger/category';
 import { getCategoryUsage } from '@/lib/services/categories/deleteCategory';
 import { listCategories, listCategoryGroups } from '@/lib/services/ledger/ledgerLists';
-import type { Category, CategoryGroup } from '@/lib/domain/ledger/category';
 
 export type CategoryLists = { groups: CategoryGroup[]; categories: Category[] };
 
+/** Each caller has its own query, so that a form never starts from another screen's stale result. */
 export function useCategoryLists() {
-  return useServiceQuery<CategoryLists>(['categoryLists'], async (dependencies) => ({
+  return useServiceQuery<CategoryLists>(['categoryLists', useId()], async (dependencies) => ({
     groups: await listCategoryGroups(dependencies),
     categories: await listCategories(dependencies),
   }));

@@ -1,10 +1,11 @@
+import { openActivity } from '@/components/reports/openActivity';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Row';
 import { IconTile } from '@/components/ui/layout/Tiles';
 import { Text } from '@/components/ui/text/Text';
 import type { BudgetMonth } from '@/lib/domain/budget/budgetMonth';
+import { getMonthRange } from '@/lib/domain/dates/months';
 import { formatCount } from '@/lib/domain/formatCount';
-import { openMonthActivity } from '../openMonthActivity';
 import { ActivityFigure } from './RowFigures';
 
 type Props = { budget: BudgetMonth };
@@ -22,7 +23,12 @@ export function UncategorizedRow({ budget: { month, uncategorized } }: Props) {
         }
         leading={<IconTile icon="help-outline" tone="warning" />}
         trailing={<ActivityFigure figures={uncategorized} />}
-        onPress={() => openMonthActivity('Uncategorized', 'uncategorized', month)}
+        onPress={() =>
+          openActivity('Uncategorized', {
+            ...getMonthRange(month),
+            categoryChoice: 'uncategorized',
+          })
+        }
       />
     </RowGroup>
   );

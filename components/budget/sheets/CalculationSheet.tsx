@@ -76,7 +76,11 @@ function AvailableCalculation({ budget: { month, totals, uncategorized } }: Prop
 
 function TargetCalculation({ budget: { month, groups, income, expectedIncome } }: Props) {
   const { formatMoney, formatMonth } = useFormatters();
-  const targets = calculateGroupTargets(groups, income);
+  const targets = calculateGroupTargets(groups, expectedIncome);
+  const isIncomeExpected = expectedIncome !== income;
+  const totalLabel = isIncomeExpected
+    ? 'Expected income'
+    : `Income in ${formatMonth(month, 'long')}`;
   return (
     <>
       <Calculation
@@ -84,11 +88,11 @@ function TargetCalculation({ budget: { month, groups, income, expectedIncome } }
           label: `${targetPercent ?? 0}% for ${name}`,
           amount: targets[index],
         }))}
-        total={{ label: `Income in ${formatMonth(month, 'long')}`, amount: income }}
+        total={{ label: totalLabel, amount: expectedIncome }}
       />
-      {expectedIncome !== income && (
+      {isIncomeExpected && (
         <Footnote
-          text={`The expected targets also count ${formatMoney(expectedIncome - income)} of recurring income that is still to come.`}
+          text={`That’s ${formatMoney(income)} received and ${formatMoney(expectedIncome - income)} of recurring income still to come.`}
         />
       )}
     </>

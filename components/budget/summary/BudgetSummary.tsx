@@ -1,11 +1,12 @@
+import { openIncomeActivity, openSpendingActivity } from '@/components/reports/openActivity';
 import { Chip } from '@/components/ui/controls/Chip';
 import { SummaryCard, type Statistic } from '@/components/ui/layout/SummaryCard';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { getTotalSpent, type BudgetMonth } from '@/lib/domain/budget/budgetMonth';
+import { getMonthRange } from '@/lib/domain/dates/months';
 import { usesPercentages, type BudgetMethod } from '@/lib/domain/ledger/settings';
 import { getBalanceColor } from '../getBalanceColor';
-import { openMonthActivity } from '../openMonthActivity';
 import { GroupTargets } from './GroupTargets';
 import { SpendingPace } from './SpendingPace';
 import { SummaryBadges } from './SummaryBadges';
@@ -26,7 +27,7 @@ export function BudgetSummary({ budget, onShowCalculation, onAutoAssign }: Props
   const incomeStatistic: Statistic = {
     label: 'Income',
     value: formatMoney(budget.income),
-    onPress: () => openMonthActivity('Income', 'income', budget.month),
+    onPress: () => openIncomeActivity(getMonthRange(budget.month)),
   };
   const toAssignStatistic: Statistic = {
     label: 'To assign',
@@ -49,7 +50,7 @@ export function BudgetSummary({ budget, onShowCalculation, onAutoAssign }: Props
         {
           label: 'Spent',
           value: formatMoney(getTotalSpent(budget)),
-          onPress: () => openMonthActivity('Spent', 'spending', budget.month),
+          onPress: () => openSpendingActivity(getMonthRange(budget.month)),
         },
       ]}
     >
