@@ -48,7 +48,7 @@ export function AffordabilitySheet({ forecast, initialAccountId, onClose }: Prop
   return (
     <ModalSheet title="Can I afford this?" isFullHeight onClose={onClose}>
       <View style={styles.fieldRow}>
-        <View style={styles.field}>
+        <View style={styles.amountField}>
           <FormAmountField
             control={control}
             name="amount"
@@ -57,7 +57,7 @@ export function AffordabilitySheet({ forecast, initialAccountId, onClose }: Prop
             autoFocus
           />
         </View>
-        <View style={styles.field}>
+        <View style={styles.dateField}>
           <DateField
             label="Date"
             value={dateController.field.value}
@@ -93,5 +93,6 @@ export function AffordabilitySheet({ forecast, initialAccountId, onClose }: Prop
 
 const styles = StyleSheet.create({
   fieldRow: { flexDirection: 'row', gap: SPACING.sm },
-  field: { flex: 1 },
+  amountField: { flex: 1 },
+  dateField: { flex: 1, minWidth: 156 },
 });
