@@ -3,19 +3,19 @@ import type { ChunkedTask } from '../chunkedTask';
 import type { BalanceKind, CsvMapping } from '../csvMapping';
 import { getRatio } from '../statistics';
 import { findAmountLayout, findBalanceColumn, type AmountLayout } from './amounts/amountColumns';
+import { findCurrencyColumn, isCurrencyColumn } from './amounts/currencyColumn';
+import { findFeeColumn } from './amounts/feeColumn';
+import { getSignAgreement, type RowOrder } from './amounts/runningBalance';
 import { hasRole, type ColumnProfile } from './columnProfiles';
 import {
   contradictsBalance,
   hasIrregularFirstRow,
   isNamedAsOtherFigure,
 } from './consistencyChecks';
-import { findCurrencyColumn, isCurrencyColumn } from './amounts/currencyColumn';
 import type { DetectionContext } from './detectionContext';
-import { findFeeColumn } from './amounts/feeColumn';
 import { findPayeeColumns } from './payeeColumns';
-import { getSignAgreement, type RowOrder } from './amounts/runningBalance';
 import { listSignFields } from './sign/signFields';
-import { findMemoColumn, findStatusColumn } from './textColumns';
+import { findMemoColumn, findPendingDateColumn, findStatusColumn } from './textColumns';
 
 type ColumnAssignment = {
   fields: Omit<
@@ -42,7 +42,7 @@ export function* assignColumns(
   yield 0;
   const layout = findAmountLayout(columns, rowOrder, currencyCode);
   const balance = findBalanceColumn(columns, layout);
-  const fee = findFeeColumn(columns, layout, balance, rowOrder);
+  const fee = findFeeColumn(columns, layout, rowOrder);
   const currency = findCurrencyColumn(columns, layout.columns, currencyCode);
   yield 0.25;
 
@@ -51,7 +51,8 @@ export function* assignColumns(
   );
   const { payee = columns[0], payer } = findPayeeColumns(textColumns, layout.amounts);
   yield 0.5;
-  const status = findStatusColumn(excludeColumns(textColumns, [payee]));
+  const status =
+    findStatusColumn(excludeColumns(textColumns, [payee])) ?? findPendingDateColumn(columns);
   const memo = findMemoColumn(excludeColumns(textColumns, [payee, payer, status]));
   yield 0.75;
 

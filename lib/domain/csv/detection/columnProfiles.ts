@@ -1,8 +1,9 @@
 import type { ChunkedTask } from '../chunkedTask';
-import { getField, sampleRecords, type CsvFile, type CsvRecord } from '../csvFile';
+import { getField, sampleRecords, type CsvFile } from '../csvFile';
+import { isDataRecord, toTypedRecord, type TypedRecord } from '../parsing/typedRecords';
 import { findMode } from '../statistics';
 import { parseNumeral, splitAmountText, type AmountText } from '../values/amountText';
-import { getFieldKind, hasDateAndNumber, type FieldKind } from '../values/fieldKind';
+import type { FieldKind } from '../values/fieldKind';
 import { findHeaderRoles, type HeaderRole } from '../vocabulary/headerRoles';
 import { isBalanceLabel } from '../vocabulary/summaryWords';
 import { estimateDecimalSeparator } from './amounts/decimalSeparator';
@@ -22,19 +23,16 @@ export type ColumnProfile = {
   numbers: (number | undefined)[];
 };
 
-type TypedRecord = { record: CsvRecord; kinds: FieldKind[] };
-
+const CHUNK_RECORD_COUNT = 20;
 const NUMBER_FRACTION_DIGITS = 3;
 
 export function* profileColumns(file: CsvFile): ChunkedTask<ColumnProfile[]> {
   const sample: TypedRecord[] = [];
-  for (const record of sampleRecords(file)) {
-    const kinds = record.fields.map(getFieldKind);
-    const textFields = record.fields.filter((_, index) => kinds[index] === 'text');
-    if (!textFields.some(isBalanceLabel)) sample.push({ record, kinds });
-    if (sample.length % 20 === 0) yield 0;
+  for (const [index, record] of sampleRecords(file).entries()) {
+    if (!record.fields.some(isBalanceLabel)) sample.push(toTypedRecord(record));
+    if (index % CHUNK_RECORD_COUNT === 0) yield 0;
   }
-  const datedSample = sample.filter(({ kinds }) => hasDateAndNumber(kinds));
+  const datedSample = sample.filter(isDataRecord);
 
   const columns: ColumnProfile[] = [];
   for (let index = 0; index < file.columnCount; index += 1) {
@@ -46,8 +44,8 @@ export function* profileColumns(file: CsvFile): ChunkedTask<ColumnProfile[]> {
 }
 
 function profileColumn(sample: TypedRecord[], index: number, name: string): ColumnProfile {
-  const values = sample.map(({ record }) => getField(record, index));
-  const kinds = sample.map((typedRecord) => typedRecord.kinds[index] ?? 'blank');
+  const values = sample.map((record) => getField(record, index));
+  const kinds = sample.map((record) => record.kinds[index] ?? 'blank');
   const filledValues = values.filter((_, rowIndex) => kinds[rowIndex] !== 'blank');
   const kind = findMode(kinds.filter((valueKind) => valueKind !== 'blank')) ?? 'blank';
   const rowAmountTexts = values.map((value) =>

@@ -1,7 +1,7 @@
 import { getFieldKind } from '../values/fieldKind';
 import type { AmountLayout } from './amounts/amountColumns';
-import { hasRole, type ColumnProfile } from './columnProfiles';
 import { getSignAgreement } from './amounts/runningBalance';
+import { hasRole, type ColumnProfile } from './columnProfiles';
 
 /** Signed amounts can disagree with the balance by chance, where a bank reorders one day's rows. */
 const SIGNED_AMOUNT_TOLERANCE = 0.2;

@@ -46,6 +46,14 @@ describe('columns', () => {
     expect(mapping.payeeCol).toBe(2);
   });
 
+  it('does not read cardholder names as the payee', () => {
+    const rows = ['Bakery', 'Kiosk', 'Grocer'].map((payee) => `2027-03-14,Card Holder,${payee},-3`);
+
+    expect(readCsvText(`Date,Name,Description,Amount\n${rows.join('\n')}`).mapping.payeeCol).toBe(
+      2,
+    );
+  });
+
   it('names the sender as the payee of an inflow', () => {
     const { payees } = readCsvText(`
       Date,Sender,Recipient,Amount
@@ -143,7 +151,7 @@ describe('decimal separator', () => {
     expect(readCsvText(AMBIGUOUS_ROW).ambiguities).toMatchObject([
       {
         kind: 'decimalSeparator',
-        readings: [{ row: { amount: -1250_00 } }, { row: { amount: -1_25 } }],
+        readings: [{ row: { amount: -1_25 } }, { row: { amount: -1250_00 } }],
       },
     ]);
   });

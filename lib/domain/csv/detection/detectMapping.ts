@@ -3,14 +3,14 @@ import type { CsvFile } from '../csvFile';
 import type { CsvAmbiguity, CsvMapping } from '../csvMapping';
 import { getInvalidRatio } from '../reading/invalidRatio';
 import { parseDate } from '../values/dateText';
+import { listDecimalSeparators } from './amounts/decimalSeparator';
+import { getRowOrder } from './amounts/runningBalance';
 import { assignColumns } from './assignColumns';
 import { profileColumns } from './columnProfiles';
 import { findDateColumn } from './dateColumn';
 import { listDateFormats } from './dateFormat';
-import { listDecimalSeparators } from './amounts/decimalSeparator';
 import type { DetectionContext } from './detectionContext';
 import { buildQuestion, type OpenChoice } from './questions';
-import { getRowOrder } from './amounts/runningBalance';
 
 const MAX_INVALID_RATIO = 0.34;
 

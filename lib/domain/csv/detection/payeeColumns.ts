@@ -6,6 +6,7 @@ import { hasWord, isPhrase, isProseColumn } from './textColumns';
 
 type PayeeColumns = { payee: ColumnProfile | undefined; payer?: ColumnProfile };
 
+const MAX_HOLDER_COUNT = 3;
 const WORD_SAMPLE_SIZE = 40;
 
 /** `columns` excludes the date and money columns. `amounts` are negative for outflows. */
@@ -41,15 +42,14 @@ function findPayeeColumn(columns: ColumnProfile[]): ColumnProfile | undefined {
 
 function scoreHeaderName(column: ColumnProfile, hasCounterparty: boolean): number {
   if (isPartyName(column)) {
-    if (hasRole(column, 'payee')) return 5;
+    if (hasRole(column, 'payee')) return hasRole(column, 'name') ? 5.5 : 5;
     return !hasCounterparty && getFillRatio(column) > 0.9 ? 4 : 2;
   }
   if (hasRole(column, 'attribute')) return -3;
   if (hasRole(column, 'category') && !hasRole(column, 'memo')) return -1;
   if (hasRole(column, 'identifier')) return hasRole(column, 'description') ? 1 : -2;
-  // Beside a counterparty column, "Name" is the account holder.
-  if (hasRole(column, 'name') && !hasCounterparty) return 4.5;
-  if (hasRole(column, 'description')) return 3.25;
+  if (hasRole(column, 'name') && !hasCounterparty && !hasFewNames(column)) return 4.5;
+  if (hasRole(column, 'description')) return hasRole(column, 'memo') ? 2.5 : 3.25;
   if (hasRole(column, 'memo')) return 2;
   if (hasRole(column, 'reference')) return 1;
   return hasRole(column, 'status', 'direction', 'date') ? -2 : 0.5;
@@ -73,6 +73,11 @@ function scoreValues(column: ColumnProfile): number {
     Number(hasConstantWords) -
     Number(isConstant(column))
   );
+}
+
+/** A "Name" column that repeats a few values lists the account's holders. */
+function hasFewNames({ distinctCount, filledValues }: ColumnProfile): boolean {
+  return distinctCount <= MAX_HOLDER_COUNT && filledValues.length > 2 * distinctCount;
 }
 
 function isPartyName(column: ColumnProfile): boolean {

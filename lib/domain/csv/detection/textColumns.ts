@@ -3,8 +3,8 @@ import { findMaxItem, getRatio } from '../statistics';
 import { parseStatus } from '../vocabulary/statusWords';
 import { getFillRatio, hasRole, isConstant, type ColumnProfile } from './columnProfiles';
 
-/** Three letters that no digit touches, or one character of a script without spaces. */
-const WORD_PATTERN = /(?:^|\W)[a-z\u00c0-\u1fff]{3,}(?!\w)|[\u2e80-\ufffd]/i;
+/** Three letters with at most a short number after them, or one character of a script without spaces. */
+const WORD_PATTERN = /(?:^|\W)[a-z\u00c0-\u1fff]{3,}\d{0,3}(?!\w)|[\u2e80-\ufffd]/i;
 const PHRASE_PATTERN = /\S\s+\S|[\u2e80-\ufffd]{3}/;
 const IBAN_PATTERN = /^[A-Z]{2}\d\d[\dA-Z ]{10,}$/;
 const MAX_INSPECTED_LENGTH = 80;
@@ -46,6 +46,13 @@ export function findStatusColumn(columns: ColumnProfile[]): ColumnProfile | unde
     return getStatusRatio(column) > 0.5 && !hasRole(column, 'memo', 'description');
   });
   return findMaxItem(candidates, getStatusRatio);
+}
+
+/** Some files write "Pending" in place of the date on which a row will be booked. */
+export function findPendingDateColumn(columns: ColumnProfile[]): ColumnProfile | undefined {
+  return columns.find(
+    (column) => hasRole(column, 'date', 'valueDate') && getStatusRatio(column) > 0,
+  );
 }
 
 function getStatusRatio(column: ColumnProfile): number {

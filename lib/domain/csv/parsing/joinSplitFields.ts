@@ -1,6 +1,7 @@
-import { countItems, findMaxItem } from '../statistics';
-import { getFieldKind, type FieldKind } from '../values/fieldKind';
+import { findMaxItem } from '../statistics';
+import { getFieldKind } from '../values/fieldKind';
 import type { TableLayout } from './locateTable';
+import { countMismatches } from './typedRecords';
 
 const MAX_EXCESS_FIELD_COUNT = 8;
 const NUMBER_START_PATTERN = /^[^\da-z]*\d+(?:[,.]\d{3})*$/i;
@@ -61,8 +62,4 @@ function joinSplitText(fields: string[], { columnKinds, delimiter }: TableLayout
     fields.slice(best.startIndex, endIndex).join(delimiter),
     ...fields.slice(endIndex),
   ];
-}
-
-function countMismatches(kinds: FieldKind[], columnKinds: FieldKind[]): number {
-  return countItems(kinds, (kind, index) => kind !== 'blank' && kind !== columnKinds[index]);
 }

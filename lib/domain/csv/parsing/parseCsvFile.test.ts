@@ -135,6 +135,12 @@ describe('table', () => {
     expect(parseFields('2027-13-45,Bakery,-3.10\n2027-03-15,Kiosk,-2.00')).toHaveLength(2);
   });
 
+  it('keeps transactions that precede the only header', () => {
+    const fields = parseFields(`2027-03-13,Kiosk,-2.00\n${CAFE_STATEMENT}`);
+
+    expect(fields[0]).toEqual(['2027-03-13', 'Kiosk', '-2.00']);
+  });
+
   it('moves the rows below a second header into the columns of the first', () => {
     const fields = parseFields(`${CAFE_STATEMENT}\nDate,Card,Amount,Payee\n2027-03-15,99,-2,Kiosk`);
 

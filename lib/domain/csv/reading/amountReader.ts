@@ -12,7 +12,7 @@ import {
 } from '../values/amountText';
 import { parseDirection, type Direction } from '../vocabulary/directionWords';
 
-export type AmountOutcome = MinorUnits | Omit<SkippedRow, 'lineNumber'>;
+type AmountOutcome = MinorUnits | Omit<SkippedRow, 'lineNumber'>;
 
 type AmountReader = {
   readAmount: (record: CsvRecord) => AmountOutcome;

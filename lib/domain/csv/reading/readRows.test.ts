@@ -9,7 +9,7 @@ describe('amounts', () => {
     ['$+60', 60_00],
     ['12.50-', -12_50],
     ['-1,234.56', -1234_56],
-    ['-1.234,56 €', -1234_56],
+    ['-1.234,56 $', -1234_56],
     ['1\u202f234,56 kr', 1234_56],
     ["USD 1'234.56", 1234_56],
     ['Rs. 1,23,456.70', 123_456_70],
@@ -89,6 +89,7 @@ describe('skipped rows', () => {
     ['pending', '2027-03-15,Kiosk,-2.00,USD,Pending'],
     ['pending', 'Pending,Kiosk,-2.00,USD,'],
     ['declined', '2027-03-15,Kiosk,-2.00,USD,Declined'],
+    ['otherCurrency', '2027-03-15,Kiosk,-€2.00,,Posted'],
     ['otherCurrency', '2027-03-15,Kiosk,-2.00,EUR,Posted'],
   ])('gives the reason %s for %s', (reason, line) => {
     const { skippedRows } = readCsvText(`

@@ -3,7 +3,7 @@ import { getField, type CsvFile, type CsvRecord } from '../csvFile';
 import type { CsvMapping } from '../csvMapping';
 import type { CsvRow, SkippedRow, SkipReason } from '../csvRow';
 import { memoizeByText } from '../memoizeByText';
-import { findCurrencyCode } from '../values/currencyText';
+import { namesOtherCurrency } from '../values/currencyText';
 import { parseDate } from '../values/dateText';
 import { parseStatus } from '../vocabulary/statusWords';
 import { createAmountReader } from './amountReader';
@@ -24,7 +24,7 @@ export function createRecordReader(
   const getDateText = createDateTextGetter(file, mapping.dateCol);
   const readDate = memoizeByText((text) => parseDate(text, mapping.dateFormat));
   const readStatus = memoizeByText(parseStatus);
-  const readCurrencyCode = memoizeByText((text) => findCurrencyCode(text) ?? currencyCode);
+  const isOtherCurrency = memoizeByText((text) => namesOtherCurrency(text, currencyCode));
 
   return (record) => {
     if (isBalanceLine(record)) return undefined;
@@ -41,7 +41,7 @@ export function createRecordReader(
       const isPending = readStatus(getField(record, mapping.dateCol)) === 'pending';
       return skipRecord(record, isPending ? 'pending' : 'invalidDate', mapping.dateCol);
     }
-    if (readCurrencyCode(getField(record, mapping.currencyCol)) !== currencyCode) {
+    if (isOtherCurrency(getField(record, mapping.currencyCol))) {
       return skipRecord(record, 'otherCurrency', mapping.currencyCol);
     }
     if (!hasAmount) return { lineNumber: record.lineNumber, ...amount };

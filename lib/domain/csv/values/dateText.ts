@@ -6,7 +6,7 @@ import { normalizeWords } from '../vocabulary/termMatcher';
 import { normalizeNumberText } from './numberText';
 
 /** A date's parts, before their order is known. */
-export type DateText = { numbers: string[]; namedMonth: number | undefined };
+type DateText = { numbers: string[]; namedMonth: number | undefined };
 
 const MAX_DATE_LENGTH = 64;
 const CLOCK_TIME_PATTERN =

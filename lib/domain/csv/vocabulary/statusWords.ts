@@ -1,6 +1,6 @@
 import { createTermMatcher, normalizeWords } from './termMatcher';
 
-export type RowStatus = 'pending' | 'declined' | 'posted';
+type RowStatus = 'pending' | 'declined' | 'posted';
 
 const MAX_STATUS_LENGTH = 32;
 
@@ -18,7 +18,7 @@ const hasPendingWord = createTermMatcher(`
   pendiente, pendente, in sospeso, in attesa, autorizzato, non contabilizzat*, in behandeling, in afwachting
   gereserveerd, reserverat, reserverad, reservert, reserveret, prel, preliminär*, venter, afventer
   *varaus, oczekując*, w toku, blokada, blokace, čekající, függő*, bekle*, в обработке, ожида*
-  *处理中*, *等待*, *未确认*, *未確定*, *保留*, *대기*`);
+  *处理中*, *待付款*, *未确认*, *未確定*, *保留*, *대기*`);
 
 const hasPostedWord = createTermMatcher(`
   posted, cleared, complete*, settled, booked, success*, approved, executed, ok, gebucht, abgeschlossen
@@ -26,8 +26,9 @@ const hasPostedWord = createTermMatcher(`
   выполнен*, *成功*, *完了*, *완료*`);
 
 export function parseStatus(text: string): RowStatus | undefined {
-  if (text === '' || text.length > MAX_STATUS_LENGTH) return undefined;
+  if (text.length > MAX_STATUS_LENGTH) return undefined;
   const words = normalizeWords(text);
+  if (words === '') return undefined;
   if (hasDeclinedWord(words)) return 'declined';
   if (hasPendingWord(words)) return 'pending';
   return hasPostedWord(words) ? 'posted' : undefined;

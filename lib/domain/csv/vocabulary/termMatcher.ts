@@ -20,7 +20,7 @@ export function splitTerms(termList: string): string[] {
 }
 
 /** Takes the result of `normalizeWords`. */
-export type TermMatcher = (words: string) => boolean;
+type TermMatcher = (words: string) => boolean;
 
 /**
  * Matches text that contains a term as whole words. A `*` at either end of a term lets the word

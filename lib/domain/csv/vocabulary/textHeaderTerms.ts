@@ -27,7 +27,7 @@ export const TEXT_HEADER_TERMS = {
     remitente, ordinante, avsändare*, avsender*, afsender*, *maksaja*, nadawc*, plátce, platitelj*
     mokėtoj*, maksātāj*, gönderen, плательщик*, отправител*, платник*, *보낸분*`,
   name: `
-    name, nom, nombre, nome, naam, *houder, namn, navn, nimi, nazwa, název, názov, név, neve, naziv
+    name, nom, nombre, nome, naam, *houder, namn, navn, nimi, nazwa, název, názov, név, neve, *nevezése, naziv
     nume, pavadinimas, nosaukums, наименование, название, назва, *户名*, *名称*`,
   description: `
     descri*, desc, detail*, narrati*, particulars, title, label, *beschreibung*, buchungstext, umsatztext
@@ -58,7 +58,7 @@ export const TEXT_HEADER_TERMS = {
   identifier: `
     id, no, nr, num, numer*, *number*, *nummer*, *numero, *code, kod, código, iban, bic, swift, blz, bsb
     mcc, check, cheque, chq, serial, seq*, account, acct, card, *konto, konta, compte, cuenta, conta
-    conto, *rekening, rachunek, číslo, *szám, *száma, *azonosító, *tunnus, doc, documento
+    conto, *rekening, rachunek, číslo, *szám, *száma, számla, *azonosító, *tunnus, doc, documento
     identif*, номер, код, счет, *单号*, *账号*, *帳號*, *卡号*, *番号*, *번호*`,
   /** A property of the user or of the payee that is not the payee's name. */
   attribute: `

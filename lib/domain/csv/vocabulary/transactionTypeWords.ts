@@ -10,7 +10,7 @@ const isTypeWord = createExactMatcher(`
   kartenzahlung, belastung, übertrag, paiement, carte, virement, vir, prélèvement, facture, retrait
   reçu, émis, compra, pago, tarjeta, transferencia, recibo, pagamento, cartão, bonifico, addebito
   betaalautomaat, overschrijving, incasso, kortköp, överföring, varekjøp, korttiosto, tilisiirto
-  przelew, płatność, kartą, platba, kartou, покупка, перевод, оплата`);
+  pix, enviado, recebido, przelew, płatność, kartą, platba, kartou, покупка, перевод, оплата`);
 
 /** Whether normalized `words` only name a kind of transaction, as "Card payment" does. */
 export function isTransactionType(words: string): boolean {

@@ -18,6 +18,7 @@ const REFERENCE_PATTERN = /^(?:0\d+|\d{9,})$/;
 const DIGITS_PATTERN = /^\d+$/;
 const MAX_PAIR_DISTANCE = 2;
 
+/** Scores each candidate: about 4 points for its name, 4 for filling every row, 3 for its shape. */
 export function listAmountCandidates(
   columns: ColumnProfile[],
   currencyCode: string,
@@ -60,7 +61,7 @@ function createPair(
     column.values.filter((_, index) => column.numbers[index]),
   );
   const score =
-    (isNamedByHeader ? 4.8 : 0) +
+    (isNamedByHeader ? 4.8 : 1) +
     Math.min(scoreQualifiers(debit, currencyCode), scoreQualifiers(credit, currencyCode)) +
     scoreCoverage(amounts) +
     scoreShape(nonZeroValues) -
@@ -117,6 +118,7 @@ function scoreQualifiers(column: ColumnProfile, currencyCode: string): number {
   return hasRole(column, 'net') ? 1.5 : 0;
 }
 
+/** A column of only negative numbers can also be an overdrawn balance. */
 function scoreSigns({ numbers }: ColumnProfile): number {
   if (!numbers.some((number = 0) => number < 0)) return 0;
   return numbers.some((number = 0) => number > 0) ? 1 : 0.7;

@@ -1,6 +1,8 @@
 import { findMaxItem } from '../../statistics';
-import { listAmountCandidates, type AmountCandidate } from './amountCandidates';
+import { namesOtherCurrency } from '../../values/currencyText';
 import { hasRole, type ColumnProfile } from '../columnProfiles';
+import { listAmountCandidates, type AmountCandidate } from './amountCandidates';
+import { isCurrencyColumn } from './currencyColumn';
 import { fitRunningBalance, type BalanceFit, type RowOrder } from './runningBalance';
 
 type BalanceColumn = { column: ColumnProfile; fit: BalanceFit };
@@ -27,7 +29,10 @@ export function findAmountLayout(
     .map((candidate) => {
       const otherColumns = columns.filter((column) => !candidate.columns.includes(column));
       const balance = findRunningBalance(otherColumns, candidate.amounts, rowOrder);
-      const score = candidate.score + BALANCE_WEIGHT * (balance?.fit.matchRatio ?? 0);
+      const score =
+        candidate.score +
+        BALANCE_WEIGHT * (balance?.fit.matchRatio ?? 0) -
+        (precedesOtherCurrency(candidate, columns, currencyCode) ? 0.5 : 0);
       return { ...candidate, balance, score };
     })
     .sort(compareScores);
@@ -78,6 +83,17 @@ function findRunningBalance(
     return isProven ? [{ column, fit }] : [];
   });
   return findMaxItem(balances, ({ fit }) => fit.matchRatio - (fit.isBeforeRow ? 0.01 : 0));
+}
+
+function precedesOtherCurrency(
+  candidate: AmountCandidate,
+  columns: ColumnProfile[],
+  currencyCode: string,
+): boolean {
+  const nextIndex = Math.max(...candidate.columns.map(({ index }) => index)) + 1;
+  const nextColumn = columns.find(({ index }) => index === nextIndex);
+  if (!nextColumn || !isCurrencyColumn(nextColumn)) return false;
+  return nextColumn.filledValues.some((value) => namesOtherCurrency(value, currencyCode));
 }
 
 function hasOtherAmounts(candidate: AmountCandidate, best: AmountCandidate): boolean {

@@ -1,6 +1,6 @@
 import { findMaxItem, getRatio } from '../../statistics';
-import { findCurrencyCode, isCurrencyCode } from '../../values/currencyText';
-import { getFillRatio, hasRole, type ColumnProfile } from '../columnProfiles';
+import { findCurrencyCode, isCurrencyCode, namesOtherCurrency } from '../../values/currencyText';
+import { hasRole, type ColumnProfile } from '../columnProfiles';
 
 /** Returns the column that states the currency of `amountColumns`, which can be one of them. */
 export function findCurrencyColumn(
@@ -8,7 +8,7 @@ export function findCurrencyColumn(
   amountColumns: ColumnProfile[],
   currencyCode: string,
 ): ColumnProfile | undefined {
-  const isForeign = (value: string) => (findCurrencyCode(value) ?? currencyCode) !== currencyCode;
+  const isForeign = (value: string) => namesOtherCurrency(value, currencyCode);
   const [amountColumn] = amountColumns;
   if (amountColumns.length === 1 && amountColumn.filledValues.some(isForeign)) return amountColumn;
   if (findCurrencyCode(amountColumn.name)) return undefined;
@@ -16,7 +16,7 @@ export function findCurrencyColumn(
   const currencyColumns = columns.filter(isCurrencyColumn);
   const candidate = findMaxItem(
     currencyColumns.filter(
-      (column) => getFillRatio(column) > 0.9 && !hasRole(column, 'foreign', 'fee'),
+      (column) => getRatio(column.values, Boolean) > 0.9 && !hasRole(column, 'foreign', 'fee'),
     ),
     (column) => Number(hasRole(column, 'billed')) / 1000 - getRatio(column.filledValues, isForeign),
   );
@@ -37,7 +37,7 @@ export function isCurrencyColumn(column: ColumnProfile): boolean {
   return (
     column.kind === 'text' &&
     !hasRole(column, 'description', 'payee') &&
-    getRatio(column.filledValues, isCurrencyCode) > 0.9
+    getRatio(column.filledValues, (value) => value === '$' || isCurrencyCode(value)) > 0.9
   );
 }
 

@@ -11,6 +11,8 @@ type SeparatorEvidence = {
   exclusiveCounts: Record<DecimalSeparator, number>;
   /** The separator of a numeral such as "1.234", which is well formed either way. */
   ambiguousSeparator?: DecimalSeparator;
+  /** Whether such a numeral ends in a nonzero digit, which a two-decimal currency lacks. */
+  hasThirdDigit?: boolean;
 };
 
 const OTHER_SEPARATORS = { '.': ',', ',': '.' } as const;
@@ -45,7 +47,10 @@ export function* listDecimalSeparators(
   const minorUnitDigits = getMinorUnitDigits(currencyCode);
   if (minorUnitDigits === 3) return [ambiguousSeparator, otherSeparator];
   const isGroupSeparator = minorUnitDigits === 0 || localeSeparator === otherSeparator;
-  return isGroupSeparator ? [otherSeparator] : [otherSeparator, ambiguousSeparator];
+  if (isGroupSeparator) return [otherSeparator];
+  return evidence.hasThirdDigit
+    ? [otherSeparator, ambiguousSeparator]
+    : [ambiguousSeparator, otherSeparator];
 }
 
 /** Returns the best guess for a sample, reading three digits after a separator as a group. */
@@ -62,9 +67,12 @@ function createEvidence(): SeparatorEvidence {
 function addEvidence(evidence: SeparatorEvidence, numeral: string): void {
   const allowsPeriod = isWellFormedNumeral(numeral, '.');
   const allowsComma = isWellFormedNumeral(numeral, ',');
-  if (allowsPeriod !== allowsComma) evidence.exclusiveCounts[allowsPeriod ? '.' : ','] += 1;
-  else if (allowsPeriod && numeral.includes('.')) evidence.ambiguousSeparator = '.';
-  else if (allowsComma && numeral.includes(',')) evidence.ambiguousSeparator = ',';
+  if (allowsPeriod !== allowsComma) {
+    evidence.exclusiveCounts[allowsPeriod ? '.' : ','] += 1;
+  } else if (allowsPeriod && /[.,]/.test(numeral)) {
+    evidence.ambiguousSeparator = numeral.includes('.') ? '.' : ',';
+    evidence.hasThirdDigit ||= !numeral.endsWith('0');
+  }
 }
 
 function findProvenSeparator({ exclusiveCounts }: SeparatorEvidence): DecimalSeparator | undefined {

@@ -1,35 +1,39 @@
-import type { AmountLayout } from './amountColumns';
 import { hasRole, type ColumnProfile } from '../columnProfiles';
+import type { AmountLayout } from './amountColumns';
 import { fitRunningBalance, type RowOrder } from './runningBalance';
 
 /** `column` is undefined when the file has no fees, or its amounts already include them. */
 type FeeVerdict = { column: ColumnProfile | undefined; isCertain: boolean };
 
+const NO_FEE: FeeVerdict = { column: undefined, isCertain: true };
+
 export function findFeeColumn(
   columns: ColumnProfile[],
   layout: AmountLayout,
-  balance: ColumnProfile | undefined,
   rowOrder: RowOrder,
 ): FeeVerdict {
   const [amountColumn] = layout.columns;
-  const fee = columns.find(
+  const otherColumns = columns.filter(
     (column) =>
-      hasRole(column, 'fee') &&
-      !hasRole(column, 'net', 'foreign', 'otherFigure') &&
-      (column.kind === 'number' || column.kind === 'blank') &&
-      !layout.columns.includes(column),
+      (column.kind === 'number' || column.kind === 'blank') && !layout.columns.includes(column),
   );
-  if (!fee || hasRole(amountColumn, 'net')) return { column: undefined, isCertain: true };
+  const namedFee = otherColumns.find(
+    (column) => hasRole(column, 'fee') && !hasRole(column, 'net', 'foreign', 'otherFigure'),
+  );
+  const fee = namedFee ?? otherColumns.find(({ index }) => index === amountColumn.index + 1);
+  if (!fee || hasRole(amountColumn, 'net')) return NO_FEE;
 
-  const explainsBalance = (amounts: AmountLayout['amounts']) => {
-    const fit = balance && fitRunningBalance(amounts, balance.numbers, rowOrder);
-    return fit?.changes.some(({ rowIndex }) => fee.numbers[rowIndex]);
-  };
-  if (explainsBalance(layout.amounts)) return { column: undefined, isCertain: true };
+  const explainsBalance = (amounts: AmountLayout['amounts']) =>
+    otherColumns.some((column) => {
+      const fit = column === fee ? undefined : fitRunningBalance(amounts, column.numbers, rowOrder);
+      return fit?.changes.some(({ rowIndex }) => fee.numbers[rowIndex]);
+    });
+  if (explainsBalance(layout.amounts)) return NO_FEE;
   const netAmounts = layout.amounts.map(
     (amount = 0, index) => amount - Math.abs(fee.numbers[index] ?? 0),
   );
   if (explainsBalance(netAmounts)) return { column: fee, isCertain: true };
+  if (!namedFee) return NO_FEE;
 
   // A total follows its parts, so an amount to the right of the fee includes it.
   return {

@@ -4,8 +4,8 @@ import { memoizeByText } from '../../memoizeByText';
 import { findMaxItem, findMode, getRatio } from '../../statistics';
 import { parseDirection, type Direction } from '../../vocabulary/directionWords';
 import type { AmountLayout } from '../amounts/amountColumns';
-import { hasRole, type ColumnProfile } from '../columnProfiles';
 import type { BalanceFit } from '../amounts/runningBalance';
+import { hasRole, type ColumnProfile } from '../columnProfiles';
 
 export type DirectionColumn = {
   column: ColumnProfile;

@@ -1,10 +1,11 @@
 import type { AccountType } from '../../../ledger/account';
+import { sumAmounts } from '../../../money/money';
 import { countItems, getRatio } from '../../statistics';
 import { describesCardPayment, describesIncome } from '../../vocabulary/directionWords';
 import { normalizeWords } from '../../vocabulary/termMatcher';
 import type { AmountLayout } from '../amounts/amountColumns';
-import type { ColumnProfile } from '../columnProfiles';
 import { getSignAgreement } from '../amounts/runningBalance';
+import type { ColumnProfile } from '../columnProfiles';
 
 /** `isInverted` means that the positive values of `AmountLayout.amounts` are the outflows. */
 type SignVerdict = { isInverted: boolean; isCertain: boolean };
@@ -23,7 +24,10 @@ export function weighSignEvidence(
   const isPair = columns.length === 2;
   const negativeCount = countItems(amounts, (amount = 0) => amount < 0);
   const positiveCount = countItems(amounts, (amount = 0) => amount > 0);
-  const isMostlyPositive = positiveCount > negativeCount;
+  // With as many of each sign, the smaller amounts are the spending.
+  const total = sumAmounts(amounts.map((amount = 0) => amount));
+  const isSpendingPositive =
+    positiveCount === negativeCount ? total < 0 : positiveCount > negativeCount;
 
   // A card's balance can be stated as debt or as funds, so it proves nothing.
   if (balance && accountType !== 'credit') {
@@ -32,13 +36,13 @@ export function weighSignEvidence(
     const isCertain = negativeCount > 0 || balance.fit.changes.length > 1;
     if (agreementRatio === 1) return { isInverted: false, isCertain };
     if (agreementRatio === 0 && !balance.fit.isBeforeRow) {
-      return { isInverted: isPair || isMostlyPositive, isCertain: isPair };
+      return { isInverted: isPair || isSpendingPositive, isCertain: isPair };
     }
   }
 
   const inflowSign = findDescribedInflowSign(amounts, payeeColumn, accountType);
   if (accountType === 'credit' || isPair) {
-    const isInverted = inflowSign === 0 ? isMostlyPositive : inflowSign < 0;
+    const isInverted = inflowSign === 0 ? isSpendingPositive : inflowSign < 0;
     const isCertain = inflowSign !== 0 && inflowSign === Math.sign(negativeCount - positiveCount);
     return { isInverted, isCertain };
   }
@@ -49,7 +53,7 @@ export function weighSignEvidence(
       (layout.isNamedByHeader && positiveCount <= MAX_INCOME_ONLY_COUNT);
     return { isInverted: !isLikelyIncome, isCertain: false };
   }
-  if (inflowSign < 0 && isMostlyPositive) return { isInverted: true, isCertain: false };
+  if (inflowSign < 0 && isSpendingPositive) return { isInverted: true, isCertain: false };
   return { isInverted: false, isCertain: 2 * negativeCount >= positiveCount || inflowSign > 0 };
 }
 
