@@ -4,7 +4,7 @@ import {
   StyleSheet,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
-import { SIZES } from '@/constants/layout';
+import { SIZES, SPACING } from '@/constants/layout';
 import { INPUT_TEXT_STYLE, MAX_FONT_SCALES } from '@/constants/typography';
 import { useColors } from '@/hooks/ui/useTheme';
 
@@ -19,7 +19,12 @@ export function TextInput({ style, ...inputProps }: TextInputProps & { 'aria-lab
       maxFontSizeMultiplier={MAX_FONT_SCALES.body}
       placeholderTextColor={colors.textMuted}
       selectionColor={colors.positiveFill}
-      style={[styles.input, { color: colors.text }, style]}
+      style={[
+        styles.input,
+        inputProps.multiline && styles.multiline,
+        { color: colors.text },
+        style,
+      ]}
       {...inputProps}
     />
   );
@@ -35,4 +40,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  multiline: { paddingTop: SPACING.md, paddingBottom: SPACING.md },
 });

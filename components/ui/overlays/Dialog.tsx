@@ -41,6 +41,7 @@ type ConfirmDialogProps = {
   cancelLabel?: string;
   isDestructive?: boolean;
   isConfirmDisabled?: boolean;
+  /** The action has started and cannot be stopped, so the dialog stays open. */
   isLoading?: boolean;
   onConfirm: () => void;
   /** A safer choice, such as archiving instead of deleting. */
@@ -66,7 +67,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const styles = useStyles();
   return (
-    <Dialog label={title} onClose={onClose}>
+    <Dialog label={title} onClose={isLoading ? () => undefined : onClose}>
       <View style={styles.introduction}>
         <IconTile icon={icon} tone={isDestructive ? 'negative' : undefined} />
         <Text role="heading" variant="button" align="center">
@@ -84,8 +85,8 @@ export function ConfirmDialog({
         isLoading={isLoading}
         onPress={onConfirm}
       />
-      {alternative && <Button variant="secondary" {...alternative} />}
-      <Button label={cancelLabel} variant="plain" onPress={onClose} />
+      {alternative && <Button variant="secondary" isDisabled={isLoading} {...alternative} />}
+      <Button label={cancelLabel} variant="plain" isDisabled={isLoading} onPress={onClose} />
     </Dialog>
   );
 }
