@@ -5,6 +5,7 @@ const QUOTE = '"';
 const MAX_LINE_LENGTH = 20_000;
 const MAX_FIELD_COUNT = 128;
 const MAX_FIELD_LINE_COUNT = 100;
+const MAX_STRAY_QUOTE_COUNT = 12;
 
 type Position = { lineIndex: number; offset: number };
 
@@ -74,6 +75,7 @@ function scanQuotedField(
 ): ScannedField | undefined {
   const endLineIndex = Math.min(lines.length, start.lineIndex + MAX_FIELD_LINE_COUNT);
   let value = '';
+  let strayQuoteCount = 0;
   let offset = start.offset;
   for (let lineIndex = start.lineIndex; lineIndex < endLineIndex; lineIndex += 1) {
     const line = lines[lineIndex];
@@ -88,7 +90,9 @@ function scanQuotedField(
         const endOffset = findFieldEnd(line, offset, delimiter);
         const isClosingQuote = line.slice(offset, endOffset).trim() === '';
         if (isClosingQuote) return { value, end: { lineIndex, offset: endOffset } };
-        if (lineIndex > start.lineIndex) return undefined;
+        strayQuoteCount += 1;
+        if (lineIndex > start.lineIndex || strayQuoteCount > MAX_STRAY_QUOTE_COUNT)
+          return undefined;
       }
       value += QUOTE;
       quoteOffset = line.indexOf(QUOTE, offset);

@@ -37,12 +37,12 @@ export function isCurrencyColumn(column: ColumnProfile): boolean {
   return (
     column.kind === 'text' &&
     !hasRole(column, 'description', 'payee') &&
-    getRatio(column.filledValues, (value) => value === '$' || isCurrencyCode(value)) > 0.9
+    getRatio(column.filledValues, isCurrencyCode) > 0.9
   );
 }
 
 function isPurchaseAmount(column: ColumnProfile, foreignRowIndex: number): boolean {
-  if (hasRole(column, 'foreign')) return true;
+  if (hasRole(column, 'foreign')) return column.kind === 'number' || column.kind === 'blank';
   if (hasRole(column, 'balance', 'fee')) return false;
   return hasRole(column, 'amount') && Boolean(column.numbers[foreignRowIndex]);
 }
