@@ -25,11 +25,14 @@ const LEDGER_ROUTE_NAMES = [
   '(sheets)/reconcile',
   '(sheets)/rule',
   'activity',
+  'backup',
   'banks',
   'categories',
   'category-detail',
   'import',
   'import-history',
+  'privacy',
+  'settings',
   'spending',
 ];
 

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useDependencies } from '@/hooks/app/useDependencies';
+import { useServiceMutation } from '@/hooks/app/useServiceMutation';
+import { useCancellableService } from '@/hooks/import/useCancellableService';
+import { playHaptic } from '@/hooks/ui/haptics';
+import { closeScreen } from '@/hooks/ui/navigation';
+import { showToast } from '@/hooks/ui/toastStore';
+import { formatRecoveryCode, KEY_BYTE_COUNT } from '@/lib/domain/backup/recoveryCode';
+import { recordBackupDate, shareBackup } from '@/lib/services/backup/shareBackup';
+
+export function useBackupFlow() {
+  const { crypto } = useDependencies();
+  // One key per visit, so that a code the user has written down survives a second attempt.
+  const [key] = useState(() => crypto.createRandomBytes(KEY_BYTE_COUNT));
+  const [isEncrypted, setIsEncrypted] = useState(false);
+  const [outcome, setOutcome] = useState<'offered' | 'tooLarge'>();
+  const sharing = useCancellableService(shareBackup, 'The backup couldn’t be created. Try again.');
+  const recording = useServiceMutation(recordBackupDate);
+
+  function confirmSaved() {
+    setOutcome(undefined);
+    recording.mutate(undefined, {
+      onSuccess: () => {
+        playHaptic('save');
+        closeScreen();
+        showToast({ message: 'Your budget is backed up' });
+      },
+    });
+  }
+
+  return {
+    recoveryCode: formatRecoveryCode(key),
+    isEncrypted,
+    setIsEncrypted,
+    outcome,
+    isSharing: sharing.isRunning,
+    progress: sharing.progress,
+    startSharing: () => sharing.start(isEncrypted ? key : null, setOutcome),
+    cancelSharing: sharing.cancel,
+    confirmSaved,
+    dismissOutcome: () => setOutcome(undefined),
+  };
+}

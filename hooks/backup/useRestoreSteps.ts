@@ -1,0 +1,54 @@
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
+import { useCancellableService } from '@/hooks/import/useCancellableService';
+import { clearLedgerUiState } from '@/hooks/settings/clearLedgerUiState';
+import { playHaptic } from '@/hooks/ui/haptics';
+import { showToast } from '@/hooks/ui/toastStore';
+import { formatCount } from '@/lib/domain/formatCount';
+import { decryptBackup, openBackup } from '@/lib/services/backup/openBackup';
+import { restoreBackup } from '@/lib/services/backup/restoreBackup';
+
+const READ_ERROR_MESSAGE = 'That file couldn’t be read, so nothing changed. Try again.';
+
+type RootNavigation = { reset: (state: { routes: { name: string }[] }) => void };
+
+export function useOpenBackup() {
+  return useCancellableService(
+    (dependencies, _input: void, control) => openBackup(dependencies, control),
+    READ_ERROR_MESSAGE,
+  );
+}
+
+export function useDecryptBackup() {
+  return useCancellableService(decryptBackup, READ_ERROR_MESSAGE);
+}
+
+/** Opens Accounts after the restore. */
+export function useRestoreBackup() {
+  const navigation = useNavigation<RootNavigation>();
+  const { onboarded } = useAppEnvironment().settings;
+  const [isRestored, setIsRestored] = useState(false);
+  const { start, cancel, isRunning, progress } = useCancellableService(
+    restoreBackup,
+    'The backup wasn’t restored, so nothing changed. Try again.',
+  );
+
+  // The tabs exist only once `onboarded` has refetched. A reset also discards their filters, which
+  // hold ids of the replaced ledger.
+  useEffect(() => {
+    if (isRestored && onboarded) navigation.reset({ routes: [{ name: '(tabs)' }] });
+  }, [isRestored, onboarded, navigation]);
+
+  function startRestore(contents: Uint8Array) {
+    clearLedgerUiState();
+    start(contents, (dueCount) => {
+      setIsRestored(true);
+      playHaptic('save');
+      const dueText = `, with ${formatCount(dueCount, 'recurring transaction')} due since then`;
+      showToast({ message: `Backup restored${dueCount > 0 ? dueText : ''}` });
+    });
+  }
+
+  return { startRestore, cancelRestore: cancel, isRestoring: isRunning || isRestored, progress };
+}

@@ -1,0 +1,12 @@
+import { useMemo } from 'react';
+import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
+import { createFormatters, type Formatters } from '@/lib/domain/appEnvironment';
+
+/** Returns formatters for a currency other than the ledger's. */
+export function useCurrencyFormatters(currency: string): Formatters {
+  const environment = useAppEnvironment();
+  return useMemo(
+    () => createFormatters({ ...environment, settings: { ...environment.settings, currency } }),
+    [environment, currency],
+  );
+}

@@ -1,0 +1,17 @@
+import { useCancellableService } from '@/hooks/import/useCancellableService';
+import { exportAllData } from '@/lib/services/export/exportAllData';
+import { exportTransactions } from '@/lib/services/export/exportTransactions';
+
+const EXPORT_SERVICES = { transactions: exportTransactions, allData: exportAllData };
+
+type ExportKind = keyof typeof EXPORT_SERVICES;
+
+export function useExport() {
+  const { start, cancel, progress } = useCancellableService(
+    (dependencies, kind: ExportKind, control) => EXPORT_SERVICES[kind](dependencies, control),
+    'The file couldn’t be created. Try again.',
+  );
+  // Nothing confirms an export, because the share sheet resolves the same way when it is cancelled.
+  const startExport = (kind: ExportKind) => start(kind, () => undefined);
+  return { startExport, cancelExport: cancel, progress };
+}

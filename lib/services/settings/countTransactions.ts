@@ -1,0 +1,6 @@
+import { selectTransactionSpan } from '@/lib/db/repositories/backup/transactionSpan';
+import type { Dependencies } from '../dependencies';
+
+export async function countTransactions({ database }: Dependencies): Promise<number> {
+  return (await database.runExclusive(selectTransactionSpan)).transactionCount;
+}

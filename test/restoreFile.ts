@@ -1,0 +1,37 @@
+import { decryptBackup, openBackup } from '@/lib/services/backup/openBackup';
+import { restoreBackup } from '@/lib/services/backup/restoreBackup';
+import { shareBackup } from '@/lib/services/backup/shareBackup';
+import type { TestDependencies } from './testDependencies';
+
+// These call the services that the Back up and Restore screens call.
+
+export async function createBackupFile(
+  dependencies: TestDependencies,
+  key: Uint8Array | null = null,
+) {
+  const outcome = await shareBackup(dependencies, key);
+  const file = dependencies.files.sharedFiles.pop();
+  if (!file) throw new Error(`shareBackup returned ${outcome}`);
+  return file.bytes;
+}
+
+export async function openFile(
+  dependencies: TestDependencies,
+  bytes: Uint8Array | string,
+  key: Uint8Array | null = null,
+) {
+  dependencies.files.setNextFile('backup.tallyfern', bytes);
+  const backup = await openBackup(dependencies);
+  if (backup.status !== 'encrypted' || !key) return backup;
+  return decryptBackup(dependencies, { payload: backup.payload, key });
+}
+
+export async function restoreFile(
+  dependencies: TestDependencies,
+  bytes: Uint8Array,
+  key: Uint8Array | null = null,
+) {
+  const backup = await openFile(dependencies, bytes, key);
+  if (backup.status !== 'valid') throw new Error(`openFile returned ${JSON.stringify(backup)}`);
+  return restoreBackup(dependencies, backup.contents);
+}
