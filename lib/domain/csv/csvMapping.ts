@@ -7,8 +7,7 @@ import type { CsvRow } from './csvRow';
  * Which values of `amountCol` are outflows. With `unsignedIsOutflow`, only a value with a plus sign
  * is an inflow. A value marked CR or DR follows its marker under every rule.
  */
-export const SIGN_RULES = ['negativeIsOutflow', 'positiveIsOutflow', 'unsignedIsOutflow'] as const;
-export type SignRule = (typeof SIGN_RULES)[number];
+export type SignRule = 'negativeIsOutflow' | 'positiveIsOutflow' | 'unsignedIsOutflow';
 
 export const DATE_FORMATS = ['DMY', 'MDY', 'YMD'] as const satisfies DateOrder[];
 
