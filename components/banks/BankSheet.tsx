@@ -9,25 +9,31 @@ import { IconButton } from '@/components/ui/controls/IconButton';
 import { FormTextField } from '@/components/ui/fields/FormFields';
 import { Select } from '@/components/ui/fields/Select';
 import { ConfirmDialog } from '@/components/ui/overlays/Dialog';
-import { ModalSheet } from '@/components/ui/overlays/Sheet';
-import { useDeleteBankProfile, useUpdateBankProfile } from '@/hooks/banks/useBankProfiles';
+import { Sheet } from '@/components/ui/overlays/Sheet';
+import { EmptyState } from '@/components/ui/states/EmptyState';
+import { QueryBoundary } from '@/components/ui/states/QueryBoundary';
+import { useDeleteBankProfile, useUpdateBankProfile } from '@/hooks/banks/useBankMutations';
+import { useImportLists } from '@/hooks/import/useImportLists';
 import { playHaptic } from '@/hooks/ui/haptics';
+import { closeScreen } from '@/hooks/ui/navigation';
 import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 import { bankProfileSchema, type BankProfile } from '@/lib/domain/banks/bankProfile';
 import type { CsvMapping } from '@/lib/domain/csv/csvMapping';
 import { MAX_NAME_LENGTH } from '@/lib/domain/fieldSchemas';
 import type { Account } from '@/lib/domain/ledger/account';
 
-type Props = { profile: BankProfile; accounts: readonly Account[]; onClose: () => void };
+type Props = { profileId: string };
 
-export function BankSheet({ profile, accounts, onClose }: Props) {
+type FormProps = { profile: BankProfile; accounts: readonly Account[] };
+
+function BankForm({ profile, accounts }: FormProps) {
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const form = useForm({ resolver: zodResolver(bankProfileSchema), defaultValues: profile });
   const { field: accountField } = useController({ control: form.control, name: 'accountId' });
   const { field: mappingField } = useController({ control: form.control, name: 'mapping' });
   const updateMutation = useUpdateBankProfile();
   const deleteMutation = useDeleteBankProfile();
-  const submitForm = useFormSubmit(form, updateMutation, onClose);
+  const submitForm = useFormSubmit(form, updateMutation, closeScreen);
   const mapping = mappingField.value;
 
   function changeMapping(changes: Partial<CsvMapping>) {
@@ -36,11 +42,12 @@ export function BankSheet({ profile, accounts, onClose }: Props) {
 
   function finishDeletion() {
     playHaptic('delete');
-    onClose();
+    setIsConfirmingDeletion(false);
+    closeScreen();
   }
 
   return (
-    <ModalSheet
+    <Sheet
       title="Edit bank"
       hasUnsavedInput={form.formState.isDirty}
       actions={
@@ -53,7 +60,6 @@ export function BankSheet({ profile, accounts, onClose }: Props) {
       footer={
         <Button label="Save bank" isLoading={updateMutation.isPending} onPress={submitForm} />
       }
-      onClose={onClose}
     >
       <FormTextField
         control={form.control}
@@ -84,6 +90,27 @@ export function BankSheet({ profile, accounts, onClose }: Props) {
           onClose={() => setIsConfirmingDeletion(false)}
         />
       )}
-    </ModalSheet>
+    </Sheet>
+  );
+}
+
+export function BankSheet({ profileId }: Props) {
+  const listsQuery = useImportLists();
+  const lists = listsQuery.data;
+  const profile = lists?.profiles.find(({ id }) => id === profileId);
+  if (lists && profile) return <BankForm profile={profile} accounts={lists.accounts} />;
+  if (listsQuery.isPending) return null; // The sheet then opens once, at its own height.
+  return (
+    <Sheet title="Edit bank">
+      <QueryBoundary query={listsQuery}>
+        {() => (
+          <EmptyState
+            icon="business-outline"
+            title="This bank was deleted"
+            message="Import one of its statements to save it again."
+          />
+        )}
+      </QueryBoundary>
+    </Sheet>
   );
 }

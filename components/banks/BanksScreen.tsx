@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { Button } from '@/components/ui/controls/Button';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { ContentScrollView } from '@/components/ui/layout/ContentScrollView';
@@ -9,16 +8,12 @@ import { EmptyState } from '@/components/ui/states/EmptyState';
 import { QueryBoundary } from '@/components/ui/states/QueryBoundary';
 import { Text } from '@/components/ui/text/Text';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
-import { useBankProfiles } from '@/hooks/banks/useBankProfiles';
-import { useAccounts } from '@/hooks/ledger/useLedgerLists';
+import { useImportLists, type ImportLists } from '@/hooks/import/useImportLists';
 import { closeScreen } from '@/hooks/ui/navigation';
 import type { BankProfile } from '@/lib/domain/banks/bankProfile';
-import { BankSheet } from './BankSheet';
 
-function BankList({ profiles }: { profiles: readonly BankProfile[] }) {
+function BankList({ profiles, accounts }: ImportLists) {
   const { settings } = useAppEnvironment();
-  const { data: accounts } = useAccounts();
-  const [editedProfile, setEditedProfile] = useState<BankProfile>();
 
   function describeAccount({ accountId }: BankProfile) {
     const account = accounts?.find(({ id }) => id === accountId);
@@ -35,7 +30,9 @@ function BankList({ profiles }: { profiles: readonly BankProfile[] }) {
             title={profile.name}
             subtitle={describeAccount(profile)}
             hasChevron
-            onPress={() => setEditedProfile(profile)}
+            onPress={() =>
+              router.navigate({ pathname: '/bank', params: { profileId: profile.id } })
+            }
           />
         ))}
       </RowGroup>
@@ -44,13 +41,6 @@ function BankList({ profiles }: { profiles: readonly BankProfile[] }) {
           ? 'To add a bank, import one of its statements.'
           : 'Free includes one bank, for any of your accounts. Premium adds as many as you need.'}
       </Text>
-      {editedProfile && accounts && (
-        <BankSheet
-          profile={editedProfile}
-          accounts={accounts}
-          onClose={() => setEditedProfile(undefined)}
-        />
-      )}
     </ContentScrollView>
   );
 }
@@ -68,11 +58,11 @@ function NoBanksState() {
 }
 
 export function BanksScreen() {
-  const profilesQuery = useBankProfiles();
+  const listsQuery = useImportLists();
   return (
     <StackScreen title="Saved banks" onBack={closeScreen}>
-      <QueryBoundary query={profilesQuery} hasForm>
-        {(profiles) => (profiles.length > 0 ? <BankList profiles={profiles} /> : <NoBanksState />)}
+      <QueryBoundary query={listsQuery}>
+        {(lists) => (lists.profiles.length > 0 ? <BankList {...lists} /> : <NoBanksState />)}
       </QueryBoundary>
     </StackScreen>
   );

@@ -19,6 +19,7 @@ import { closeScreen } from '@/hooks/ui/navigation';
 import { showToast } from '@/hooks/ui/toastStore';
 import type { ImportHistoryEntry } from '@/lib/domain/banks/importBatch';
 import { formatCount } from '@/lib/domain/formatCount';
+import { describeRowCounts } from './describeRowCounts';
 
 function UndoDialog({ entry, onClose }: { entry: ImportHistoryEntry; onClose: () => void }) {
   const { formatMoney } = useFormatters();
@@ -71,7 +72,7 @@ function HistoryList({ entries }: { entries: readonly ImportHistoryEntry[] }) {
             <Row
               icon="document-text-outline"
               title={item.fileName}
-              subtitle={`${formatDate(item.importDate)} · ${item.accountName}\n${item.rowsImported} imported, ${item.rowsSkipped} skipped`}
+              subtitle={`${formatDate(item.importDate)} · ${item.accountName}\n${describeRowCounts(item)}`}
               trailing={item.canUndo && <Badge label="Undo" icon="arrow-undo-outline" />}
               onPress={item.canUndo ? () => setEntryToUndo(item) : undefined}
             />

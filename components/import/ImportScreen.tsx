@@ -3,12 +3,9 @@ import { Button } from '@/components/ui/controls/Button';
 import { StackScreen } from '@/components/ui/layout/StackScreen';
 import { EmptyState } from '@/components/ui/states/EmptyState';
 import { QueryBoundary } from '@/components/ui/states/QueryBoundary';
-import { useBankProfiles } from '@/hooks/banks/useBankProfiles';
 import { useImportFlow, type ImportRequest } from '@/hooks/import/useImportFlow';
-import { useAccounts } from '@/hooks/ledger/useLedgerLists';
+import { useImportLists, type ImportLists } from '@/hooks/import/useImportLists';
 import { closeScreen } from '@/hooks/ui/navigation';
-import type { BankProfile } from '@/lib/domain/banks/bankProfile';
-import type { Account } from '@/lib/domain/ledger/account';
 import { FileStep } from './FileStep';
 import { MappingStep } from './mapping/MappingStep';
 import { ResultStep } from './ResultStep';
@@ -16,9 +13,7 @@ import { ReviewStep } from './review/ReviewStep';
 
 type Props = { request: ImportRequest };
 
-type StepsProps = Props & { accounts: readonly Account[]; profiles: readonly BankProfile[] };
-
-function ImportSteps({ request, accounts, profiles }: StepsProps) {
+function ImportSteps({ request, accounts, categories, profiles }: Props & ImportLists) {
   const flow = useImportFlow(request);
   const { step } = flow;
   switch (step.name) {
@@ -27,7 +22,7 @@ function ImportSteps({ request, accounts, profiles }: StepsProps) {
     case 'mapping':
       return <MappingStep flow={flow} step={step} accounts={accounts} profiles={profiles} />;
     case 'review':
-      return <ReviewStep flow={flow} step={step} accounts={accounts} />;
+      return <ReviewStep flow={flow} step={step} accounts={accounts} categories={categories} />;
     case 'result':
       return <ResultStep result={step.result} />;
   }
@@ -46,18 +41,14 @@ function NoAccountState() {
 }
 
 export function ImportScreen({ request }: Props) {
-  const accountsQuery = useAccounts();
-  const profilesQuery = useBankProfiles();
-  const accounts = accountsQuery.data;
-  const profiles = profilesQuery.data;
-  if (profiles && accounts?.some(({ archived }) => !archived)) {
-    return <ImportSteps request={request} accounts={accounts} profiles={profiles} />;
+  const listsQuery = useImportLists();
+  const lists = listsQuery.data;
+  if (lists?.accounts.some(({ archived }) => !archived)) {
+    return <ImportSteps request={request} {...lists} />;
   }
   return (
     <StackScreen title="Import" onBack={closeScreen}>
-      <QueryBoundary<unknown> query={accounts ? profilesQuery : accountsQuery}>
-        {() => <NoAccountState />}
-      </QueryBoundary>
+      <QueryBoundary query={listsQuery}>{() => <NoAccountState />}</QueryBoundary>
     </StackScreen>
   );
 }

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/text/Text';
 import { SPACING } from '@/constants/layout';
 import { closeScreen } from '@/hooks/ui/navigation';
 import type { ImportResult } from '@/lib/domain/import/importResult';
+import { describeRowCounts } from './describeRowCounts';
 import { SkippedRowList } from './SkippedRowList';
 import { VerificationLine } from './VerificationLine';
 
@@ -25,13 +26,13 @@ const SKIP_GROUPS = [
 ] as const;
 
 function ResultSummary({ result }: Props) {
-  const { rowsImported, rowsSkipped, rowCounts, skippedRows, accountName, verification } = result;
+  const { rowsImported, rowCounts, skippedRows, accountName, verification } = result;
   const skipGroups = SKIP_GROUPS.filter(({ key }) => rowCounts[key] > 0);
   return (
     <View style={styles.summary}>
       <EmptyState
         icon="checkmark"
-        title={`${rowsImported} imported, ${rowsSkipped} skipped`}
+        title={describeRowCounts(result)}
         message={
           rowsImported + rowCounts.matched > 0
             ? 'You can undo this in Import history.'

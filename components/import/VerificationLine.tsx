@@ -8,7 +8,8 @@ import type { Verification } from '@/lib/domain/import/reviewSummary';
 type Props = { verification: Verification };
 
 function describeVerification(verification: Verification, { formatDate, formatMoney }: Formatters) {
-  const dateText = formatDate(verification.date, 'long');
+  // No-break spaces keep the day beside its month.
+  const dateText = formatDate(verification.date, 'long').replaceAll(' ', '\u00a0');
   if (verification.status === 'matches') return `Matches your bank through ${dateText}`;
   const { difference } = verification;
   const comparison = `${formatMoney(Math.abs(difference))} ${difference > 0 ? 'more' : 'less'}`;

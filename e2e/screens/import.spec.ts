@@ -7,7 +7,8 @@ const HOUSEHOLD_QUERY = '?sample=household&today=2027-01-09';
 /** Its dates are valid in both orders. */
 const AMBIGUOUS_CSV = `Posted,Description,Amount
 01/02/2027,MEGAMART #0412,-86.22
-01/02/2027,BEAN CART,-4.50`;
+01/02/2027,BEAN CART,-4.50
+01/02/2027,METRO,-2.80`;
 
 const STATEMENT_CSV = `Posted,Description,Amount,Running balance
 12/28/2026,BEAN CART 2231,-4.50,2995.50
@@ -25,6 +26,11 @@ async function chooseFile(page: Page, content: string | Buffer, name = 'statemen
   await (
     await chooserPromise
   ).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+}
+
+async function chooseOption(page: Page, fieldName: string, optionName: string) {
+  await getButton(page, fieldName).click();
+  await page.getByRole('radio', { name: optionName }).click();
 }
 
 async function showReview(page: Page) {
@@ -73,15 +79,25 @@ test('a first import is accessible', async ({ page, captureState }) => {
 
   await getButton(page, 'Close').click();
   await page.getByRole('switch', { name: /from your bank/ }).click();
-  await page.mouse.wheel(0, 500);
+  await getButton(page, /^Transfer from/).click();
+  await getButton(page, /^Category of SQ/).click();
+  await captureState('import-review-category');
+
+  await page.getByRole('radio', { name: 'Groceries' }).click();
+  await page.getByRole('checkbox', { name: /^GARAGE SALE/ }).click();
+  await getButton(page, /Not the same$/).click();
   await captureState('import-review-rows');
+
+  await getButton(page, /^Same as Rent/).click();
+  await getButton(page, 'Back').click();
+  await showReview(page);
 
   await getButton(page, 'Cancel import').click();
   await captureState('import-review-discard');
 
   await getButton(page, 'Keep going').click();
   await confirmImport(page);
-  await expect(page.getByText('5 imported, 3 skipped')).toBeVisible();
+  await expect(page.getByText('4 imported, 4 skipped')).toBeVisible();
   await captureState('import-result');
 
   await getButton(page, 'See transactions').click();
@@ -103,12 +119,6 @@ test('later imports, saved banks and the history are accessible', async ({
 
   await getButton(page, /Saved banks/).click();
   await captureState('import-banks');
-  await getButton(page, /Imports into Checking/).click();
-  await captureState('import-banks-edit');
-  await getButton(page, 'Delete').click();
-  await captureState('import-banks-delete');
-  await getButton(page, 'Cancel').click();
-  await getButton(page, 'Close').click();
   await getButton(page, 'Back').click();
 
   await getButton(page, /Import history/).click();
@@ -121,13 +131,35 @@ test('later imports, saved banks and the history are accessible', async ({
   await getButton(page, 'Choose a CSV file').click();
   await getButton(page, 'Finish with nothing new').waitFor();
   await captureState('import-review-duplicates');
+
+  await page.goto('/banks?today=2027-01-09');
+  await getButton(page, /Imports into Checking/).click();
+  await captureState('import-banks-edit');
+  await getButton(page, 'Delete').click();
+  await captureState('import-banks-delete');
+  await getButton(page, 'Delete bank').click();
+  await expect(page.getByText('No banks yet')).toBeVisible();
 });
 
-test('the questions about a second bank are accessible', async ({ page, captureState }) => {
+test('the questions and warnings are accessible', async ({ page, captureState }) => {
   await page.goto(`/import${HOUSEHOLD_QUERY}`);
   await chooseFile(page, AMBIGUOUS_CSV);
   await page.getByText('Which date is 01/02/2027?').waitFor();
   await captureState('import-question');
+
+  await chooseOption(page, 'Amount, Amount', 'Description');
+  await getButton(page, /^Review \d+/).click();
+  await page.getByText('No transactions found').waitFor();
+  await captureState('import-mapping-no-transactions');
+
+  await getButton(page, 'Close').click();
+  await chooseOption(page, 'Amount, Description', 'Amount');
+  await chooseOption(page, 'Spending, Has a minus sign', 'Is positive');
+  await showReview(page);
+  await captureState('import-review-signs');
+
+  await getButton(page, 'Check the columns').click();
+  await chooseOption(page, 'Spending, Is positive', 'Has a minus sign');
 
   await showReview(page);
   await confirmImport(page);

@@ -40,6 +40,7 @@ export function MappingStep({ flow, step, accounts, profiles }: Props) {
   const records = listPreviewRecords(file);
   const rowCountText = formatCount(file.records.length, 'row');
   const isPartialPreview = records.length < file.records.length;
+  const hasProfiles = profiles.length > 0;
   const isNewProfile = profileId === null;
   const needsPremium = isNewProfile && !canAddProfile(profiles.length, settings.premium);
   const nameError = nameSchema.safeParse(draft.newProfileName).error?.issues[0].message;
@@ -56,6 +57,9 @@ export function MappingStep({ flow, step, accounts, profiles }: Props) {
     else flow.reviewDraft(draft);
   }
 
+  const questions = (
+    <AmbiguityNotices draft={draft} encodingSamples={encodingSamples} onChange={changeMapping} />
+  );
   return (
     <StepScreen
       flow={flow}
@@ -64,7 +68,7 @@ export function MappingStep({ flow, step, accounts, profiles }: Props) {
       onPressButton={showReview}
     >
       <ContentScrollView>
-        {profiles.length > 0 && (
+        {hasProfiles && (
           <BankNotice
             profiles={profiles}
             profileId={profileId}
@@ -72,17 +76,15 @@ export function MappingStep({ flow, step, accounts, profiles }: Props) {
             onChange={(id) => flow.editDraft({ ...draft, profileId: id })}
           />
         )}
+        {/* Below both the notice and the table, a question is off a small screen. */}
+        {hasProfiles && questions}
         <Section
           title={draft.fileName}
           detail={isPartialPreview ? `First ${records.length} of ${rowCountText}` : rowCountText}
         >
           <PreviewTable mapping={mapping} records={records} />
         </Section>
-        <AmbiguityNotices
-          draft={draft}
-          encodingSamples={encodingSamples}
-          onChange={changeMapping}
-        />
+        {!hasProfiles && questions}
         <Select
           label="Import into"
           options={listAccountOptions(accounts)}

@@ -8,14 +8,19 @@ import { RowGroupItem } from '@/components/ui/layout/Card';
 import { SectionHeading } from '@/components/ui/layout/SectionHeading';
 import { SPACING } from '@/constants/layout';
 import type { ImportFlow } from '@/hooks/import/useImportFlow';
-import { useCategories } from '@/hooks/ledger/useLedgerLists';
 import { setNewRowsSelected, setRowCategory } from '@/lib/domain/import/reviewEdits';
 import type { ReviewRow } from '@/lib/domain/import/reviewRows';
+import type { Category } from '@/lib/domain/ledger/category';
 import { isReviewRow, listReviewItems, type ReviewItem, type ReviewSection } from './reviewItems';
 import { ReviewRowItem } from './ReviewRowItem';
 import { getRowTitle } from './rowText';
 
-type Props = { rows: readonly ReviewRow[]; header: ReactElement; onEdit: ImportFlow['editReview'] };
+type Props = {
+  rows: readonly ReviewRow[];
+  categories: readonly Category[];
+  header: ReactElement;
+  onEdit: ImportFlow['editReview'];
+};
 
 const SECTION_TITLES: Record<ReviewSection['name'], string> = {
   matches: 'Already in your ledger',
@@ -44,8 +49,7 @@ function ReviewHeading({ section, onEdit }: { section: ReviewSection } & Pick<Pr
   );
 }
 
-export function ReviewList({ rows, header, onEdit }: Props) {
-  const { data: categories = [] } = useCategories();
+export function ReviewList({ rows, categories, header, onEdit }: Props) {
   const [editedRow, setEditedRow] = useState<ReviewRow>();
   const items = useMemo(() => listReviewItems(rows), [rows]);
 

@@ -1,6 +1,8 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Chip } from '@/components/ui/controls/Chip';
 import { RowGroup } from '@/components/ui/layout/Card';
+import { Notice } from '@/components/ui/layout/Notice';
 import { Row } from '@/components/ui/layout/Row';
 import { Icon } from '@/components/ui/text/Icon';
 import { Text } from '@/components/ui/text/Text';
@@ -11,6 +13,7 @@ import { formatCount } from '@/lib/domain/formatCount';
 import { summarizeReview } from '@/lib/domain/import/reviewSummary';
 import type { RowCounts } from '@/lib/domain/import/reviewTotals';
 import type { Account } from '@/lib/domain/ledger/account';
+import type { Category } from '@/lib/domain/ledger/category';
 import { SkippedRowsSheet } from '../SkippedRowList';
 import { StepScreen } from '../StepScreen';
 import { OpeningBalanceSection } from './OpeningBalanceSection';
@@ -21,6 +24,7 @@ type Props = {
   flow: ImportFlow;
   step: Extract<ImportStep, { name: 'review' }>;
   accounts: readonly Account[];
+  categories: readonly Category[];
 };
 
 function getButtonLabel({ imported, matched }: RowCounts): string {
@@ -53,7 +57,7 @@ function SkippedRowsLink({ rows }: { rows: readonly SkippedRow[] }) {
   );
 }
 
-export function ReviewStep({ flow, step: { draft, review }, accounts }: Props) {
+export function ReviewStep({ flow, step: { draft, review }, accounts, categories }: Props) {
   const summary = useMemo(() => summarizeReview(review), [review]);
   const { skippedRows } = review.statement;
   return (
@@ -65,6 +69,7 @@ export function ReviewStep({ flow, step: { draft, review }, accounts }: Props) {
     >
       <ReviewList
         rows={review.rows}
+        categories={categories}
         onEdit={flow.editReview}
         header={
           <View style={styles.header}>
@@ -74,6 +79,19 @@ export function ReviewStep({ flow, step: { draft, review }, accounts }: Props) {
               accounts={accounts}
               onChangeAccount={(accountId) => flow.reviewDraft({ ...draft, accountId })}
             />
+            {summary.mayHaveReversedSigns && (
+              <Notice
+                tone="warning"
+                title="Most of these rows are money in"
+                message="If they’re purchases, change “Spending” under Formats."
+                actions={
+                  <Chip
+                    label="Check the columns"
+                    onPress={() => flow.showStep({ name: 'mapping', draft, review })}
+                  />
+                }
+              />
+            )}
             <OpeningBalanceSection review={review} summary={summary} onEdit={flow.editReview} />
             {skippedRows.length > 0 && <SkippedRowsLink rows={skippedRows} />}
           </View>

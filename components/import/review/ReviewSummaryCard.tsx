@@ -24,7 +24,7 @@ export function ReviewSummaryCard({ review, summary, accounts, onChangeAccount }
   return (
     <>
       <SummaryCard
-        label="Balance after this import"
+        label="Balance after import"
         amount={balance}
         action={
           <Chip

@@ -16,7 +16,12 @@ export type ReviewSummary = ReviewTotals & {
   verification: Verification | null;
   /** On a first import, the opening balance that would agree with the bank, unless it does now. */
   impliedOpeningBalance: MinorUnits | null;
+  /** A card file can fit a saved checking layout and still write purchases as positive. */
+  mayHaveReversedSigns: boolean;
 };
+
+const MIN_REVERSED_INFLOW_COUNT = 3;
+const MIN_REVERSED_INFLOW_RATIO = 0.7;
 
 /** Returns how far the import moves the account's `startingBalance`. */
 function getStartingBalanceChange(review: ImportReview, totals: ReviewTotals): MinorUnits {
@@ -57,6 +62,15 @@ function findImpliedOpeningBalance(review: ImportReview, totals: ReviewTotals): 
   return difference === 0 || Math.abs(openingBalance) > MAX_AMOUNT ? null : openingBalance;
 }
 
+function hasUnusualInflows({ account }: ImportReview, { inflowCount, rowCounts }: ReviewTotals) {
+  const isSpendingAccount = account.type === 'checking' || account.type === 'credit';
+  const minCount = Math.max(
+    MIN_REVERSED_INFLOW_COUNT,
+    rowCounts.imported * MIN_REVERSED_INFLOW_RATIO,
+  );
+  return isSpendingAccount && inflowCount >= minCount;
+}
+
 /** Returns the inclusion that agrees with the bank's balances, or else the review's current one. */
 export function inferOpeningInclusion(review: ImportReview): OpeningInclusion {
   if (review.balanceDifferences.length === 0) return review.openingInclusion;
@@ -78,5 +92,6 @@ export function summarizeReview(review: ImportReview): ReviewSummary {
     balance: account.balance + getStartingBalanceChange(review, totals) + changeThroughToday,
     verification: verifyBalances(listRemainingDifferences(review, totals)),
     impliedOpeningBalance: findImpliedOpeningBalance(review, totals),
+    mayHaveReversedSigns: hasUnusualInflows(review, totals),
   };
 }

@@ -13,6 +13,8 @@ export type RowCounts = Record<
 /** The effect of the rows on the account, before any opening balance choice. */
 export type ReviewTotals = {
   rowCounts: RowCounts;
+  /** This count and the two amounts cover the imported rows. */
+  inflowCount: number;
   moneyIn: MinorUnits;
   moneyOut: MinorUnits;
   changesByDate: Map<IsoDate, MinorUnits>;
@@ -33,8 +35,8 @@ function addRow(totals: ReviewTotals, row: ReviewRow, openingDate: IsoDate) {
     if (storedMatch.isIncludedInOpeningBalance) totals.includedChange -= storedMatch.amount;
   } else {
     totals.rowCounts.imported += 1;
-    if (amount > 0) totals.moneyIn += amount;
-    else totals.moneyOut += amount;
+    totals.inflowCount += amount > 0 ? 1 : 0;
+    totals[amount > 0 ? 'moneyIn' : 'moneyOut'] += amount;
   }
 
   const inclusion = findInclusion(row, openingDate);
@@ -49,6 +51,7 @@ function addRow(totals: ReviewTotals, row: ReviewRow, openingDate: IsoDate) {
 export function sumReviewRows(rows: readonly ReviewRow[], openingDate: IsoDate): ReviewTotals {
   const totals: ReviewTotals = {
     rowCounts: { imported: 0, matched: 0, duplicate: 0, deleted: 0, unselected: 0 },
+    inflowCount: 0,
     moneyIn: 0,
     moneyOut: 0,
     changesByDate: new Map(),

@@ -1,5 +1,6 @@
 import { updateSettings } from '@/lib/db/repositories/ledger/settings';
 import type { ImportDraft } from '@/lib/domain/banks/importDraft';
+import { summarizeReview } from '@/lib/domain/import/reviewSummary';
 import { readTransactions } from '@/test/database/ledgerState';
 import { seedAccount } from '@/test/database/seeds';
 import { buildCsv, importCsv, openCsv, reviewCsv } from '@/test/importCsv';
@@ -58,6 +59,19 @@ it('reads with the edited mapping', async () => {
   const { rows } = await reviewCsv(ledger, accountId, FIRST_BANK_CSV);
 
   expect(rows[0].bankRow.amount).toBe(2_80);
+});
+
+it('warns when a card file fits the saved layout and its purchases read as inflows', async () => {
+  const cardId = await seedAccount(ledger, { type: 'credit' });
+  const csv = buildCsv(
+    '23/04/2027,METRO,2.80',
+    '24/04/2027,MEGAMART,54.18',
+    '25/04/2027,BEAN CART,4.50',
+  );
+
+  const summary = summarizeReview(await reviewCsv(ledger, cardId, csv));
+
+  expect(summary.mayHaveReversedSigns).toBe(true);
 });
 
 it('requires Premium for a second profile', async () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addDays } from '@/lib/domain/dates/dates';
 import { toDecimalText } from '@/lib/domain/money/money';
 import { readBalance, readTransactions } from '@/test/database/ledgerState';
