@@ -3,22 +3,21 @@ import { getMonth, getMonthStart, listMonths } from '@/lib/domain/dates/months';
 import { buildAccount, type Account } from '@/lib/domain/ledger/account';
 import type { BudgetEntry, Category, CategoryGroup } from '@/lib/domain/ledger/category';
 import type { RecurringRule } from '@/lib/domain/ledger/recurringRule';
-import {
-  buildTransaction,
-  buildTransferPair,
-  type SplitPart,
-  type Transaction,
-} from '@/lib/domain/ledger/transaction';
+import type { SplitPart, Transaction } from '@/lib/domain/ledger/transaction';
 import { buildStarterBudget, type OnboardingChoices } from '@/lib/domain/onboarding/starterBudget';
-import { findOccurrenceOnOrAfter, listOccurrences } from '@/lib/domain/recurring/occurrences';
 import {
   ACCOUNT_TEMPLATES,
   MONTHLY_ASSIGNMENTS,
   PURCHASE_TEMPLATES,
   RULE_TEMPLATES,
-  UNSCHEDULED_TEMPLATES,
-  type RuleTemplate,
 } from './householdTemplates';
+import {
+  buildRow,
+  buildRule,
+  buildRuleHistory,
+  buildUnscheduledHistory,
+  type SampleContext,
+} from './sampleRows';
 import { createSeededRandom } from './seededRandom';
 import { buildVacationRule } from './vacationRule';
 
@@ -32,83 +31,9 @@ export type SampleLedger = {
   budgetEntries: BudgetEntry[];
 };
 
-type Context = {
-  startDate: IsoDate;
-  today: IsoDate;
-  createId: () => string;
-  accountIds: Record<string, string>;
-  categoryIds: Record<string, string>;
-};
-
 const MONTH_COUNT = 14;
 
-function buildRow(
-  { createId }: Context,
-  fields: Pick<Transaction, 'accountId' | 'date' | 'amount'> & Partial<Transaction>,
-): Transaction {
-  return buildTransaction({
-    id: createId(),
-    source: 'manual',
-    createdAt: `${fields.date}T12:00:00.000Z`,
-    ...fields,
-  });
-}
-
-function getRuleKind({ category, transferAccount }: RuleTemplate): RecurringRule['kind'] {
-  if (transferAccount) return 'transfer';
-  return category ? 'standard' : 'income';
-}
-
-function buildRule(context: Context, template: RuleTemplate): RecurringRule {
-  const { payee, amount, frequency, account, category, transferAccount, day } = template;
-  const startDate = addDays(context.startDate, day - 1);
-  return {
-    id: context.createId(),
-    accountId: context.accountIds[account],
-    kind: getRuleKind(template),
-    categoryId: category ? context.categoryIds[category] : null,
-    transferAccountId: transferAccount ? context.accountIds[transferAccount] : null,
-    payee,
-    memo: '',
-    amount,
-    frequency,
-    startDate,
-    endDate: null,
-    nextDate: findOccurrenceOnOrAfter({ frequency, startDate }, addDays(context.today, 1)),
-    active: true,
-  };
-}
-
-function buildRuleHistory(context: Context, rule: RecurringRule): Transaction[] {
-  const { accountId, amount, payee, kind, categoryId, transferAccountId } = rule;
-  return listOccurrences({ ...rule, nextDate: rule.startDate }, context.today).flatMap((date) => {
-    const row = buildRow(context, {
-      accountId,
-      date,
-      amount,
-      payee,
-      kind,
-      categoryId,
-      source: 'recurring',
-      recurringRuleId: rule.id,
-    });
-    return transferAccountId
-      ? buildTransferPair(row, { id: context.createId(), accountId: transferAccountId })
-      : [row];
-  });
-}
-
-function buildUnscheduledHistory(context: Context): Transaction[] {
-  return UNSCHEDULED_TEMPLATES.flatMap((template) =>
-    buildRuleHistory(context, buildRule(context, template)),
-  ).map((row) => ({
-    ...row,
-    source: 'manual',
-    recurringRuleId: null,
-  }));
-}
-
-function buildPurchases(context: Context): Transaction[] {
+function buildPurchases(context: SampleContext): Transaction[] {
   const random = createSeededRandom(7);
   const purchases: Transaction[] = [];
   for (const { payees, category, account, amountRange, intervalDayRange } of PURCHASE_TEMPLATES) {
@@ -130,7 +55,9 @@ function buildPurchases(context: Context): Transaction[] {
 }
 
 /** A split, a refund and two uncategorized rows from the last few days. */
-function buildRecentRows(context: Context): Pick<SampleLedger, 'transactions' | 'splitParts'> {
+function buildRecentRows(
+  context: SampleContext,
+): Pick<SampleLedger, 'transactions' | 'splitParts'> {
   const { today, categoryIds } = context;
   const accountId = context.accountIds.card;
   const split = buildRow(context, {
@@ -180,7 +107,7 @@ export function buildHousehold(
   const startDate = getMonthStart(getMonth(addMonths(today, 1 - MONTH_COUNT)));
   const starterBudget = buildStarterBudget(choices, createId);
   const categories = starterBudget.flatMap((entry) => entry.categories);
-  const context: Context = {
+  const context: SampleContext = {
     startDate,
     today,
     createId,
