@@ -1,5 +1,6 @@
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 const mockStoreResets = new Set<() => void>();
 
@@ -13,6 +14,9 @@ jest.mock('zustand', () => {
   }
   return { ...zustand, create: createResettableStore };
 });
+
+// The ScrollView mock has no native tag, which an animated ref needs.
+ScrollView.prototype.getScrollableNode.mockReturnValue(1);
 
 notifyManager.setNotifyFunction((notifyObserver) => void act(notifyObserver));
 configure({ asyncUtilTimeout: 3000 });
