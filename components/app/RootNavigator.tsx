@@ -17,6 +17,7 @@ import { useThemeName } from '@/hooks/ui/useTheme';
 const LEDGER_ROUTE_NAMES = [
   '(tabs)',
   '(sheets)/account',
+  '(sheets)/bank',
   '(sheets)/category',
   '(sheets)/groups',
   '(sheets)/method',
