@@ -93,7 +93,8 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: SPACING.sm,
     rowGap: 2,
   },
-  textColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 88, gap: 2 },
+  // No flexShrink: Yoga gives a sole child that grows and shrinks a basis of 0, so nothing wraps.
+  textColumn: { flexGrow: 1, flexBasis: 88, gap: 2 },
   footer: { width: '100%', paddingTop: SPACING.xs },
   trailingColumn: { maxWidth: '100%', alignItems: 'flex-end', gap: 2 },
 }));
