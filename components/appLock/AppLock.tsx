@@ -1,27 +1,10 @@
 import type { ReactNode } from 'react';
-import { BackHandler, Modal, Platform, StyleSheet, View } from 'react-native';
-import { FullWindowOverlay } from 'react-native-screens';
+import { BackHandler, StyleSheet, View } from 'react-native';
+import { WindowOverlay } from '@/components/ui/overlays/WindowOverlay';
 import { useAppLock } from '@/hooks/appLock/useAppLock';
 import { LockScreen } from './LockScreen';
 
 type Props = { children: ReactNode };
-
-/** Draws above sheets and dialogs. On iOS a Modal cannot open while another one is presented. */
-function WindowOverlay({ children }: Props) {
-  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
-  return (
-    <Modal
-      aria-label="App lock"
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="none"
-      onRequestClose={() => BackHandler.exitApp()}
-    >
-      {children}
-    </Modal>
-  );
-}
 
 /** Hides `children` while the app is locked or inactive. They stay mounted and keep their input. */
 export function AppLock({ children }: Props) {
@@ -37,7 +20,7 @@ export function AppLock({ children }: Props) {
         {children}
       </View>
       {isCovered && (
-        <WindowOverlay>
+        <WindowOverlay label="App lock" onAndroidBack={BackHandler.exitApp}>
           <LockScreen isLocked={isLocked} onUnlock={requestUnlock} />
         </WindowOverlay>
       )}

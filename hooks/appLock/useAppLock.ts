@@ -4,17 +4,17 @@ import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useDependencies } from '@/hooks/app/useDependencies';
 import { applyAppState, unlockApp, useAppLockStore } from './appLockStore';
 
-function useIsAppLocked(): boolean {
+function useIsAppCovered(): boolean {
   const { isAppLockEnabled } = useAppEnvironment().settings;
-  return useAppLockStore((state) => isAppLockEnabled && state.isLocked);
+  return useAppLockStore((state) => isAppLockEnabled && (state.isLocked || !state.isAppActive));
 }
 
 /** Locks at launch and in the background. Call it once, at the root. */
 export function useAppLock() {
   const { deviceAuthentication } = useDependencies();
   const { isAppLockEnabled } = useAppEnvironment().settings;
-  const isLocked = useIsAppLocked();
-  const isAppActive = useAppLockStore((state) => state.isAppActive);
+  const isLocked = useAppLockStore((state) => isAppLockEnabled && state.isLocked);
+  const isCovered = useIsAppCovered();
 
   useEffect(() => {
     if (!isAppLockEnabled) return;
@@ -31,18 +31,18 @@ export function useAppLock() {
 
   return {
     isLocked,
-    isCovered: isLocked || (isAppLockEnabled && !isAppActive),
+    isCovered,
     requestUnlock: () => void unlockApp(deviceAuthentication),
   };
 }
 
 /**
- * Android stacks each new modal above the lock screen, so one that mounts while the app is locked
- * waits for the unlock. One that is already visible stays, with its input, beneath the lock screen.
+ * A new modal would be drawn above the lock screen, so one that mounts while the app is covered
+ * waits. One that is already visible stays, with its input, beneath the lock screen.
  */
 export function useCanShowModal(): boolean {
-  const isLocked = useIsAppLocked();
-  const [canShowModal, setCanShowModal] = useState(!isLocked);
-  if (!isLocked && !canShowModal) setCanShowModal(true);
+  const isCovered = useIsAppCovered();
+  const [canShowModal, setCanShowModal] = useState(!isCovered);
+  if (!isCovered && !canShowModal) setCanShowModal(true);
   return canShowModal;
 }

@@ -1,5 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -9,6 +10,7 @@ import { DURATIONS_MS } from '@/constants/motion';
 import { useCanShowModal } from '@/hooks/appLock/useAppLock';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { ToastHost } from './ToastHost';
+import { WindowOverlay } from './WindowOverlay';
 
 type Props = { onDismiss: () => void; children: ReactNode };
 
@@ -39,25 +41,25 @@ export function Overlay({ onDismiss, children }: Props) {
   );
 }
 
-/** An Overlay above the current route. It is visible while it is mounted. */
-export function ModalOverlay({ label, onDismiss, children }: Props & { label: string }) {
-  const canShowModal = useCanShowModal();
+type ModalProps = Props & { label: string };
+
+function UnlockedOverlay({ label, onDismiss, children }: ModalProps) {
+  if (!useCanShowModal()) return null;
   return (
-    // iOS refuses to present a modal while another one animates out, so none has a native animation.
-    <Modal
-      aria-label={label}
-      visible={canShowModal}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="none"
-      onRequestClose={() => onDismiss()}
-    >
+    <WindowOverlay label={label} onAndroidBack={onDismiss}>
       <GestureHandlerRootView>
         <Overlay onDismiss={onDismiss}>{children}</Overlay>
       </GestureHandlerRootView>
-    </Modal>
+    </WindowOverlay>
   );
+}
+
+/**
+ * An Overlay above the route that mounts it. It hides while another route is on top, such as one
+ * that a notification or "Open with" opened.
+ */
+export function ModalOverlay(props: ModalProps) {
+  return useIsFocused() ? <UnlockedOverlay {...props} /> : null;
 }
 
 const useStyles = createThemedStyles((colors) => ({
