@@ -14,6 +14,7 @@ export function createFakeDeviceAuthentication(): FakeDeviceAuthentication {
     isAppSwitcherProtected: false,
     isAvailable: async () => fake.result !== 'unavailable',
     authenticateUser: async () => fake.result,
+    isAwaitingActivity: () => false,
     async setAppSwitcherProtection(isEnabled) {
       fake.isAppSwitcherProtected = isEnabled;
     },

@@ -1,6 +1,7 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import { deviceAuthentication } from './deviceAuthentication';
 
+jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
 jest.mock('@/modules/device-privacy', () => ({ devicePrivacyModule: null }));
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0, SECRET: 1 },

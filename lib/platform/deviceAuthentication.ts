@@ -1,6 +1,8 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import { Platform } from 'react-native';
 import type { DeviceAuthentication } from '@/lib/services/ports/deviceAuthentication';
 import { devicePrivacyModule } from '@/modules/device-privacy';
+import { isSystemDialogOpen } from './systemDialog';
 
 async function isAvailable(): Promise<boolean> {
   return (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
@@ -18,6 +20,7 @@ export const deviceAuthentication: DeviceAuthentication = {
       return 'failed'; // Android rejects while it has no current activity.
     }
   },
+  isAwaitingActivity: () => Platform.OS === 'android' && isSystemDialogOpen(),
   async setAppSwitcherProtection(isEnabled) {
     await devicePrivacyModule?.setAppSwitcherProtection(isEnabled);
   },

@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { FileReadResult, Files } from '@/lib/services/ports/files';
+import { trackSystemDialog } from './systemDialog';
 
 const UNNAMED_FILE_NAME = 'Shared file';
 
@@ -35,7 +36,9 @@ function deleteEntries(directory: Directory, shouldDelete: (name: string) => boo
 export const deviceFiles: Files = {
   async pickFile(maxByteCount) {
     // Providers disagree on the MIME type of CSV, so every type is offered.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
+    const { assets } = await trackSystemDialog(() =>
+      getDocumentAsync({ type: '*/*', copyToCacheDirectory: false }),
+    );
     if (!assets) return { status: 'cancelled' };
     const [{ uri, name }] = assets;
     const file = new File(uri);
@@ -67,7 +70,7 @@ export const deviceFiles: Files = {
     const file = new File(directory, fileName);
     file.create();
     file.write(bytes);
-    await shareAsync(file.uri, { mimeType });
+    await trackSystemDialog(() => shareAsync(file.uri, { mimeType }));
   },
 
   async deleteTemporaryFiles(retainedUri) {

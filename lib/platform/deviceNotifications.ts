@@ -23,6 +23,7 @@ import type {
   NotificationPermission,
   Notifications,
 } from '@/lib/services/ports/notifications';
+import { trackSystemDialog } from './systemDialog';
 
 const CHANNEL_ID = 'low-balance';
 const DELIVERY_HOUR = 9;
@@ -46,9 +47,9 @@ async function requestPermission(): Promise<boolean> {
   const permission = await getPermission();
   if (permission !== 'requestable') return permission === 'granted';
   await createChannel(); // Android shows no prompt until a channel exists.
-  const { granted } = await requestPermissionsAsync({
-    ios: { allowAlert: true, allowSound: true },
-  });
+  const { granted } = await trackSystemDialog(() =>
+    requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
+  );
   return granted;
 }
 

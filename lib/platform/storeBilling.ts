@@ -11,6 +11,7 @@ import type {
   StorePurchase,
   StoreResponse,
 } from '@/modules/store-billing';
+import { trackSystemDialog } from './systemDialog';
 
 /** The same in App Store Connect and the Play Console. */
 const PRODUCT_ID = 'tallyfern_premium';
@@ -80,7 +81,9 @@ async function findPurchase(store: StoreBillingModule): Promise<RestoreResult> {
 }
 
 async function purchasePremium(store: StoreBillingModule): Promise<PurchaseResult> {
-  const { code, purchases } = await callStore(() => store.purchaseProduct(PRODUCT_ID));
+  const { code, purchases } = await callStore(() =>
+    trackSystemDialog(() => store.purchaseProduct(PRODUCT_ID)),
+  );
   if (code !== 'ok' && code !== 'alreadyOwned') return RESULTS_BY_CODE[code];
   const result = processPurchases(store, purchases) ?? (await findPurchase(store));
   return result === 'nothingToRestore' ? 'refused' : result;

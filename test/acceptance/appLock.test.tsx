@@ -93,6 +93,26 @@ it.each(['inactive', 'background'] as const)(
   },
 );
 
+it.each([
+  { outcome: 'stays unlocked', minuteCount: 1, promptCount: 0 },
+  { outcome: 'locks', minuteCount: 3, promptCount: 1 },
+])(
+  '$outcome after $minuteCount min in the Android file picker',
+  async ({ minuteCount, promptCount }) => {
+    const dependencies = await createLockedLedger();
+    renderApp(dependencies);
+    await findAccountsHeading();
+    const authenticateUser = jest.spyOn(dependencies.deviceAuthentication, 'authenticateUser');
+    jest.spyOn(dependencies.deviceAuthentication, 'isAwaitingActivity').mockReturnValue(true);
+
+    await emitAppStates('background');
+    jest.setSystemTime(Date.now() + minuteCount * 60_000);
+    await emitAppStates('active');
+
+    expect(authenticateUser).toHaveBeenCalledTimes(promptCount);
+  },
+);
+
 it('does not open a dialog above the lock screen', async () => {
   const dependencies = await createLockedLedger();
   dependencies.deviceAuthentication.result = 'failed';

@@ -6,6 +6,11 @@ export type DeviceAuthentication = {
   isAvailable: () => Promise<boolean>;
   /** Never rejects. */
   authenticateUser: (promptMessage: string) => Promise<AuthenticationResult>;
+  /**
+   * Returns whether the app is waiting for another Android activity that it started, such as the
+   * file picker. Android reports the app as in the background meanwhile. Always false on iOS.
+   */
+  isAwaitingActivity: () => boolean;
   /** While enabled, Android keeps no screenshot of the app for its app switcher. */
   setAppSwitcherProtection: (isEnabled: boolean) => Promise<void>;
 };
