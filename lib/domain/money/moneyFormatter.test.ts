@@ -30,6 +30,17 @@ it('never groups digits with the decimal separator of the region', () => {
   expect(formatMoney(1234_50)).toBe('€1.234,50');
 });
 
+it('keeps the decimals when Intl ignores the numbering system, as on iOS', () => {
+  const { NumberFormat } = Intl;
+  const numberFormatSpy = jest
+    .spyOn(Intl, 'NumberFormat')
+    .mockImplementation((tag, options) => new NumberFormat(String(tag).split('-u-')[0], options));
+  const { formatMoney } = createMoneyFormatter('USD', { ...US_LOCALE, languageTag: 'ar-EG' });
+  numberFormatSpy.mockRestore();
+
+  expect(formatMoney(45_50)).toBe('$45.50');
+});
+
 it('adds a plus sign to a signed inflow', () => {
   expect(createMoneyFormatter('USD', US_LOCALE).formatSignedMoney(5_00)).toBe('+$5.00');
 });

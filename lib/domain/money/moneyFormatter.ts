@@ -22,15 +22,22 @@ export type MoneyFormatter = {
   formatTypedMoney: (text: string) => string;
 };
 
-/** Takes the symbol and grouping from Intl, and the decimals from digit strings. */
-export function createMoneyFormatter(currency: string, locale: DeviceLocale): MoneyFormatter {
-  const minorUnitDigits = getMinorUnitDigits(currency);
-  const integerFormat = new Intl.NumberFormat(`${locale.languageTag}-u-nu-latn`, {
+function createIntegerFormat(currency: string, languageTag: string): Intl.NumberFormat {
+  const options = {
     style: 'currency',
     currency,
     minimumFractionDigits: 0,
     maximumFractionDigits: 0,
-  });
+  } as const;
+  const localeFormat = new Intl.NumberFormat(`${languageTag}-u-nu-latn`, options);
+  // Hermes on iOS ignores "nu-latn", so a locale such as ar-EG would keep its own digits.
+  return localeFormat.format(1).includes('1') ? localeFormat : new Intl.NumberFormat('en', options);
+}
+
+/** Takes the symbol and grouping from Intl, and the decimals from digit strings. */
+export function createMoneyFormatter(currency: string, locale: DeviceLocale): MoneyFormatter {
+  const minorUnitDigits = getMinorUnitDigits(currency);
+  const integerFormat = createIntegerFormat(currency, locale.languageTag);
   // On iOS the region's decimal separator can be the character that languageTag groups with.
   const alternateGroupSeparator = locale.decimalSeparator === '.' ? ',' : '.';
 
