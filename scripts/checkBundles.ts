@@ -13,13 +13,13 @@ function exportBundles(projectDirectory: string, extraArguments: string[]): void
     [
       require.resolve('expo/bin/cli'),
       'export',
-      projectDirectory,
       '--no-bytecode',
       '--no-minify',
       ...platformArguments,
       ...extraArguments,
     ],
     {
+      cwd: projectDirectory,
       stdio: ['ignore', 'ignore', 'inherit'],
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     },
