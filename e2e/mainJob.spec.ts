@@ -42,7 +42,7 @@ async function assignAmount(page: Page, categoryName: string, amountText: string
   await page
     .getByRole('textbox', { name: `Assigned to ${categoryName}` })
     .pressSequentially(amountText);
-  await getButton(page, 'Done').click();
+  await getButton(page, 'Save').click();
 }
 
 async function addMonthlyBill(page: Page, payee: string, amountText: string) {
