@@ -84,7 +84,9 @@ export function BudgetContent({ overview, editor, onOpenOverlay }: Props) {
         <RowGroup>
           <Row
             icon="wallet-outline"
-            title="Starting balances"
+            title={
+              budgetedStartingBalance === 0 ? 'Budget your starting balances' : 'Starting balances'
+            }
             subtitle={`${budgetedStartingBalance === 0 ? 'Not' : formatMoney(budgetedStartingBalance)} counted in “To assign”`}
             hasChevron
             onPress={() => onOpenOverlay({ name: 'startingBalances' })}

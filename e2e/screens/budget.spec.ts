@@ -26,6 +26,7 @@ test('a budgeted month and its sheets are accessible', async ({ page, captureSta
   await page.keyboard.type('62');
   await captureState('budget-month-editing');
   await getButton(page, 'Save').click();
+  await getButton(page, 'Cover overspending in Groceries').waitFor();
   await captureState('budget-month-overspent');
 
   await getButton(page, 'Cover overspending in Groceries').click();
@@ -70,6 +71,21 @@ for (const method of BUDGET_METHODS) {
   });
 }
 
+test('a zero-based budget at zero and below it @layout', async ({ page, captureState }) => {
+  await openBudget(page, 'sample=household');
+  for (const [amount, statusText, stateName] of [
+    ['2529', 'All your money has a job', 'budget-zero-exactly'],
+    ['3000', 'You’ve assigned more than you have', 'budget-zero-exceeded'],
+  ]) {
+    await getButton(page, /^Assigned to Housing/).click();
+    await page.keyboard.type(amount);
+    await getButton(page, 'Save').click();
+    await page.getByText(statusText).waitFor();
+    await scrollToButton(page, 'Auto-assign');
+    await captureState(stateName);
+  }
+});
+
 test('empty and invalid budget sheets @layout', async ({ page, captureState }) => {
   await openBudget(page, 'sample=starter');
   await getButton(page, 'Auto-assign').click();
@@ -95,6 +111,7 @@ test('unbudgeted history and starting balances @layout', async ({ page, captureS
   await getButton(page, /^Assigned to Housing/).click();
   await page.keyboard.type('20000');
   await getButton(page, 'Save').click();
+  await page.getByText('Money you already had').waitFor();
   await scrollToButton(page, 'Budget your starting balances');
   await captureState('budget-offers');
 

@@ -3,7 +3,7 @@ import { ScalePressable } from '@/components/ui/controls/ScalePressable';
 import { TypedAmountField } from '@/components/ui/fields/TypedAmountField';
 import { MoneyText } from '@/components/ui/text/MoneyText';
 import { Text } from '@/components/ui/text/Text';
-import { RADII, SIZES, SPACING } from '@/constants/layout';
+import { RADII, SIZES } from '@/constants/layout';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { updateDraft, useBudgetStore } from '@/hooks/budget/budgetStore';
 import { createThemedStyles } from '@/hooks/ui/useTheme';

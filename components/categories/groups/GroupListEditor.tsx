@@ -9,7 +9,6 @@ import {
   moveCategories,
   type GroupDraft,
 } from '@/lib/domain/categories/groupLayout';
-import { formatCount } from '@/lib/domain/formatCount';
 import { SortableList } from '../SortableList';
 import { GroupFields } from './GroupFields';
 
@@ -52,7 +51,7 @@ export function GroupListEditor({ form, hasPercents }: Props) {
       />
       {draftToDelete && (
         <OptionSheet
-          title={`Move its ${formatCount(draftToDelete.categoryIds.length, 'category', 'categories')} to`}
+          title="Move categories to"
           options={remainingDrafts.map(({ id, name }) => ({
             value: id,
             label: name || 'New group',

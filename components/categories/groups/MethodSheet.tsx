@@ -3,8 +3,10 @@ import { BUDGET_METHOD_OPTIONS } from '@/components/ledger/settingsOptions';
 import { Button } from '@/components/ui/controls/Button';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { OptionList } from '@/components/ui/fields/OptionList';
+import { ContentScrollView } from '@/components/ui/layout/ContentScrollView';
 import { Sheet } from '@/components/ui/overlays/Sheet';
 import { Text } from '@/components/ui/text/Text';
+import { SPACING } from '@/constants/layout';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useSaveGroupLayout } from '@/hooks/categories/useCategoryMutations';
 import type { CategoryLists } from '@/hooks/categories/useCategoryQueries';
@@ -74,6 +76,7 @@ function MethodForm({ groups, categories }: CategoryLists) {
   return (
     <Sheet
       title={STEP_TEXTS[step].title}
+      hasOwnScrollView
       hasUnsavedInput={form.formState.isDirty}
       actions={
         stepIndex > 0 && (
@@ -95,12 +98,15 @@ function MethodForm({ groups, categories }: CategoryLists) {
         </>
       }
     >
-      <Text color="textSecondary">{STEP_TEXTS[step].description}</Text>
-      {step === 'method' && (
-        <OptionList options={BUDGET_METHOD_OPTIONS} value={method} onChange={selectMethod} />
-      )}
-      {step === 'groups' && <GroupListEditor form={form} hasPercents />}
-      {step === 'membership' && <GroupMembershipEditor form={form} categories={categories} />}
+      {/* The key starts each step at the top. */}
+      <ContentScrollView key={step} bottomPadding={SPACING.xs}>
+        <Text color="textSecondary">{STEP_TEXTS[step].description}</Text>
+        {step === 'method' && (
+          <OptionList options={BUDGET_METHOD_OPTIONS} value={method} onChange={selectMethod} />
+        )}
+        {step === 'groups' && <GroupListEditor form={form} hasPercents />}
+        {step === 'membership' && <GroupMembershipEditor form={form} categories={categories} />}
+      </ContentScrollView>
     </Sheet>
   );
 }

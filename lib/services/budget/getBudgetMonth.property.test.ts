@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { selectAccountsWithBalances } from '@/lib/db/repositories/ledger/accounts';
 import { indexById } from '@/lib/domain/collections';
 import { getMonthEnd } from '@/lib/domain/dates/months';
