@@ -8,6 +8,7 @@ import { MoneyText } from '@/components/ui/text/MoneyText';
 import { FormattersContext } from '@/hooks/app/useFormatters';
 import { useCurrencyFormatters } from '@/hooks/settings/useCurrencyFormatters';
 import type { BackupSummary } from '@/lib/domain/backup/backupContents';
+import { formatInteger } from '@/lib/domain/formatCount';
 import { sumAmounts } from '@/lib/domain/money/money';
 
 type Props = { summary: BackupSummary };
@@ -34,9 +35,9 @@ export function BackupContents({ summary }: Props) {
         label="Total balance"
         amount={sumAmounts(activeAccounts.map(({ balance }) => balance))}
         statistics={[
-          { label: 'Transactions', value: String(summary.transactionCount) },
-          { label: 'Categories', value: String(summary.categoryCount) },
-          { label: 'Recurring', value: String(summary.ruleCount) },
+          { label: 'Transactions', value: formatInteger(summary.transactionCount) },
+          { label: 'Categories', value: formatInteger(summary.categoryCount) },
+          { label: 'Recurring', value: formatInteger(summary.ruleCount) },
         ]}
       />
       {summary.accounts.length > 0 && (

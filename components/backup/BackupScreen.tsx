@@ -10,7 +10,6 @@ import { Row } from '@/components/ui/layout/Row';
 import { StackScreen } from '@/components/ui/layout/StackScreen';
 import { IconTile } from '@/components/ui/layout/Tiles';
 import { ConfirmDialog } from '@/components/ui/overlays/Dialog';
-import { EmptyState } from '@/components/ui/states/EmptyState';
 import { Headline } from '@/components/ui/text/Headline';
 import { Text } from '@/components/ui/text/Text';
 import { SPACING } from '@/constants/layout';
@@ -19,6 +18,7 @@ import { useFormatters } from '@/hooks/app/useFormatters';
 import { useBackupFlow } from '@/hooks/backup/useBackupFlow';
 import { closeScreen } from '@/hooks/ui/navigation';
 import { MAX_BACKUP_MEGABYTES } from '@/lib/domain/backup/backupFile';
+import { BackupTooLargeScreen } from './BackupTooLargeScreen';
 import { getLastBackupDisplay } from './lastBackupDisplay';
 import { RecoveryCodeCard } from './RecoveryCodeCard';
 
@@ -27,19 +27,7 @@ export function BackupScreen() {
   const flow = useBackupFlow();
   const scrollViewRef = useRef<ScrollView>(null);
 
-  if (flow.outcome === 'tooLarge')
-    return (
-      <StackScreen title="Back up" onBack={closeScreen}>
-        <ContentScrollView>
-          <EmptyState
-            icon="archive-outline"
-            tone="warning"
-            title="Too large to back up"
-            message="A backup this large couldn’t be restored, so none was made. To keep a copy, use “Export all data” in Settings."
-          />
-        </ContentScrollView>
-      </StackScreen>
-    );
+  if (flow.outcome === 'tooLarge') return <BackupTooLargeScreen />;
 
   return (
     <StackScreen

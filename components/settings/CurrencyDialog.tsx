@@ -87,7 +87,7 @@ export function CurrencyDialog({
   const isRounded = effect.status === 'rounded';
   const relabelText = `There’s no exchange rate: ${formatters.formatTypedMoney('100')} becomes ${newFormatters.formatTypedMoney('100')}.`;
   const roundingText = isRounded
-    ? ` ${currency} has fewer decimals, so ${formatCount(effect.roundedCount, 'amount')} will be rounded. That can’t be undone.`
+    ? ` ${currency} has fewer decimals, so ${formatCount(effect.roundedCount, 'amount')} will be rounded for good.`
     : '';
   return (
     <ConfirmDialog

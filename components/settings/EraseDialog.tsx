@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { getLastBackupDisplay } from '@/components/backup/lastBackupDisplay';
 import { TextField } from '@/components/ui/fields/TextField';
 import { ConfirmDialog } from '@/components/ui/overlays/Dialog';
+import { Badge } from '@/components/ui/text/Badge';
 import { SPACING } from '@/constants/layout';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useFormatters } from '@/hooks/app/useFormatters';
@@ -17,12 +19,17 @@ export function EraseDialog({ onClose }: Props) {
   const environment = useAppEnvironment();
   const lastBackup = getLastBackupDisplay(environment, useFormatters());
   const [typedText, setTypedText] = useState('');
-  const erasure = useEraseAllData();
+  const { startErasure, isErasing } = useEraseAllData();
   const premiumText = environment.settings.premium ? ' You keep Premium.' : '';
+  // The short message keeps the field above the keyboard of a small phone.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const message = isKeyboardVisible
+    ? 'This can’t be undone.'
+    : `Every account, transaction and budget on this phone will be gone for good.${premiumText}`;
 
   function eraseData() {
     Keyboard.dismiss();
-    erasure.mutate(undefined, { onSuccess: onClose });
+    startErasure(onClose);
   }
 
   function openBackup() {
@@ -34,15 +41,18 @@ export function EraseDialog({ onClose }: Props) {
     <ConfirmDialog
       icon="trash-outline"
       title="Erase all data?"
-      message={`Every account, transaction and budget on this phone will be gone for good. ${lastBackup.label}.${premiumText}`}
+      message={message}
       confirmLabel="Erase everything"
       isDestructive
       isConfirmDisabled={typedText.trim() !== CONFIRMATION_TEXT}
-      isLoading={erasure.isPending}
+      isLoading={isErasing}
       alternative={{ label: 'Back up first', onPress: openBackup }}
       onConfirm={eraseData}
       onClose={onClose}
     >
+      <View style={styles.badge}>
+        <Badge icon="archive-outline" {...lastBackup} />
+      </View>
       <View style={styles.field}>
         <TextField
           label={`Type “${CONFIRMATION_TEXT}” to confirm`}
@@ -58,5 +68,6 @@ export function EraseDialog({ onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
+  badge: { alignSelf: 'center', marginTop: -SPACING.sm, marginBottom: SPACING.md },
   field: { marginBottom: SPACING.sm },
 });

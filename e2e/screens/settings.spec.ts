@@ -39,7 +39,7 @@ test('settings, currency change, export and the privacy note work', async ({
   captureState,
 }) => {
   await page.goto(`${SETTINGS_URL}&sample=household&notifications=denied`);
-  await getButton(page, /^Notifications are blocked/).waitFor();
+  await getButton(page, /^Notifications are blocked/).scrollIntoViewIfNeeded();
   await captureState('settings-main');
 
   await getButton(page, /^Currency/).click();
@@ -104,6 +104,8 @@ test('restore names each problem, and asks before it replaces a ledger', async (
   captureState,
 }) => {
   await page.goto(`${SETTINGS_URL}&sample=starter`);
+  await getButton(page, /^Allow notifications/).scrollIntoViewIfNeeded();
+  await captureState('settings-main-permission');
   await getButton(page, /^Back up/).click();
   const backupFile = await downloadFile(page, 'Save backup file');
   await getButton(page, 'Yes, I saved it').click();

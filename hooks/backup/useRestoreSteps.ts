@@ -1,6 +1,4 @@
-import { useNavigation } from 'expo-router';
-import { useEffect, useState } from 'react';
-import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
+import { useState } from 'react';
 import { useCancellableService } from '@/hooks/import/useCancellableService';
 import { clearLedgerUiState } from '@/hooks/settings/clearLedgerUiState';
 import { playHaptic } from '@/hooks/ui/haptics';
@@ -8,10 +6,9 @@ import { showToast } from '@/hooks/ui/toastStore';
 import { formatCount } from '@/lib/domain/formatCount';
 import { decryptBackup, openBackup } from '@/lib/services/backup/openBackup';
 import { restoreBackup } from '@/lib/services/backup/restoreBackup';
+import { useResetToAccounts } from './useResetToAccounts';
 
 const READ_ERROR_MESSAGE = 'That file couldn’t be read, so nothing changed. Try again.';
-
-type RootNavigation = { reset: (state: { routes: { name: string }[] }) => void };
 
 export function useOpenBackup() {
   return useCancellableService(
@@ -26,19 +23,12 @@ export function useDecryptBackup() {
 
 /** Opens Accounts after the restore. */
 export function useRestoreBackup() {
-  const navigation = useNavigation<RootNavigation>();
-  const { onboarded } = useAppEnvironment().settings;
   const [isRestored, setIsRestored] = useState(false);
   const { start, cancel, isRunning, progress } = useCancellableService(
     restoreBackup,
     'The backup wasn’t restored, so nothing changed. Try again.',
   );
-
-  // The tabs exist only once `onboarded` has refetched. A reset also discards their filters, which
-  // hold ids of the replaced ledger.
-  useEffect(() => {
-    if (isRestored && onboarded) navigation.reset({ routes: [{ name: '(tabs)' }] });
-  }, [isRestored, onboarded, navigation]);
+  useResetToAccounts(isRestored);
 
   function startRestore(contents: Uint8Array) {
     clearLedgerUiState();

@@ -5,9 +5,16 @@ import { clearLedgerUiState } from './clearLedgerUiState';
 
 /** Onboarding opens by itself once the settings refetch. */
 export function useEraseAllData() {
-  return useServiceMutation(async (dependencies) => {
+  const erasure = useServiceMutation(
+    eraseAllData,
+    'Erasing didn’t finish. Try again, or delete the app.',
+  );
+
+  function startErasure(onErased: () => void) {
     clearLedgerUiState();
-    await eraseAllData(dependencies);
     playHaptic('delete');
-  }, 'Erasing didn’t finish. Try again, or delete the app.');
+    erasure.mutate(undefined, { onSuccess: onErased });
+  }
+
+  return { startErasure, isErasing: erasure.isPending };
 }

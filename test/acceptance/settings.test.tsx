@@ -4,7 +4,7 @@ import { formatRecoveryCode } from '@/lib/domain/backup/recoveryCode';
 import { buildBackupFile } from '@/test/backupFiles';
 import { readAllTables, seedFullLedger, VERSION_1_LINES } from '@/test/database/fullLedger';
 import { readBalance } from '@/test/database/ledgerState';
-import { seedAccount } from '@/test/database/seeds';
+import { seedAccount, seedTransaction } from '@/test/database/seeds';
 import { emitAppStates, installFakeAppState } from '@/test/doubles/fakeAppState';
 import { enterText, pressButton, pressControl, renderApp } from '@/test/renderApp';
 import { createBackupFile } from '@/test/restoreFile';
@@ -95,6 +95,17 @@ it.each([
   await performAction();
 
   expect(screen.queryByText('Undo')).toBeNull();
+});
+
+it('offers an export when the ledger is too large to back up', async () => {
+  const dependencies = await createTestLedger();
+  const accountId = await seedAccount(dependencies);
+  await seedTransaction(dependencies, { accountId, memo: 'x'.repeat(9_000_000) });
+  renderApp(dependencies, '/backup');
+
+  await pressButton('Save backup file');
+
+  expect(await screen.findByRole('button', { name: 'Export all data' })).toBeOnTheScreen();
 });
 
 it('shows the effect of rounding before it changes the currency', async () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { divideRounded, sumAmounts } from '../money/money';
 import { divideSplitParts } from './currencyChange';
 
