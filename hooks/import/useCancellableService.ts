@@ -23,7 +23,11 @@ export function useCancellableService<Input, Result>(
         if (performance.now() - firstReportTime >= PROGRESS_DELAY_MS) setProgress(ratio);
       }
       try {
-        return await service(dependencies, input, { signal, onProgress: reportProgress });
+        return await service(dependencies, input, {
+          signal,
+          onProgress: reportProgress,
+          onBeforeShare: () => setProgress(undefined),
+        });
       } catch (error) {
         if (signal.aborted) return undefined;
         throw error;

@@ -9,6 +9,8 @@ export type TaskControl = {
   signal?: AbortSignal;
   /** Receives a ratio from 0 to 1, only during work that outlasts one time slice. */
   onProgress?: (ratio: number) => void;
+  /** Called before the share sheet opens, which a progress dialog would cover on iOS. */
+  onBeforeShare?: () => void;
 };
 
 /** `endProgress` is the overall ratio once the work is done. By default the ratio stays as it is. */
