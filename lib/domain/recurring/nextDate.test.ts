@@ -27,6 +27,12 @@ it('does not repeat this month’s payment when its day moves later', () => {
   expect(findNextDate(schedule, history, '2027-05-03')).toBe('2027-06-05');
 });
 
+it('keeps the first payment when a monthly rule becomes yearly from next month', () => {
+  const schedule = { frequency: 'yearly', startDate: '2027-06-01' } as const;
+
+  expect(findNextDate(schedule, history, '2027-05-03')).toBe('2027-06-01');
+});
+
 it('creates nothing in the past when the start date moves earlier', () => {
   const schedule = { ...storedRule, startDate: '2026-01-01' };
 

@@ -37,8 +37,13 @@ export function findNextDate(
 
   let nextDate = findOccurrenceOnOrAfter(schedule, today);
   if (lastRecordedDate !== null) {
-    // An occurrence within half a period of a transaction is the same payment on another day.
-    const lastCoveredDate = addDays(lastRecordedDate, Math.floor(MAX_PERIOD_DAYS[frequency] / 2));
+    // An occurrence within half a period of a transaction is the same payment on another day. The
+    // shorter period applies, because last month's payment does not cover a first yearly one.
+    const periodDays = Math.min(
+      MAX_PERIOD_DAYS[frequency],
+      MAX_PERIOD_DAYS[storedRule?.frequency ?? frequency],
+    );
+    const lastCoveredDate = addDays(lastRecordedDate, Math.floor(periodDays / 2));
     if (nextDate <= lastCoveredDate) nextDate = findOccurrenceAfter(schedule, lastCoveredDate);
   }
   while (storedRule && wasCreatedOrSkipped(storedRule, nextDate)) {

@@ -1,4 +1,5 @@
 import { clearOpeningBalanceFlagsAfter } from '@/lib/db/repositories/accounts/accountWrites';
+import { clearPreviousOpeningBalances } from '@/lib/db/repositories/import/importBatches';
 import { insertAccount, selectAccount, updateAccount } from '@/lib/db/repositories/ledger/accounts';
 import type { AccountInput } from '@/lib/domain/accounts/accountInput';
 import { buildAccount } from '@/lib/domain/ledger/account';
@@ -16,7 +17,10 @@ export function saveAccount(
       await insertAccount(connection, account);
       return account.id;
     }
-    await updateAccount(connection, { ...(await selectAccount(connection, accountId)), ...input });
+    const storedAccount = await selectAccount(connection, accountId);
+    await updateAccount(connection, { ...storedAccount, ...input });
+    if (input.openingBalance !== storedAccount.openingBalance)
+      await clearPreviousOpeningBalances(connection, accountId);
     await clearOpeningBalanceFlagsAfter(connection, accountId, input.openingDate);
     return accountId;
   });

@@ -87,6 +87,15 @@ it('lists a deleted row unselected, beside its stored twin', async () => {
   ]);
 });
 
+it('imports the twin of a deleted row that the user has imported again', async () => {
+  await countImported(FARE);
+  await deleteTransactions(ledger, [(await readTransactions(ledger))[0].id]);
+  const review = await reviewCsv(ledger, accountId, buildCsv(FARE));
+  await confirmReview(ledger, setRowAction(review, 2, 'import'));
+
+  expect(await countImported(FARE, FARE)).toBe(1);
+});
+
 it('imports a duplicate that the user selects', async () => {
   await countImported(FARE);
   const review = await reviewCsv(ledger, accountId, buildCsv(FARE));

@@ -1,10 +1,12 @@
 import { selectAccounts } from '@/lib/db/repositories/ledger/accounts';
 import { selectRecurringRules } from '@/lib/db/repositories/ledger/recurringRules';
+import type { AccountInput } from '@/lib/domain/accounts/accountInput';
 import { setNewOpeningBalance, setTransferLinked } from '@/lib/domain/import/reviewEdits';
 import { readBalance, readTransactions } from '@/test/database/ledgerState';
 import { seedAccount, seedRecurringRule, seedTransaction } from '@/test/database/seeds';
 import { buildCsv, confirmReview, importCsv, reviewCsv } from '@/test/importCsv';
 import { createTestLedger, type TestDependencies } from '@/test/testDependencies';
+import { saveAccount } from '../accounts/saveAccount';
 import { createDueTransactions } from '../recurring/createDueTransactions';
 import { listImportHistory, undoImport } from './importHistory';
 
@@ -29,6 +31,11 @@ async function readLedger() {
 
 async function importAndUndo(csv: string) {
   await undoImport(ledger, (await importCsv(ledger, accountId, csv)).batchId);
+}
+
+async function editAccount(changes: Partial<AccountInput>) {
+  const [account] = await ledger.database.runExclusive(selectAccounts);
+  await saveAccount(ledger, { ...account, ...changes, accountId });
 }
 
 it('lets the same file import again in full', async () => {
@@ -122,6 +129,27 @@ it('restores an opening balance that the import replaced', async () => {
   await undoImport(ledger, (await confirmReview(ledger, review)).batchId);
 
   expect(await readBalance(ledger, accountId)).toBe(1000_00);
+});
+
+it('keeps an opening balance that the user entered after the import', async () => {
+  const review = setNewOpeningBalance(await reviewCsv(ledger, accountId, RENT_CSV), 2000_00);
+  const { batchId } = await confirmReview(ledger, review);
+  await editAccount({ openingBalance: 2400_00 });
+
+  await undoImport(ledger, batchId);
+
+  expect(await readBalance(ledger, accountId)).toBe(2400_00);
+});
+
+it('counts a matched row that an earlier opening date no longer includes', async () => {
+  const fields = { accountId, date: '2026-12-20', amount: -40_00 };
+  await seedTransaction(ledger, { ...fields, isIncludedInOpeningBalance: true });
+  const { batchId } = await importCsv(ledger, accountId, buildCsv('2026-12-21,MEGAMART,-40.00'));
+  await editAccount({ openingDate: '2026-12-01' });
+
+  await undoImport(ledger, batchId);
+
+  expect(await readBalance(ledger, accountId)).toBe(960_00);
 });
 
 it('refuses an import that is not the newest of its account', async () => {

@@ -7,6 +7,7 @@ import {
 } from '@/lib/db/repositories/import/transactionChanges';
 import { selectRecurringRules } from '@/lib/db/repositories/ledger/recurringRules';
 import { insertTransactions } from '@/lib/db/repositories/ledger/transactions';
+import { removeDeletedFingerprints } from '@/lib/db/repositories/transactions/deletion';
 import type { SqlConnection } from '@/lib/db/sqlConnection';
 import { addDays } from '@/lib/domain/dates/dates';
 import { findInclusion } from '@/lib/domain/import/openingBalance';
@@ -81,12 +82,14 @@ export async function writeRows(context: WriteContext, rows: readonly ReviewRow[
   const transactions: Transaction[] = [];
   const links: TransferLinkChange[] = [];
   const matches: MatchChange[] = [];
+  const undeletedIds: string[] = [];
 
   for (const row of rows) {
     if (row.action === 'import') {
       const transaction = buildImportedTransaction(context, row);
       const { id, linkedTransactionId: otherSideId } = transaction;
       transactions.push(transaction);
+      if (row.status === 'deleted') undeletedIds.push(id);
       if (otherSideId) links.push({ transactionId: otherSideId, linkedTransactionId: id });
     } else if (row.action === 'match' && row.match) {
       const { date, amount, fingerprint, payeeKey } = row.bankRow;
@@ -105,6 +108,7 @@ export async function writeRows(context: WriteContext, rows: readonly ReviewRow[
   }
 
   await insertTransactions(connection, transactions);
+  if (undeletedIds.length > 0) await removeDeletedFingerprints(connection, undeletedIds);
   if (links.length > 0) await applyTransferLinks(connection, review.batchId, links);
   if (matches.length > 0) await applyMatches(connection, review.batchId, matches);
 }

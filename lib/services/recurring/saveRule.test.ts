@@ -9,6 +9,7 @@ import {
   seedTransfer,
 } from '@/test/database/seeds';
 import { createTestLedger, type TestDependencies } from '@/test/testDependencies';
+import { deleteCategory } from '../categories/deleteCategory';
 import { getRuleEditorData } from './getRuleEditorData';
 import { saveRule } from './saveRule';
 
@@ -113,6 +114,17 @@ describe('an edited rule', () => {
     expect(await readRules(dependencies)).toMatchObject([
       { amount: -1500_00, nextDate: '2027-06-01' },
     ]);
+  });
+
+  it('does not turn a refund whose category was deleted into income', async () => {
+    const template = buildTemplate({ amount: 90_00, startDate: '2027-05-01' });
+    const categoryId = await seedCategory(dependencies);
+    const { ruleId } = await saveRule(dependencies, { template: { ...template, categoryId } });
+    await deleteCategory(dependencies, categoryId);
+
+    await saveRule(dependencies, { ruleId, template: { ...template, amount: 95_00 } });
+
+    expect(await readRules(dependencies)).toMatchObject([{ kind: 'standard' }]);
   });
 
   it('does not create today’s occurrence again under another frequency', async () => {

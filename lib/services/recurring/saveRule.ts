@@ -6,7 +6,7 @@ import {
 } from '@/lib/db/repositories/ledger/recurringRules';
 import { linkTransactionsToRule } from '@/lib/db/repositories/recurring/ruleHistory';
 import type { RecurringRule } from '@/lib/domain/ledger/recurringRule';
-import { getDefaultKind, isUncategorized } from '@/lib/domain/ledger/transaction';
+import { isUncategorized } from '@/lib/domain/ledger/transaction';
 import {
   listOpeningBalanceChoices,
   type OpeningBalanceAnswers,
@@ -17,6 +17,7 @@ import {
   type RuleSource,
   type RuleTemplate,
 } from '@/lib/domain/recurring/ruleDraft';
+import { defaultsToIncome } from '@/lib/domain/transactions/transactionInput';
 import { commitChange } from '../commitChange';
 import type { Dependencies } from '../dependencies';
 import { insertDueOccurrences } from './createDueTransactions';
@@ -45,12 +46,13 @@ export function saveRule(
       affectedAccounts.push(await selectAccount(connection, template.transferAccountId));
     }
     const wasActive = draft.storedRule?.active ?? true;
+    const isDefaultIncome =
+      isUncategorized(template) &&
+      defaultsToIncome(template.amount, account.type, draft.template ?? undefined);
     const rule: RecurringRule = {
       ...template,
       id: draft.storedRule?.id ?? dependencies.crypto.createId(),
-      kind: isUncategorized(template)
-        ? getDefaultKind(template.amount, account.type)
-        : template.kind,
+      kind: isDefaultIncome ? 'income' : template.kind,
       nextDate: findNextDate(template, draft, today),
       active: wasActive && !findArchivedAccount(template, affectedAccounts),
     };

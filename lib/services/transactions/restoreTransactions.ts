@@ -1,5 +1,8 @@
 import { insertSplitParts } from '@/lib/db/repositories/ledger/splitParts';
-import { insertTransactions } from '@/lib/db/repositories/ledger/transactions';
+import {
+  insertTransactions,
+  selectTransactionsByIds,
+} from '@/lib/db/repositories/ledger/transactions';
 import {
   removeDeletedFingerprints,
   selectReferenceableIds,
@@ -14,7 +17,8 @@ function keepExistingId(id: string | null, existingIds: ReadonlySet<string>): st
 
 /**
  * Undoes a deletion. Whatever was deleted since has the effect that it would have had on the rows:
- * they go with their account, and lose their category, rule, import or link.
+ * they go with their account, and lose their category, rule, import or link. A repeated call, as
+ * after a double tap, does nothing.
  */
 export function restoreTransactions(
   dependencies: Dependencies,
@@ -24,6 +28,7 @@ export function restoreTransactions(
     const existingIds = await selectReferenceableIds(connection);
     const rows = deletedRows.transactions.filter(({ accountId }) => existingIds.has(accountId));
     const restoredIds = new Set(rows.map(({ id }) => id));
+    if ((await selectTransactionsByIds(connection, [...restoredIds])).length > 0) return;
 
     await insertTransactions(
       connection,

@@ -42,12 +42,14 @@ export async function applyMatches(
   );
 }
 
+/** The opening date can have moved since the import, and never includes a later row. */
 export function revertMatches(connection: SqlConnection, batchId: string): Promise<void> {
   return connection.runAsync(
     `UPDATE transactions
      SET date = previous.date,
          amount = CASE WHEN ${IS_AMOUNT_FIXED} THEN transactions.amount ELSE previous.amount END,
-         is_included_in_opening_balance = previous.is_included_in_opening_balance,
+         is_included_in_opening_balance = previous.is_included_in_opening_balance
+           AND previous.date <= (SELECT opening_date FROM accounts WHERE accounts.id = account_id),
          fingerprint = NULL, bank_payee_key = NULL, bank_date = NULL
      FROM import_transaction_changes AS previous
      WHERE previous.import_batch_id = $batchId AND change_type = 'match'
