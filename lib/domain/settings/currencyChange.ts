@@ -8,7 +8,7 @@ export type RoundingCounts = {
 };
 
 /** `balance` is in the current currency's minor units, and `newBalance` in the new one's. */
-export type BalanceChange = {
+type BalanceChange = {
   id: string;
   name: string;
   balance: MinorUnits;

@@ -43,6 +43,7 @@ export async function shareBackup(
       compressLedger(connection, today, control),
     );
     const payload = key ? await crypto.encryptBytes(contents, key) : contents;
+    control.onBeforeShare?.();
     await files.shareFile({
       fileName: `tallyfern-backup-${today}.tallyfern`,
       mimeType: 'application/octet-stream',

@@ -81,5 +81,6 @@ export async function exportAllData(
     buildArchive(connection, getLocale().decimalSeparator, control),
   );
   const fileName = `tallyfern-data-${clock.getToday()}.zip`;
+  control.onBeforeShare?.();
   await files.shareFile({ fileName, mimeType: 'application/zip', bytes });
 }

@@ -57,5 +57,6 @@ export async function exportTransactions(
     buildCsv(connection, getLocale().decimalSeparator, control),
   );
   const fileName = `tallyfern-transactions-${clock.getToday()}.csv`;
+  control.onBeforeShare?.();
   await files.shareFile({ fileName, mimeType: 'text/csv', bytes });
 }
