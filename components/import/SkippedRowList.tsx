@@ -14,6 +14,7 @@ const MAX_QUOTED_LENGTH = 40;
 const MAX_SHORT_SHEET_ROW_COUNT = 6;
 
 const REASON_ICONS: Record<SkipReason, IconName> = {
+  unclosedQuote: 'text-outline',
   invalidDate: 'calendar-outline',
   invalidAmount: 'calculator-outline',
   unknownDirection: 'swap-vertical-outline',
@@ -27,6 +28,8 @@ function describeReason({ reason, fieldValue }: SkippedRow): string {
   const ellipsis = fieldValue.length > MAX_QUOTED_LENGTH ? '…' : '';
   const quotedValue = `“${fieldValue.slice(0, MAX_QUOTED_LENGTH)}${ellipsis}”`;
   switch (reason) {
+    case 'unclosedQuote':
+      return 'It opens a quotation mark and never closes it.';
     case 'invalidDate':
       return fieldValue ? `${quotedValue} isn’t a date.` : 'It has no date.';
     case 'invalidAmount':

@@ -11,6 +11,8 @@ export type CsvRecord = {
   /** The physical line on which the record starts, counted from 1. */
   lineNumber: number;
   fields: string[];
+  /** The field boundaries of such a record are a guess. */
+  hasUnclosedQuote?: boolean;
 };
 
 export type CsvFile = {

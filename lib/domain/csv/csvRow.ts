@@ -13,6 +13,7 @@ export type CsvRow = {
 };
 
 export type SkipReason =
+  | 'unclosedQuote'
   | 'invalidDate'
   | 'invalidAmount'
   | 'unknownDirection'

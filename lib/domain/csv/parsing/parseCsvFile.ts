@@ -56,7 +56,8 @@ function* collectRecords(
   let columnCount = layout.columnKinds.length;
   let chunkFieldCount = 0;
 
-  for (const { lineNumber, fields: rawFields } of scanRecords(lines, layout.delimiter)) {
+  for (const record of scanRecords(lines, layout.delimiter)) {
+    const { lineNumber, fields: rawFields, hasUnclosedQuote } = record;
     chunkFieldCount += rawFields.length;
     if (chunkFieldCount >= CHUNK_FIELD_COUNT) {
       chunkFieldCount = 0;
@@ -68,7 +69,7 @@ function* collectRecords(
     const filledLength = fields.findLastIndex(Boolean) + 1;
     if (filledLength === 0) continue;
     columnCount = Math.max(columnCount, filledLength);
-    records.push({ lineNumber, fields });
+    records.push({ lineNumber, fields, hasUnclosedQuote });
   }
   return { records, columnCount };
 }

@@ -1,4 +1,5 @@
 import type { CsvRecord } from '../csvFile';
+import { getFieldKind, hasDateAndNumber } from '../values/fieldKind';
 
 const QUOTE = '"';
 /** No statement comes near these limits. They bound the work on a file of another kind. */
@@ -10,7 +11,7 @@ const MAX_STRAY_QUOTE_COUNT = 12;
 type Position = { lineIndex: number; offset: number };
 
 /** `end` is at the delimiter or the line end that follows the field. */
-type ScannedField = { value: string; end: Position };
+type ScannedField = { value: string; end: Position; isUnclosed?: boolean };
 
 export function splitLines(text: string): string[] {
   return text.replaceAll('\0', '').split(/\r\n?|\n/);
@@ -25,13 +26,18 @@ export function* scanRecords(
     const lineNumber = lineIndex + 1;
     const line = lines[lineIndex];
     if (line.length <= MAX_LINE_LENGTH && line.includes(QUOTE)) {
-      const { fields, lastLineIndex } = scanQuotedRecord(lines, lineIndex, delimiter);
+      const { fields, lastLineIndex, hasUnclosedQuote } = scanQuotedRecord(
+        lines,
+        lineIndex,
+        delimiter,
+      );
       lineIndex = lastLineIndex;
       // A spreadsheet that expects another delimiter saves each line as one quoted field.
       const isQuotedLine = fields.length === 1 && fields[0].includes(delimiter);
       yield {
         lineNumber,
         fields: isQuotedLine ? scanQuotedRecord(fields, 0, delimiter).fields : fields,
+        hasUnclosedQuote,
       };
     } else {
       yield {
@@ -44,13 +50,15 @@ export function* scanRecords(
 
 function scanQuotedRecord(lines: readonly string[], firstLineIndex: number, delimiter: string) {
   const fields: string[] = [];
+  let hasUnclosedQuote = false;
   let start: Position = { lineIndex: firstLineIndex, offset: 0 };
   while (start.offset <= lines[start.lineIndex].length && fields.length < MAX_FIELD_COUNT) {
-    const { value, end } = scanField(lines, start, delimiter);
+    const { value, end, isUnclosed } = scanField(lines, start, delimiter);
     fields.push(value);
+    if (isUnclosed) hasUnclosedQuote = true;
     start = { lineIndex: end.lineIndex, offset: end.offset + 1 };
   }
-  return { fields, lastLineIndex: start.lineIndex };
+  return { fields, lastLineIndex: start.lineIndex, hasUnclosedQuote };
 }
 
 function scanField(lines: readonly string[], start: Position, delimiter: string): ScannedField {
@@ -61,10 +69,29 @@ function scanField(lines: readonly string[], start: Position, delimiter: string)
   const trimmedValue = value.trimStart();
   // ="0042" is how exporters stop a spreadsheet from reformatting a value.
   const isQuoted = trimmedValue.startsWith(QUOTE) || trimmedValue.startsWith('="');
-  const quotedField = isQuoted
-    ? scanQuotedField(lines, { lineIndex, offset: line.indexOf(QUOTE, offset) + 1 }, delimiter)
-    : undefined;
-  return quotedField ?? { value, end: { lineIndex, offset: endOffset } };
+  const end = { lineIndex, offset: endOffset };
+  if (!isQuoted) return { value, end };
+
+  const textOffset = line.indexOf(QUOTE, offset) + 1;
+  const quotedField = scanQuotedField(lines, { lineIndex, offset: textOffset }, delimiter);
+  // An inch mark in a later row, as in TV 55", looks like the closing quote of a multi-line field.
+  const isMultiLine = quotedField !== undefined && quotedField.end.lineIndex > lineIndex;
+  const consumesRows =
+    isMultiLine && areSeparateRows(line, lines[quotedField.end.lineIndex], delimiter);
+  if (quotedField && !consumesRows) return quotedField;
+  return { value, end, isUnclosed: !line.includes(QUOTE, textOffset) };
+}
+
+/** Returns whether both lines have as many fields, a number, and a date in the same column. */
+function areSeparateRows(firstLine: string, secondLine: string, delimiter: string): boolean {
+  const [firstKinds, secondKinds] = [firstLine, secondLine].map((line) =>
+    line.split(delimiter, MAX_FIELD_COUNT).map((field) => getFieldKind(field.trim())),
+  );
+  return (
+    firstKinds.length === secondKinds.length &&
+    firstKinds.indexOf('date') === secondKinds.indexOf('date') &&
+    [firstKinds, secondKinds].every(hasDateAndNumber)
+  );
 }
 
 /** Returns undefined when the quote never closes, so that it cannot consume the rows after it. */

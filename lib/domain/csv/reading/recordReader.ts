@@ -35,6 +35,7 @@ export function createRecordReader(
       return undefined;
     }
 
+    if (record.hasUnclosedQuote) return skipRecord(record, 'unclosedQuote', null);
     const status = readStatus(getField(record, mapping.statusCol));
     if (status && status !== 'posted') return skipRecord(record, status, mapping.statusCol);
     if (!date) {
