@@ -1,5 +1,8 @@
 const preset = require('jest-expo/jest-preset');
 
+// UTC−8 in July. In UTC, code that confuses local and UTC dates would pass.
+process.env.TZ ??= 'America/Anchorage';
+
 const transformIgnorePatterns = preset.transformIgnorePatterns.map((pattern) =>
   pattern.replace('(?!(', '(?!(@shopify|@exodus/bytes|d3-|internmap|'),
 );

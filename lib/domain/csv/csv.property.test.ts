@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { getFuzzOptions } from '@/test/propertyOptions';
 import { encodeCsvText, readCsvFile, readCsvText } from '@/test/readCsvText';
 
 import { addDays, isValidDate } from '../dates/dates';
@@ -12,7 +13,7 @@ import { scanRecords, splitLines } from './parsing/scanRecords';
 import { parseNumeral, splitAmountText } from './values/amountText';
 import { parseDate } from './values/dateText';
 
-const RUN_OPTIONS = { seed: 20270314, numRuns: 200 };
+const RUN_OPTIONS = getFuzzOptions(200);
 
 const delimiterArbitrary = fc.constantFrom(',', ';', '\t');
 const separatorArbitrary = fc.constantFrom('.' as const, ',' as const);

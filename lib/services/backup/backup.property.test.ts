@@ -11,9 +11,12 @@ import {
   VERSION_1_LINES,
 } from '@/test/database/fullLedger';
 import { seedAccount, seedTransaction, seedTransfer } from '@/test/database/seeds';
+import { getFuzzOptions, SCALED_TEST_TIMEOUT_MS } from '@/test/propertyOptions';
 import { createBackupFile, openFile, restoreFile } from '@/test/restoreFile';
 import { createTestLedger } from '@/test/testDependencies';
 import { commitChange } from '../commitChange';
+
+jest.setTimeout(SCALED_TEST_TIMEOUT_MS);
 
 const FILE = buildBackupFile(VERSION_1_LINES);
 const PAYLOAD = FILE.subarray(HEADER_LENGTH);
@@ -80,5 +83,5 @@ it('neither throws nor changes data for arbitrary or mutated bytes', async () =>
 
     expect(await readAllTables(dependencies)).toEqual(expectedTables);
   });
-  await fc.assert(property, { seed: 7, numRuns: 300 });
+  await fc.assert(property, getFuzzOptions(300));
 });

@@ -1,0 +1,33 @@
+import type { SqlConnection } from '@/lib/db/sqlConnection';
+
+/** The message of SQLITE_FULL. */
+export const FULL_DISK_ERROR = 'database or disk is full';
+
+/**
+ * Calls `onStatement` before each SQL statement, and rejects instead of running the statement when
+ * it throws. Returns the function that removes the interception.
+ */
+export function interceptStatements(connection: SqlConnection, onStatement: (sql: string) => void) {
+  const original = { ...connection };
+  connection.execAsync = async (script) => {
+    for (const sql of script.split(';').filter((text) => text.trim() !== '')) {
+      onStatement(sql);
+      await original.execAsync(sql);
+    }
+  };
+  connection.runAsync = async (sql, parameters) => {
+    onStatement(sql);
+    return original.runAsync(sql, parameters);
+  };
+  connection.getAllAsync = async (sql, parameters) => {
+    onStatement(sql);
+    return original.getAllAsync(sql, parameters);
+  };
+  return () => void Object.assign(connection, original);
+}
+
+/** Makes SQLite report a full disk once the database has grown by `freePageCount` pages. */
+export async function limitFreePages(connection: SqlConnection, freePageCount: number) {
+  const [row] = await connection.getAllAsync<{ page_count: number }>('PRAGMA page_count');
+  await connection.execAsync(`PRAGMA max_page_count = ${row.page_count + freePageCount}`);
+}
