@@ -9,6 +9,7 @@ import { SIZES, SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { updateDraft, useBudgetStore } from '@/hooks/budget/budgetStore';
 import type { AssignmentEditor } from '@/hooks/budget/useAssignmentEditor';
+import { useHasLargeText } from '@/hooks/ui/useHasLargeText';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { parseDraftAmount } from '@/lib/domain/budget/assignmentDraft';
 import type { CategoryBudget } from '@/lib/domain/budget/budgetMonth';
@@ -21,6 +22,7 @@ type Props = { category: CategoryBudget; toAssign: MinorUnits; editor: Assignmen
 /** The keypad, under what would be left to assign if the typed amount were saved. */
 export function AssignmentKeypad({ category, toAssign, editor }: Props) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { amountNotation } = useFormatters();
   const draft = useBudgetStore((state) => state.draft);
   if (!draft) return null;
@@ -32,7 +34,7 @@ export function AssignmentKeypad({ category, toAssign, editor }: Props) {
   const nextToAssign = toAssign + assigned - typedAmount;
   return (
     <View style={styles.panel}>
-      <View style={styles.toolbar}>
+      <View style={[styles.toolbar, hasLargeText && styles.wrapping]}>
         <View accessible style={styles.preview}>
           <FieldError message={error} />
           {error === undefined && (
@@ -75,5 +77,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
   },
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: 2 },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
   preview: { flex: 1, minWidth: '30%' },
 }));

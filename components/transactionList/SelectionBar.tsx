@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text/Text';
 import { SIZES, SPACING } from '@/constants/layout';
 import type { TransactionSelection } from '@/hooks/transactionList/useTransactionSelection';
 import { useDeleteTransactions } from '@/hooks/transactions/useDeleteTransactions';
+import { useHasLargeText } from '@/hooks/ui/useHasLargeText';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { formatCount } from '@/lib/domain/formatCount';
 import { CategorizeSheet } from './CategorizeSheet';
@@ -15,6 +16,7 @@ type Props = { selection: TransactionSelection };
 
 export function SelectionBar({ selection: { selectedIds, clearSelection } }: Props) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const deleteTransactions = useDeleteTransactions();
   const [isCategorizing, setIsCategorizing] = useState(false);
 
@@ -24,7 +26,7 @@ export function SelectionBar({ selection: { selectedIds, clearSelection } }: Pro
   }
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, hasLargeText && styles.wrapping]}>
       <View style={styles.status}>
         <IconButton
           icon="close"
@@ -65,6 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: SIZES.border,
     borderColor: colors.border,
   },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
   status: { flex: 1, minWidth: '35%', flexDirection: 'row', alignItems: 'center' },
   count: { flex: 1 },
 }));

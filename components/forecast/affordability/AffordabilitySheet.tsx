@@ -9,6 +9,7 @@ import { Notice } from '@/components/ui/layout/Notice';
 import { ModalSheet } from '@/components/ui/overlays/Sheet';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/app/useFormatters';
+import { useHasLargeText } from '@/hooks/ui/useHasLargeText';
 import { assessAffordability, simulatePurchase } from '@/lib/domain/forecast/affordability';
 import { findAccountForecast, scopeForecast, type Forecast } from '@/lib/domain/forecast/forecast';
 import { FORECAST_MONTH_COUNT, getForecastRange } from '@/lib/domain/forecast/projection';
@@ -25,6 +26,7 @@ const SHORT_RANGE_MONTH_COUNT = 3;
 export function AffordabilitySheet({ forecast, initialAccountId, onClose }: Props) {
   const { today, accounts } = forecast;
   const { amountNotation } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const [accountId, setAccountId] = useState(initialAccountId);
   const schema = createPurchaseSchema(amountNotation, today);
   const { control } = useForm({
@@ -57,7 +59,7 @@ export function AffordabilitySheet({ forecast, initialAccountId, onClose }: Prop
             autoFocus
           />
         </View>
-        <View style={styles.dateField}>
+        <View style={[styles.dateField, hasLargeText && styles.ownLine]}>
           <DateField
             label="Date"
             value={dateController.field.value}
@@ -67,7 +69,7 @@ export function AffordabilitySheet({ forecast, initialAccountId, onClose }: Prop
         </View>
       </View>
       <AccountChips accounts={accounts} selectedId={baseline.account.id} onSelect={setAccountId} />
-      <View aria-live="polite">
+      <View aria-live="polite" collapsable={false}>
         {affordability ? (
           <AffordabilityAnswer affordability={affordability} account={baseline.account} />
         ) : (
@@ -92,7 +94,9 @@ export function AffordabilitySheet({ forecast, initialAccountId, onClose }: Prop
 }
 
 const styles = StyleSheet.create({
-  fieldRow: { flexDirection: 'row', gap: SPACING.sm },
+  fieldRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   amountField: { flex: 1 },
-  dateField: { flex: 1, minWidth: 156 },
+  // Not flex, because Yoga adds a flex share to minWidth.
+  dateField: { width: '49%', minWidth: 156 },
+  ownLine: { width: '100%' },
 });

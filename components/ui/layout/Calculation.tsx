@@ -36,9 +36,10 @@ export function Calculation({ terms, total }: Props) {
 const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.md,
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
   },
-  label: { flexShrink: 1 },
+  label: { flexGrow: 1, flexBasis: 140 },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 import type { ColorName } from '@/constants/colors';
 import { SIZES, SPACING } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/ui/useHasLargeText';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { Icon, type IconName } from '../text/Icon';
 import { Text } from '../text/Text';
@@ -34,11 +35,12 @@ export function Row({
   ...pressableProps
 }: RowProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
       {icon ? <IconTile icon={icon} /> : leading}
       <View style={styles.columns}>
-        <View style={styles.textColumn}>
+        <View style={[styles.textColumn, hasLargeText && styles.wideTextColumn]}>
           <Text variant="row" color={titleColor} numberOfLines={2}>
             {title}
           </Text>
@@ -95,6 +97,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   // No flexShrink: Yoga gives a sole child that grows and shrinks a basis of 0, so nothing wraps.
   textColumn: { flexGrow: 1, flexBasis: 88, gap: 2 },
+  wideTextColumn: { flexBasis: 160 },
   footer: { width: '100%', paddingTop: SPACING.xs },
   trailingColumn: { maxWidth: '100%', alignItems: 'flex-end', gap: 2 },
 }));

@@ -5,6 +5,7 @@ import type { ColorName } from '@/constants/colors';
 import { SIZES, SPACING } from '@/constants/layout';
 import { DURATIONS_MS } from '@/constants/motion';
 import { useFormatters } from '@/hooks/app/useFormatters';
+import { useHasLargeText } from '@/hooks/ui/useHasLargeText';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import type { MinorUnits } from '@/lib/domain/money/money';
 import { ScalePressable } from '../controls/ScalePressable';
@@ -54,10 +55,16 @@ function Figure({ accessibilityLabel, onPress, children }: FigureProps) {
 
 function StatisticsRow({ statistics }: { statistics: readonly Statistic[] }) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.statistics}>
+    <View style={[styles.statistics, hasLargeText && styles.wrapping]}>
       {statistics.map(({ label, value, color, onPress }, index) => (
-        <View key={label} style={[styles.statistic, index > 0 && styles.dividedStatistic]}>
+        <View
+          key={label}
+          style={
+            hasLargeText ? styles.ownLine : [styles.statistic, index > 0 && styles.dividedStatistic]
+          }
+        >
           <Figure accessibilityLabel={`${label}, ${value}`} onPress={onPress}>
             <Text variant="caption" color="textMuted">
               {label}
@@ -85,11 +92,12 @@ export function SummaryCard({
   statistics,
 }: Props) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { formatMoney } = useFormatters();
   return (
     <Animated.View entering={FadeIn.duration(DURATIONS_MS.card)}>
       <Card>
-        <View style={styles.header}>
+        <View style={[styles.header, hasLargeText && styles.wrapping]}>
           <Figure accessibilityLabel={`${label}, ${formatMoney(amount)}`} onPress={onPressAmount}>
             <View style={styles.labelLine}>
               <View style={styles.label}>
@@ -106,7 +114,9 @@ export function SummaryCard({
               <MoneyText amount={amount} variant="summaryAmount" color={amountColor} />
             </ShrinkToFit>
           </Figure>
-          {action ? <View style={styles.action}>{action}</View> : null}
+          {action ? (
+            <View style={hasLargeText ? styles.ownLine : styles.action}>{action}</View>
+          ) : null}
         </View>
         {children}
         {statistics && <Separator />}
@@ -129,6 +139,8 @@ const useStyles = createThemedStyles((colors) => ({
   label: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   labelText: { flexShrink: 1 },
   action: { maxWidth: '50%' },
+  wrapping: { flexWrap: 'wrap' },
+  ownLine: { width: '100%', flexDirection: 'row' },
   statistics: { flexDirection: 'row', gap: SPACING.sm },
   statistic: { flex: 1, flexDirection: 'row' },
   dividedStatistic: {
