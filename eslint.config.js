@@ -27,8 +27,14 @@ const layerZones = Object.entries(ALLOWED_IMPORTS).map(([target, allowedDirector
 
 const PRODUCTION_SYNTAX_RESTRICTIONS = [
   {
-    selector: 'MemberExpression[property.name=/^(toSorted|groupBy|formatToParts|formatRange)$/]',
+    selector:
+      'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|throwIfAborted|formatToParts|formatRange)$/]',
     message: 'This API passes on Node and is missing on Hermes.',
+  },
+  {
+    selector:
+      'MemberExpression[property.name!="next"] > CallExpression.object[callee.object.name!="Object"][callee.property.name=/^(keys|values|entries|matchAll)$/]',
+    message: 'Hermes has no iterator helpers. Spread the iterator into an array first.',
   },
   {
     selector:
@@ -50,6 +56,12 @@ const PRODUCTION_SYNTAX_RESTRICTIONS = [
   {
     selector: 'MemberExpression[property.name=/^with(Exclusive)?Transaction(Async|Sync)$/]',
     message: 'The expo-sqlite transaction helpers are not isolated. Use Database.runTransaction.',
+  },
+  {
+    selector:
+      'ObjectExpression:has(> [key.name="flexGrow"][value.value>0]):has(> [key.name="flexShrink"][value.value>0])',
+    message:
+      'Yoga gives a sole child that grows and shrinks a basis of 0, so its row never wraps. Use one of the two, or flex.',
   },
   {
     selector: 'Identifier[name="__DEV__"], BinaryExpression > Literal[value="web"]',
@@ -77,6 +89,16 @@ module.exports = defineConfig([
       'max-lines': ['error', 300],
       'no-nested-ternary': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  {
+    files: ['{app,components}/**/*.tsx'],
+    ignores: ['components/ui/overlays/WindowOverlay.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'react-native', importNames: ['Modal'], message: 'Use WindowOverlay.' },
+      ],
     },
   },
   {

@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
   },
   payment: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   fill: { flex: 1 },
-  payee: { flexGrow: 1, flexShrink: 1, flexBasis: 112, gap: 2 },
+  payee: { flexGrow: 1, flexBasis: 112, gap: 2 },
 });

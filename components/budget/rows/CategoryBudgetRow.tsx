@@ -100,7 +100,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   headerColumn: { flex: 1, gap: SPACING.sm, paddingTop: 2, paddingBottom: 6 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: 2 },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flexShrink: 1, marginRight: 'auto' },
   details: { pointerEvents: 'box-none' },
   indentedDetails: { marginLeft: SIZES.iconTile + SPACING.md },
   figureLine: {

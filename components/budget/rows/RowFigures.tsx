@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: SPACING.xs,
   },
-  activity: { flexGrow: 1, flexShrink: 1, pointerEvents: 'none' },
+  activity: { flexShrink: 1, marginLeft: 'auto', pointerEvents: 'none' },
   amount: { fontVariant: ['tabular-nums'] },
 });

@@ -102,5 +102,5 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
   },
   fields: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  nameField: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  nameField: { flexGrow: 1, flexBasis: 110 },
 }));
