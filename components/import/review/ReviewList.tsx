@@ -77,6 +77,7 @@ export function ReviewList({ rows, categories, header, onEdit }: Props) {
         renderItem={renderItem}
         keyExtractor={(item) => (isReviewRow(item) ? String(item.bankRow.lineNumber) : item.name)}
         getItemType={(item) => (isReviewRow(item) ? 'row' : 'heading')}
+        keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={header}
