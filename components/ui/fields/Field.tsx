@@ -1,5 +1,5 @@
-import type { ReactNode, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode, type Ref } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { Text } from '../text/Text';
@@ -7,9 +7,13 @@ import { Text } from '../text/Text';
 export type FieldProps = { label: string; hint?: string; error?: string };
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useEffect(() => {
+    if (message !== undefined) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (message === undefined) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="label" color="negative">
+    <Text role="alert" variant="label" color="negative">
       {message}
     </Text>
   );
