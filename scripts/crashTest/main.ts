@@ -65,14 +65,15 @@ function importIntoCopy(accountId: string, killPoint?: KillPoint) {
 
 /** Returns the phase in which the process died. Retries sooner when it finished first. */
 async function killImport(accountId: string, killPoint: KillPoint): Promise<Phase> {
-  const { phases, wasKilled } = await importIntoCopy(accountId, killPoint);
-  if (wasKilled) return phases[phases.length - 1].phase;
+  const phases = await importIntoCopy(accountId, killPoint);
+  const { phase } = phases[phases.length - 1];
+  if (phase !== 'closed') return phase;
   return killImport(accountId, { ...killPoint, delayMs: killPoint.delayMs * 0.7 });
 }
 
 /** Spreads each phase's kills evenly over the time that it took in a complete import. */
 async function measureKillPoints(accountId: string): Promise<KillPoint[]> {
-  const { phases } = await importIntoCopy(accountId);
+  const phases = await importIntoCopy(accountId);
   return phases.slice(0, -1).flatMap(({ phase, startTime }, phaseIndex) => {
     const length = KILL_COUNTS[phase] ?? 0;
     const durationMs = phases[phaseIndex + 1].startTime - startTime;

@@ -20,7 +20,7 @@ export async function runImport(processArguments: string[], killPoint?: KillPoin
   });
 
   const [exitCode, signal] = await once(child, 'close');
-  const wasKilled = signal === 'SIGKILL';
-  if (!wasKilled && exitCode !== 0) throw new Error(`exitCode must be 0, received ${exitCode}`);
-  return { phases, wasKilled };
+  if (signal !== 'SIGKILL' && exitCode !== 0)
+    throw new Error(`exitCode must be 0, received ${exitCode}`);
+  return phases;
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getLastDay, shiftDate } from './calendar';
 import type { Random, Session } from './session';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { completeOnboarding } from '@/lib/services/onboarding/completeOnboarding';
 import { createTestDependencies } from '../testDependencies';
 import { ACCOUNT_ACTIONS } from './actions/accountActions';
@@ -39,22 +39,18 @@ const INITIAL_ACTION_NAMES = ['addAccount', 'addAccount', 'addCategory', 'addCat
 /** `seed` determines every value that the action picks, so that removing a step keeps the others. */
 type Step = { name: string; seed: number };
 
+const weightedNames = Object.keys(ACTIONS).map((name) => ({
+  arbitrary: fc.constant(name),
+  weight: ACTION_WEIGHTS[name] ?? 1,
+}));
+
+/** A smaller seed is no simpler, so a counterexample shrinks only by losing steps. */
 export const stepArbitrary: fc.Arbitrary<Step> = fc.noShrink(
-  fc.noBias(
-    fc.record({
-      name: fc.oneof(
-        ...Object.keys(ACTIONS).map((name) => ({
-          arbitrary: fc.constant(name),
-          weight: ACTION_WEIGHTS[name] ?? 1,
-        })),
-      ),
-      seed: fc.nat(),
-    }),
-  ),
+  fc.record({ name: fc.oneof(...weightedNames), seed: fc.nat() }),
 );
 
 async function createSession(): Promise<Session> {
-  // The clock reaches a year end and a leap day.
+  // The picked dates reach a year end and a leap day.
   const dependencies = createTestDependencies({ today: '2028-01-10' });
   await completeOnboarding(dependencies, {
     currency: 'USD',

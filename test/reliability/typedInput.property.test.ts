@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addDays, isValidDate, MAX_DATE, MIN_DATE, toDayNumber } from '@/lib/domain/dates/dates';
 import { MAX_AMOUNT } from '@/lib/domain/money/money';
 import { parseTypedAmount, toTypedAmount } from '@/lib/domain/money/typedAmount';
