@@ -18,8 +18,10 @@ export async function insertRows<Entity>(
 ): Promise<void> {
   const columnNames = Object.keys(columnReaders);
   const readers = Object.values(columnReaders);
-  const sql = `INSERT INTO ${tableName} (${columnNames.join(', ')})
-    SELECT ${columnNames.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each($rows)`;
+  // The materialized jsonb() parses each row once. Otherwise every `->>` starts from its text.
+  const sql = `WITH records (fields) AS MATERIALIZED (SELECT jsonb(value) FROM json_each($rows))
+    INSERT INTO ${tableName} (${columnNames.join(', ')})
+    SELECT ${columnNames.map((_, index) => `fields ->> ${index}`).join(', ')} FROM records`;
   for (const chunk of splitIntoChunks(records, ROWS_PER_STATEMENT)) {
     const rows = chunk.map((record) => readers.map((readColumn) => readColumn(record)));
     await connection.runAsync(sql, { rows: JSON.stringify(rows) });
