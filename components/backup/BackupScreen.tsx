@@ -93,7 +93,7 @@ export function BackupScreen() {
       {flow.progress !== undefined && (
         <ProgressDialog
           title="Preparing your backup"
-          ratio={flow.progress}
+          progress={flow.progress}
           onCancel={flow.cancelSharing}
         />
       )}

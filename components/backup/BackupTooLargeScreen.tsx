@@ -21,7 +21,7 @@ export function BackupTooLargeScreen() {
         </EmptyState>
       </ContentScrollView>
       {progress !== undefined && (
-        <ProgressDialog title="Preparing your file" ratio={progress} onCancel={cancelExport} />
+        <ProgressDialog title="Preparing your file" progress={progress} onCancel={cancelExport} />
       )}
     </StackScreen>
   );

@@ -69,7 +69,7 @@ export function RestoreCodeStep({ fileName, payload, onOpened, onBack }: Props) 
       {decryption.progress !== undefined && (
         <ProgressDialog
           title="Checking your backup"
-          ratio={decryption.progress}
+          progress={decryption.progress}
           onCancel={decryption.cancel}
         />
       )}

@@ -109,7 +109,7 @@ export function RestoreFileStep({ problem, onOpened }: Props) {
       {opening.progress !== undefined && (
         <ProgressDialog
           title="Checking your backup"
-          ratio={opening.progress}
+          progress={opening.progress}
           onCancel={opening.cancel}
         />
       )}

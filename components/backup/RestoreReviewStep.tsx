@@ -61,7 +61,11 @@ export function RestoreReviewStep({ contents, summary, onBack }: Props) {
         />
       )}
       {progress !== undefined && (
-        <ProgressDialog title="Restoring your budget" ratio={progress} onCancel={cancelRestore} />
+        <ProgressDialog
+          title="Restoring your budget"
+          progress={progress}
+          onCancel={cancelRestore}
+        />
       )}
     </StackScreen>
   );

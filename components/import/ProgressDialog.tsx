@@ -1,14 +1,16 @@
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Button } from '@/components/ui/controls/Button';
 import { ProgressBar } from '@/components/ui/layout/ProgressBar';
 import { Dialog } from '@/components/ui/overlays/Dialog';
 import { Text } from '@/components/ui/text/Text';
 import { SPACING } from '@/constants/layout';
+import type { TaskProgress } from '@/hooks/import/useCancellableService';
 
-type Props = { title: string; ratio: number; onCancel: () => void };
+type Props = { title: string; progress: TaskProgress; onCancel: () => void };
 
-export function ProgressDialog({ title, ratio, onCancel }: Props) {
-  const percent = Math.round(ratio * 100);
+export function ProgressDialog({ title, progress, onCancel }: Props) {
+  const percent = useStore(progress, ({ ratio }) => Math.round(ratio * 100));
   return (
     <Dialog label={title} onClose={onCancel}>
       <View
@@ -28,7 +30,7 @@ export function ProgressDialog({ title, ratio, onCancel }: Props) {
             {percent}%
           </Text>
         </View>
-        <ProgressBar ratio={ratio} tone="positive" isLarge />
+        <ProgressBar ratio={percent / 100} tone="positive" isLarge />
         <Text variant="label" color="textMuted">
           If you cancel, nothing changes.
         </Text>

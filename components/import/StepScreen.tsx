@@ -67,7 +67,7 @@ export function StepScreen({ flow, title, buttonLabel, onPressButton, children }
       {runningTask?.progress !== undefined && (
         <ProgressDialog
           title={isSaving ? 'Importing' : 'Reading your file'}
-          ratio={runningTask.progress}
+          progress={runningTask.progress}
           onCancel={runningTask.cancel}
         />
       )}

@@ -47,7 +47,7 @@ export function DataSection() {
         />
       </RowGroup>
       {progress !== undefined && (
-        <ProgressDialog title="Preparing your file" ratio={progress} onCancel={cancelExport} />
+        <ProgressDialog title="Preparing your file" progress={progress} onCancel={cancelExport} />
       )}
     </Section>
   );

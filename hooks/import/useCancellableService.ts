@@ -1,7 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
+import { createStore, type StoreApi } from 'zustand';
 import { useServiceMutation } from '@/hooks/app/useServiceMutation';
 import type { Dependencies } from '@/lib/services/dependencies';
 import type { TaskControl } from '@/lib/services/import/scheduler';
+
+/** A ratio from 0 to 1. It is in a store so that a report renders the dialog, and not the screen. */
+export type TaskProgress = StoreApi<{ ratio: number }>;
 
 /** Most files finish sooner, so their progress does not flash. */
 const PROGRESS_DELAY_MS = 250;
@@ -11,16 +15,18 @@ export function useCancellableService<Input, Result>(
   service: (dependencies: Dependencies, input: Input, control: TaskControl) => Promise<Result>,
   errorMessage?: string,
 ) {
-  const [progress, setProgress] = useState<number>();
+  const [progress, setProgress] = useState<TaskProgress>();
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   const mutation = useServiceMutation(
     async (dependencies, { input, signal }: { input: Input; signal: AbortSignal }) => {
+      const progressStore = createStore(() => ({ ratio: 0 }));
       let firstReportTime: number | undefined;
       function reportProgress(ratio: number) {
+        progressStore.setState({ ratio });
         firstReportTime ??= performance.now();
-        if (performance.now() - firstReportTime >= PROGRESS_DELAY_MS) setProgress(ratio);
+        if (performance.now() - firstReportTime >= PROGRESS_DELAY_MS) setProgress(progressStore);
       }
       try {
         return await service(dependencies, input, {
@@ -55,7 +61,7 @@ export function useCancellableService<Input, Result>(
     start,
     cancel: () => controllerRef.current?.abort(),
     isRunning: mutation.isPending,
-    /** From 0 to 1. Undefined unless the call is taking long enough to show it. */
+    /** Undefined unless the call is taking long enough to show it. */
     progress,
   };
 }

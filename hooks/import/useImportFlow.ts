@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { requestPremium } from '@/hooks/premium/requestPremium';
 import { playHaptic } from '@/hooks/ui/haptics';
 import { showToast } from '@/hooks/ui/toastStore';
@@ -75,12 +75,12 @@ export function useImportFlow({ accountId, uri }: ImportRequest) {
     });
   }
 
-  function editReview(applyEdit: (review: ImportReview) => ImportReview) {
+  const editReview = useCallback((applyEdit: (review: ImportReview) => ImportReview) => {
     setHasEdits(true);
     setStep((current) =>
       current.name === 'review' ? { ...current, review: applyEdit(current.review) } : current,
     );
-  }
+  }, []);
 
   function confirmReview(review: ImportReview) {
     confirmTask.start(review, async (outcome) => {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { getCategoryDisplay } from '@/components/ledger/categoryDisplay';
 import { Chip } from '@/components/ui/controls/Chip';
@@ -141,7 +142,7 @@ function SuggestionChip(props: Props) {
   );
 }
 
-export function ReviewRowItem(props: Props) {
+export const ReviewRowItem = memo(function ReviewRowItem(props: Props) {
   const { action, match } = props.row;
   if (match && action === 'match') return <MatchedRow {...props} match={match} />;
   return (
@@ -150,7 +151,7 @@ export function ReviewRowItem(props: Props) {
       <SuggestionChip {...props} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   link: { textDecorationLine: 'underline' },

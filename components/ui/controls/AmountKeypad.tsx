@@ -1,9 +1,11 @@
+import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { ColorName } from '@/constants/colors';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { MAX_FONT_SCALES } from '@/constants/typography';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { playHaptic } from '@/hooks/ui/haptics';
+import { useStableCallback } from '@/hooks/ui/useStableCallback';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { applyKeypadEdit } from '@/lib/domain/money/typedAmount';
 import { Icon } from '../text/Icon';
@@ -35,7 +37,12 @@ const KEY_TEXT_COLORS = {
   primary: 'onPrimaryButton',
 } satisfies Record<string, ColorName>;
 
-function KeypadKey({ label, text, variant = 'standard', onPress }: KeyProps) {
+const KeyButton = memo(function KeyButton({
+  label,
+  text,
+  variant = 'standard',
+  onPress,
+}: KeyProps) {
   const styles = useStyles();
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
@@ -58,6 +65,11 @@ function KeypadKey({ label, text, variant = 'standard', onPress }: KeyProps) {
       )}
     </ScalePressable>
   );
+});
+
+/** Keeps a keystroke from rendering all sixteen animated buttons. */
+function KeypadKey({ onPress, ...keyProps }: KeyProps) {
+  return <KeyButton {...keyProps} onPress={useStableCallback(onPress)} />;
 }
 
 export function AmountKeypad({
