@@ -1,10 +1,7 @@
 import { useServiceQuery } from '@/hooks/app/useServiceQuery';
-import type { BudgetOverview } from '@/lib/domain/budget/budgetOverview';
 import type { IsoMonth } from '@/lib/domain/dates/months';
 import { getAutoAssignPlans } from '@/lib/services/budget/getAutoAssignPlans';
-import { getBudgetMonth } from '@/lib/services/budget/getBudgetMonth';
-import { getUnbudgetedSpending } from '@/lib/services/budget/startBudgeting';
-import { listStartingBalances } from '@/lib/services/budget/startingBalances';
+import { getBudgetOverview } from '@/lib/services/budget/getBudgetOverview';
 
 export function useAutoAssignPlans(month: IsoMonth) {
   return useServiceQuery(['autoAssignPlans', month], (dependencies) =>
@@ -16,11 +13,7 @@ export function useAutoAssignPlans(month: IsoMonth) {
 export function useBudgetOverview(month: IsoMonth) {
   return useServiceQuery(
     ['budgetOverview', month],
-    async (dependencies): Promise<BudgetOverview> => ({
-      budget: await getBudgetMonth(dependencies, month),
-      accounts: await listStartingBalances(dependencies),
-      unbudgetedSpending: await getUnbudgetedSpending(dependencies, month),
-    }),
+    (dependencies) => getBudgetOverview(dependencies, month),
     { keepsPreviousData: true },
   );
 }
