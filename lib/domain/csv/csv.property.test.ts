@@ -9,7 +9,8 @@ import { completeTask } from './chunkedTask';
 import { CSV_ENCODINGS, type CsvEncoding } from './csvEncodings';
 import { DATE_FORMATS } from './csvMapping';
 import { parseCsvFile } from './parsing/parseCsvFile';
-import { scanRecords, splitLines } from './parsing/scanRecords';
+import { scanRecords } from './parsing/scanRecords';
+import { splitLines } from './parsing/splitLines';
 import { parseNumeral, splitAmountText } from './values/amountText';
 import { parseDate } from './values/dateText';
 
@@ -45,7 +46,8 @@ it('scans the fields that were written', () => {
 
   fc.assert(
     fc.property(table, delimiterArbitrary, (rows, delimiter) => {
-      const records = [...scanRecords(splitLines(writeCsv(rows, delimiter)), delimiter)];
+      const lines = completeTask(splitLines(writeCsv(rows, delimiter)));
+      const records = [...scanRecords(lines, delimiter)];
 
       expect(records.map(({ fields }) => fields)).toEqual(rows);
     }),

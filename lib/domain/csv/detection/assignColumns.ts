@@ -3,15 +3,11 @@ import type { ChunkedTask } from '../chunkedTask';
 import type { BalanceKind, CsvMapping } from '../csvMapping';
 import { getRatio } from '../statistics';
 import { findAmountLayout, findBalanceColumn, type AmountLayout } from './amounts/amountColumns';
-import { findCurrencyColumn, isCurrencyColumn } from './amounts/currencyColumn';
+import { findCurrencyColumn, hasIgnoredCurrency, isCurrencyColumn } from './amounts/currencyColumn';
 import { findFeeColumn } from './amounts/feeColumn';
 import { getSignAgreement, type RowOrder } from './amounts/runningBalance';
 import { hasRole, type ColumnProfile } from './columnProfiles';
-import {
-  contradictsBalance,
-  hasIrregularFirstRow,
-  isNamedAsOtherFigure,
-} from './consistencyChecks';
+import { contradictsBalance, hasInconsistency } from './consistencyChecks';
 import type { DetectionContext } from './detectionContext';
 import { findPayeeColumns } from './payeeColumns';
 import { listSignFields } from './sign/signFields';
@@ -86,8 +82,8 @@ export function* assignColumns(
     !fee.isCertain ||
     !hasPayee ||
     lacksDirection ||
-    isNamedAsOtherFigure(layout) ||
-    hasIrregularFirstRow(columns);
+    hasIgnoredCurrency(columns, layout.columns, currency, currencyCode) ||
+    hasInconsistency(layout, columns);
   return { fields, signOptions, isUncertain };
 }
 

@@ -6,8 +6,18 @@ import { hasRole, type ColumnProfile } from './columnProfiles';
 /** Signed amounts can disagree with the balance by chance, where a bank reorders one day's rows. */
 const SIGNED_AMOUNT_TOLERANCE = 0.2;
 
+/** Whether the file gives a reason to doubt that `layout` holds its amounts. */
+export function hasInconsistency(layout: AmountLayout, columns: ColumnProfile[]): boolean {
+  return (
+    isNamedAsOtherFigure(layout) ||
+    hasNumbersBeyondHeader(columns) ||
+    hasSplitCents(layout, columns) ||
+    hasIrregularFirstRow(columns)
+  );
+}
+
 /** Whether the best amount column is named as something else, such as a balance. */
-export function isNamedAsOtherFigure({ columns }: AmountLayout): boolean {
+function isNamedAsOtherFigure({ columns }: AmountLayout): boolean {
   return columns.some((column) => hasRole(column, 'balance', 'otherFigure'));
 }
 
@@ -19,8 +29,27 @@ export function contradictsBalance({ balance, amounts }: AmountLayout): boolean 
   return agreementRatio > tolerance && agreementRatio < 1 - tolerance;
 }
 
+/** Numbers to the right of the last header name mean that the names are over the wrong columns. */
+function hasNumbersBeyondHeader(columns: ColumnProfile[]): boolean {
+  const lastNamedIndex = columns.findLastIndex(({ name }) => name !== '');
+  return (
+    lastNamedIndex >= 0 && columns.slice(lastNamedIndex + 1).some(({ kind }) => kind === 'number')
+  );
+}
+
+/** Whole amounts before an unnamed column of two digits can be split at a decimal comma. */
+function hasSplitCents(layout: AmountLayout, columns: ColumnProfile[]): boolean {
+  const [{ index, amountTexts }] = layout.columns;
+  const nextColumn = columns.find((column) => column.index === index + 1);
+  return (
+    nextColumn?.name === '' &&
+    nextColumn.values.every((value) => /^\d\d$/.test(value)) &&
+    amountTexts.every(({ numeral }) => /^\d+$/.test(numeral))
+  );
+}
+
 /** Without a header, a first row that alone has text among numbers can be an account summary. */
-export function hasIrregularFirstRow(columns: ColumnProfile[]): boolean {
+function hasIrregularFirstRow(columns: ColumnProfile[]): boolean {
   if (columns.some(({ name }) => name !== '')) return false;
   return columns.some(({ values, filledValues }) => {
     if (filledValues.length < 2 || getFieldKind(values[0]) !== 'text') return false;

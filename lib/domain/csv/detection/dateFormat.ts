@@ -4,8 +4,7 @@ import { visitInChunks, type ChunkedTask } from '../chunkedTask';
 import type { CsvFile } from '../csvFile';
 import { DATE_FORMATS } from '../csvMapping';
 import { createDateTextGetter } from '../reading/dateTextGetter';
-import { countItems } from '../statistics';
-import { parseDate, resolveDate, splitDateText } from '../values/dateText';
+import { resolveDate, splitDateText } from '../values/dateText';
 import type { ColumnProfile } from './columnProfiles';
 import type { DetectionContext } from './detectionContext';
 
@@ -14,7 +13,6 @@ type ColumnReading = { order: DateOrder; dates: IsoDate[]; minDate: IsoDate; max
 
 const YEAR_FIRST_PATTERN = /^\D*\d{3,4}\D/;
 const DOTTED_DATE_PATTERN = /^\d\d?\. ?\d\d?\./;
-const FULL_YEAR_PATTERN = /\D\d{4}/;
 const MAX_USUAL_DAY_COUNT = 364;
 /** Banks list payments that are booked a few days ahead. */
 const MAX_FUTURE_DAY_COUNT = 7;
@@ -23,7 +21,6 @@ const MAX_FUTURE_DAY_COUNT = 7;
 export function* listDateFormats(
   file: CsvFile,
   dateColumn: ColumnProfile,
-  columns: ColumnProfile[],
   context: DetectionContext,
 ): ChunkedTask<DateOrder[]> {
   const sampleDates = dateColumn.filledValues;
@@ -36,9 +33,6 @@ export function* listDateFormats(
   let readings = yield* readColumn(file, dateColumn.index);
   readings = keepBestReadings(readings, ({ dates }) => dates.length);
   if (readings[0].dates.length === 0) return [usualOrder];
-  readings = keepBestReadings(readings, ({ order }) =>
-    countOtherColumnDates(columns, dateColumn, order),
-  );
   // No country writes the month first with periods, but a month-first user might type it.
   if (isDotted && localeOrder !== 'MDY') {
     readings = keepBestReadings(readings, ({ order }) => Number(order !== 'MDY'));
@@ -76,19 +70,6 @@ function* readColumn(file: CsvFile, columnIndex: number): ChunkedTask<ColumnRead
     }
   });
   return readings;
-}
-
-/** A file writes all of its dates in one order, so a value date can settle the booking date. */
-function countOtherColumnDates(
-  columns: ColumnProfile[],
-  dateColumn: ColumnProfile,
-  order: DateOrder,
-): number {
-  const values = columns
-    .filter((column) => column.kind === 'date' && column !== dateColumn)
-    .flatMap((column) => column.filledValues)
-    .filter((value) => FULL_YEAR_PATTERN.test(value));
-  return countItems([...new Set(values)], (value) => parseDate(value, order) !== undefined);
 }
 
 function rankReadings(readings: ColumnReading[], usualOrder: DateOrder, today: IsoDate) {

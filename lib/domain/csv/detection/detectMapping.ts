@@ -21,11 +21,7 @@ export function* detectMapping(
 ): ChunkedTask<{ mapping: CsvMapping; ambiguities: CsvAmbiguity[] }> {
   const columns = yield* profileColumns(file);
   const dateColumn = findDateColumn(columns) ?? columns[0];
-  const dateFormats = yield* scaleProgress(
-    listDateFormats(file, dateColumn, columns, context),
-    0,
-    0.3,
-  );
+  const dateFormats = yield* scaleProgress(listDateFormats(file, dateColumn, context), 0, 0.3);
   const dates = dateColumn.values.flatMap((value) => parseDate(value, dateFormats[0]) ?? []);
 
   const otherColumns = columns.filter((column) => column !== dateColumn);

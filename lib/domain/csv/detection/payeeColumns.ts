@@ -1,13 +1,13 @@
+import { groupItems } from '../../collections';
 import { findMaxItem, getRatio } from '../statistics';
-import { normalizeWords } from '../vocabulary/termMatcher';
-import { isTransactionType } from '../vocabulary/transactionTypeWords';
 import { getFillRatio, hasRole, isConstant, type ColumnProfile } from './columnProfiles';
-import { hasWord, isPhrase, isProseColumn } from './textColumns';
+import { hasMostlyNames, isPartyName, scorePayeeHeader, scorePayeeValues } from './payeeEvidence';
+import { hasWord } from './textColumns';
 
 type PayeeColumns = { payee: ColumnProfile | undefined; payer?: ColumnProfile };
 
-const MAX_HOLDER_COUNT = 3;
-const WORD_SAMPLE_SIZE = 40;
+const FIRST_COLUMN_SCORE = 0.7;
+const MIN_NAME_FILL_RATIO = 0.8;
 
 /** `columns` excludes the date and money columns. `amounts` are negative for outflows. */
 export function findPayeeColumns(
@@ -15,8 +15,14 @@ export function findPayeeColumns(
   amounts: (number | undefined)[],
 ): PayeeColumns {
   const payee = findPayeeColumn(columns);
-  const payer = payee && findPayerColumn(columns, payee);
-  if (!payee || !payer) return { payee };
+  if (!payee) return { payee };
+  const payer = findPayerColumn(columns, payee);
+  const names = payee.values.map(
+    (name, index) => ((amounts[index] ?? 0) > 0 && payer?.values[index]) || name,
+  );
+  const description = findCompleteDescription(columns, names);
+  if (description) return { payee: description };
+  if (!payer) return { payee };
   if (!hasUserAsPayerOfInflows(payee, payer, amounts)) return { payee, payer };
   if (isConstant(payer)) return { payee };
   // The user is on either side whatever the direction, so neither column names the other party.
@@ -25,65 +31,39 @@ export function findPayeeColumns(
 }
 
 function findPayeeColumn(columns: ColumnProfile[]): ColumnProfile | undefined {
-  const hasCounterparty = columns.some((column) => hasRole(column, 'payee') && holdsNames(column));
-  const nameScores = columns.map((column) => scoreHeaderName(column, hasCounterparty));
+  const counterparty = findMaxItem(
+    columns.filter((column) => hasRole(column, 'payee') && holdsNames(column)),
+    getFillRatio,
+  );
+  const scoreHeader = (column: ColumnProfile) => scorePayeeHeader(column, counterparty);
   // Of equally named columns, the counterparty usually precedes the longer remittance text.
-  const findFirstColumn = (nameScore: number) =>
-    columns.find(
-      (column, index) =>
-        nameScores[index] === nameScore &&
-        (column.roles.size > 0 ? !isConstant(column) : isProseColumn(column)),
-    );
+  const firstColumns = [...groupItems(columns, scoreHeader).values()].map((group) =>
+    group.find(canBeFirstColumn),
+  );
   return findMaxItem(columns, (column) => {
-    const nameScore = nameScores[columns.indexOf(column)];
-    return nameScore + scoreValues(column) + (column === findFirstColumn(nameScore) ? 0.7 : 0);
+    const positionScore = firstColumns.includes(column) ? FIRST_COLUMN_SCORE : 0;
+    return scoreHeader(column) + scorePayeeValues(column) + positionScore;
   });
 }
 
-function scoreHeaderName(column: ColumnProfile, hasCounterparty: boolean): number {
-  if (isPartyName(column)) {
-    if (hasRole(column, 'payee')) return hasRole(column, 'name') ? 5.5 : 5;
-    return !hasCounterparty && getFillRatio(column) > 0.9 ? 4 : 2;
-  }
-  if (hasRole(column, 'attribute')) return -3;
-  if (hasRole(column, 'category') && !hasRole(column, 'memo')) return -1;
-  if (hasRole(column, 'identifier')) return hasRole(column, 'description') ? 1 : -2;
-  if (hasRole(column, 'name') && !hasCounterparty && !hasFewNames(column)) return 4.5;
-  if (hasRole(column, 'description')) return hasRole(column, 'memo') ? 2.5 : 3.25;
-  if (hasRole(column, 'memo')) return 2;
-  if (hasRole(column, 'reference')) return 1;
-  return hasRole(column, 'status', 'direction', 'date') ? -2 : 0.5;
+/** The holder's name and a row's codes also come early, so their position is no evidence. */
+function canBeFirstColumn(column: ColumnProfile): boolean {
+  if (hasRole(column, 'description')) return true;
+  if (isConstant(column)) return false;
+  return column.roles.size > 0 || hasMostlyNames(column);
 }
 
-function scoreValues(column: ColumnProfile): number {
-  const { filledValues, distinctCount, kind } = column;
-  if (kind !== 'text') return kind === 'blank' ? -1 : 0;
-  const fillRatio = getFillRatio(column);
-  // Fees and cash withdrawals have no counterparty, so a half-filled column is nearly complete.
-  const fillScore = (fillRatio >= 0.5 ? 3 : 0) + fillRatio / 2;
-  const valueWords = filledValues.slice(0, WORD_SAMPLE_SIZE).map(normalizeWords);
-  // Values such as "Reference: 123" differ only in their digits.
-  const hasConstantWords = valueWords.length > 1 && new Set(valueWords).size === 1;
-  return (
-    fillScore +
-    2 * getRatio(filledValues, hasWord) +
-    getRatio(filledValues, isPhrase) / 2 +
-    Math.sqrt(distinctCount / filledValues.length) -
-    1.5 * getRatio(valueWords, isTransactionType) ** 2 -
-    Number(hasConstantWords) -
-    Number(isConstant(column))
-  );
-}
-
-/** A "Name" column that repeats a few values lists the account's holders. */
-function hasFewNames({ distinctCount, filledValues }: ColumnProfile): boolean {
-  return distinctCount <= MAX_HOLDER_COUNT && filledValues.length > 2 * distinctCount;
-}
-
-function isPartyName(column: ColumnProfile): boolean {
-  if (!hasRole(column, 'payee', 'payer') || hasRole(column, 'category')) return false;
-  return (
-    hasRole(column, 'name') || !hasRole(column, 'identifier', 'attribute', 'memo', 'reference')
+/** When many rows have no name, returns a description that fills them and contains the others. */
+function findCompleteDescription(
+  columns: ColumnProfile[],
+  names: string[],
+): ColumnProfile | undefined {
+  if (!names.some(Boolean) || getRatio(names, Boolean) > MIN_NAME_FILL_RATIO) return undefined;
+  return columns.find(
+    (column) =>
+      hasRole(column, 'description') &&
+      getFillRatio(column) === 1 &&
+      names.every((name, index) => column.values[index].toLowerCase().includes(name.toLowerCase())),
   );
 }
 

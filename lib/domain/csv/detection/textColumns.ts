@@ -20,7 +20,7 @@ export function isPhrase(value: string): boolean {
   return hasWord(value) && PHRASE_PATTERN.test(value.slice(0, MAX_INSPECTED_LENGTH));
 }
 
-export function isProseColumn(column: ColumnProfile): boolean {
+function isProseColumn(column: ColumnProfile): boolean {
   return (
     column.kind === 'text' && !isConstant(column) && getRatio(column.filledValues, isPhrase) >= 0.5
   );

@@ -16,7 +16,6 @@ export type TableLayout = {
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SEPARATOR_LINE_PATTERN = /^"?sep=([\t;,|])/i;
 const SAMPLE_LINE_COUNT = 200;
-const CHUNK_RECORD_COUNT = 10;
 
 /** Finds the delimiter, the header and the first row of data from the start of the file. */
 export function* locateTable(lines: readonly string[]): ChunkedTask<TableLayout | undefined> {
@@ -43,10 +42,10 @@ export function* locateTable(lines: readonly string[]): ChunkedTask<TableLayout 
 function* scanTypedRecords(lines: string[], delimiter: string): ChunkedTask<TypedRecord[]> {
   const records: TypedRecord[] = [];
   for (const record of scanRecords(lines, delimiter)) {
+    yield 0;
     const fields = record.fields.map(trimField);
     if (countItems(fields, (field) => field !== '') < 2) continue;
     records.push(toTypedRecord({ ...record, fields }));
-    if (records.length % CHUNK_RECORD_COUNT === 0) yield 0;
   }
   return records;
 }

@@ -141,6 +141,21 @@ describe('table', () => {
     expect(fields[0]).toEqual(['2027-03-13', 'Kiosk', '-2.00']);
   });
 
+  it('keeps a credit that precedes the only header and its debits', () => {
+    const fields = parseFields(`
+      2027-03-13,Acme,,900.00
+      Date,Payee,Debit,Credit
+      2027-03-14,Bakery,3.10,`);
+
+    expect(fields[0]).toEqual(['2027-03-13', 'Acme', '', '900.00']);
+  });
+
+  it.each(['', ' '])('counts CRLF once wherever a chunk ends, with the padding %j', (padding) => {
+    const text = `${CAFE_STATEMENT}${padding}${'\r\n'.repeat(40_000)}2027-03-15,Kiosk,-2`;
+
+    expect(parseCsvText(text).records[1].lineNumber).toBe(40_002);
+  });
+
   it('moves the rows below a second header into the columns of the first', () => {
     const fields = parseFields(`${CAFE_STATEMENT}\nDate,Card,Amount,Payee\n2027-03-15,99,-2,Kiosk`);
 

@@ -5,9 +5,10 @@ import type { CsvEncoding } from '../csvEncodings';
 import { MAX_CSV_BYTE_COUNT, type CsvFile, type CsvFileError, type CsvRecord } from '../csvFile';
 import { createFieldAligner } from './fieldAligner';
 import { locateTable, type TableLayout } from './locateTable';
-import { scanRecords, splitLines } from './scanRecords';
+import { scanRecords } from './scanRecords';
+import { splitLines } from './splitLines';
 
-const CHUNK_FIELD_COUNT = 2000;
+const CHUNK_CHARACTER_COUNT = 8000;
 const SIGNATURE_BYTE_COUNT = 16;
 /** ZIP (xlsx, ods, numbers), the xls container, and the markup that some banks name ".xls". */
 const SPREADSHEET_SIGNATURE_PATTERN =
@@ -33,9 +34,7 @@ export function* parseCsvFile(
   if (SPREADSHEET_SIGNATURE_PATTERN.test(signature)) return { error: 'spreadsheet' };
 
   const text = legacyHookDecode(bytes, encoding);
-  yield 0;
-  const lines = splitLines(text);
-  yield 0;
+  const lines = yield* splitLines(text);
   const hasUndecodableText = text.includes('\ufffd');
   const needsEncoding =
     hasUndecodableText && !BINARY_PATTERN.test(text.slice(0, BINARY_SAMPLE_LENGTH));
@@ -54,13 +53,13 @@ function* collectRecords(
   const alignFields = createFieldAligner(layout);
   const records: CsvRecord[] = [];
   let columnCount = layout.columnKinds.length;
-  let chunkFieldCount = 0;
+  let characterCount = 0;
 
   for (const record of scanRecords(lines, layout.delimiter)) {
     const { lineNumber, fields: rawFields, hasUnclosedQuote } = record;
-    chunkFieldCount += rawFields.length;
-    if (chunkFieldCount >= CHUNK_FIELD_COUNT) {
-      chunkFieldCount = 0;
+    characterCount += lines[lineNumber - 1].length + rawFields.length;
+    if (characterCount >= CHUNK_CHARACTER_COUNT) {
+      characterCount = 0;
       yield lineNumber / lines.length;
     }
     if (lineNumber < layout.firstLineNumber) continue;

@@ -13,10 +13,6 @@ type Position = { lineIndex: number; offset: number };
 /** `end` is at the delimiter or the line end that follows the field. */
 type ScannedField = { value: string; end: Position; isUnclosed?: boolean };
 
-export function splitLines(text: string): string[] {
-  return text.replaceAll('\0', '').split(/\r\n?|\n/);
-}
-
 /** Yields every record, empty ones too. Unquoted fields keep their surrounding white space. */
 export function* scanRecords(
   lines: readonly string[],
@@ -106,7 +102,7 @@ function scanQuotedField(
   let offset = start.offset;
   for (let lineIndex = start.lineIndex; lineIndex < endLineIndex; lineIndex += 1) {
     const line = lines[lineIndex];
-    if (line.length > MAX_LINE_LENGTH) return undefined;
+    if (value.length + line.length > MAX_LINE_LENGTH) return undefined;
     let quoteOffset = line.indexOf(QUOTE, offset);
     while (quoteOffset >= 0) {
       value += line.slice(offset, quoteOffset);

@@ -48,13 +48,18 @@ function isBelowData(records: TypedRecord[], index: number): boolean {
   const isRow = (record: TypedRecord) => isDataRecord(record) && countFilledFields(record) > 2;
   const rowsAbove = records.slice(0, index).filter(isRow);
   const rowsBelow = records.slice(index).filter(isRow);
-  const shapesBelow = new Set(rowsBelow.map(({ kinds }) => kinds.join()));
+  const shapesBelow = new Set(rowsBelow.map(getShape));
   return (
     rowsAbove.length > Math.max(MAX_DATED_TITLE_COUNT, rowsBelow.length) ||
     rowsAbove.some(
-      ({ kinds, fields }) => shapesBelow.has(kinds.join()) && !fields.some(mentionsSummary),
+      (record) => shapesBelow.has(getShape(record)) && !record.fields.some(mentionsSummary),
     )
   );
+}
+
+/** A debit row and a credit row have the same shape, though each leaves another field blank. */
+function getShape({ kinds }: TypedRecord): string {
+  return kinds.map((kind) => (kind === 'blank' ? 'number' : kind)).join();
 }
 
 /** Returns the row of text directly above the data, for a header in an unknown language. */

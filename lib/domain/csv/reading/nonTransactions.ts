@@ -35,7 +35,9 @@ export function createBalanceLineMatcher(
     if (labels.some(isLabel)) return true;
     if (record !== file.records[0] && record !== file.records.at(-1)) return false;
     const isShort = file.columnCount - record.fields.length >= MIN_MISSING_FIELD_COUNT;
-    return (isShort && payee === '' && !file.header) || labels.some(isBareBalanceLabel);
+    if (isShort && payee === '' && !file.header) return true;
+    // In any other column, "Balance" can be the payment method.
+    return isBareBalanceLabel(payee || getField(record, mapping.memoCol));
   };
 }
 

@@ -118,6 +118,7 @@ describe('lines that are not transactions', () => {
     ['a footer', 'Call us with any question'],
     ['a total', 'Total;;-22'],
     ['an unlabeled total', ';;-22'],
+    ['a period balance', '2027-03-31;Balance at end of period;978'],
     ['a dated total', '2027-03-31;Total;-22'],
     ['a balance line', '2027-03-31;Ending balance as of 03/31/2027;978'],
   ])('neither reads nor lists %s', (_, line) => {
@@ -125,6 +126,15 @@ describe('lines that are not transactions', () => {
       payees: ['Grocer', 'Kiosk'],
       skippedRows: [],
     });
+  });
+
+  it('reads a row without a payee whose payment method is "Balance"', () => {
+    const { amounts } = readCsvText(`
+      Date,Payee,Method,Amount
+      2027-03-14,Bakery,Card,-3.10
+      2027-03-15,,Balance,-2.00`);
+
+    expect(amounts).toEqual([-3_10, -2_00]);
   });
 
   it.each(['Total', 'Balance Yoga', 'Opening balance fee'])('reads the payee %s', (payee) => {

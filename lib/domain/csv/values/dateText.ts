@@ -11,7 +11,7 @@ type DateText = { numbers: string[]; namedMonth: number | undefined };
 const MAX_DATE_LENGTH = 64;
 const CLOCK_TIME_PATTERN =
   /(?:T|\b)\d{1,2}[:h]\d\d(?::\d\d(?:[.,]\d+)?)?\s*(?:[ap]\.?\s?m\b\.?)?\s*(?:(?:z|utc|gmt|[a-z]{1,2}[sd]t|[cew]et|msk)\b)?\s*(?:[+-]\d\d?:?(?:\d\d)?(?![./\d-]))?/i;
-const DOTTED_TIME_PATTERN = /^(\d+[./-]\d+[./-]\d+)[ T-][\d.]+$/;
+const DOTTED_TIME_PATTERN = /^(\d+[./-]\d+[./-]\d+)[ T-]\d{1,6}(?:\.[\d.]*)?$/;
 const COMPACT_TIME_PATTERN = /^((?:19|20)\d{6})[ T]?[0-2]\d[0-5]\d[0-5]\d(?:[.[Z].*)?$/;
 const NUMERIC_DATE_PATTERN = /^\d[\d\s./-]*$/;
 const YEAR_LAST_PATTERN = /^(\d\d)(\d\d)(\d\d|\d{4})$/;

@@ -4,11 +4,11 @@ export type Direction = 'inflow' | 'outflow';
 
 const MAX_LABEL_LENGTH = 40;
 
-const isOutflowCode = createExactMatcher(
-  'd, dr, db, dbit, deb, s, af, out, ut, wn, χ, д, 借, 支, 出',
+const isOutflowMarker = createExactMatcher(
+  'debit, debet, debito, d, dr, db, dbit, deb, soll, s, af, out, ut, wn, χ, д, 借, 支, 出, 支出',
 );
-const isInflowCode = createExactMatcher(
-  'c, cr, crdt, cre, k, h, bij, in, inn, ma, π, к, 贷, 收, 入',
+const isInflowMarker = createExactMatcher(
+  'credit, kredit, credito, c, cr, crdt, cre, k, haben, h, bij, in, inn, ma, π, к, 贷, 收, 入, 收入',
 );
 
 const hasOutflowWord = createTermMatcher(`
@@ -32,19 +32,29 @@ export function parseDirection(label: string): Direction | undefined {
   if (label === '-') return 'outflow';
   if (label.length > MAX_LABEL_LENGTH) return undefined;
   const words = normalizeWords(label);
-  const isInflow = isInflowCode(words) || hasInflowWord(words);
-  const isOutflow = isOutflowCode(words) || hasOutflowWord(words);
+  const isInflow = isInflowMarker(words) || hasInflowWord(words);
+  const isOutflow = isOutflowMarker(words) || hasOutflowWord(words);
   if (isInflow === isOutflow || hasProductWord(words)) return undefined;
   return isInflow ? 'inflow' : 'outflow';
+}
+
+/** Whether `label` states only a direction, and not a kind of transaction as "Refund" does. */
+export function isDirectionMarker(label: string): boolean {
+  if (label === '+' || label === '-') return true;
+  if (label.length > MAX_LABEL_LENGTH || /\d/.test(label)) return false;
+  const words = normalizeWords(label);
+  return isInflowMarker(words) || isOutflowMarker(words);
 }
 
 /** Matches descriptions that are an inflow in any account. */
 export const describesIncome = createTermMatcher(`
   salary, payroll, paycheck, wages, deposit, refund, cashback, dividend*, gehalt*, lohn, gutschrift
-  *erstattung, salaire, nómina, salario, sueldo, reembolso, estorno, stipendio, rimborso, salaris, lön
-  lønn, palkka, wynagrodzenie, mzda, maaş, зарплата, возврат, *工资*, *退款*, *給与*, *返金*, *급여*`);
+  payment thank you, return, received, interest earned, interest paid, transfer from, habenzinsen, reçu
+  recibid*, recebid*, *erstattung, salaire, nómina, salario, sueldo, reembolso, estorno, stipendio
+  rimborso, salaris, lön, lønn, palkka, wynagrodzenie, mzda, maaş, зарплата, возврат
+  *工资*, *退款*, *給与*, *返金*, *급여*`);
 
 /** Matches descriptions that are an inflow in a credit account. */
 export const describesCardPayment = createTermMatcher(`
-  payment, pymt, autopay, thank you, zahlung, einzahlung, ausgleich, paiement, merci, pago, pagamento
+  payment, payments, pymt, autopay, thank you, zahlung, einzahlung, ausgleich, paiement, merci, pago, pagamento
   betaling, inbetalning, innbetaling, indbetaling, suoritus, spłata, погашение, *还款*`);

@@ -12,6 +12,7 @@ const isBalancePhrase = createExactMatcher(`
   opening balance, closing balance, beginning balance, starting balance, ending balance, final balance
   previous balance, available balance, current balance, ledger balance, statement balance, daily balance
   balance forward, balance brought forward, balance carried forward, brought forward, carried forward
+  initial balance, start balance, end balance, balance start period, balance end period
   total debits, total credits, anfangssaldo, endsaldo, schlusssaldo, eröffnungssaldo, tagessaldo
   anfangsbestand, endbestand, kontostand, alter kontostand, neuer kontostand, alter saldo, neuer saldo
   saldovortrag, solde initial, solde final, ancien solde, nouveau solde, solde précédent

@@ -2,6 +2,7 @@ import { normalizeSearchText } from '../../searchText';
 
 const CAMEL_CASE_PATTERN = /([a-z])([A-Z])/g;
 const NON_LETTER_PATTERN = /[ -@[-`{-~\u00a1-\u00bf\u2010-\u2027\u20a0-\u20bf\u3001-\u3011]+/g;
+const ACCENTED_LETTER_PATTERN = /[\u00c0-\u017f]/g;
 const WILDCARD = '*';
 
 /** Returns the lower-case, unaccented words of `text`, without digits or punctuation. */
@@ -29,7 +30,7 @@ type TermMatcher = (words: string) => boolean;
 export function createTermMatcher(termList: string): TermMatcher {
   let searchTerms: string[] | undefined;
   return (words) => {
-    searchTerms ??= splitTerms(termList).map(toSearchTerm);
+    searchTerms ??= splitTerms(termList).flatMap(listSpellings).map(toSearchTerm);
     const paddedWords = ` ${words} `;
     return searchTerms.some((term) => paddedWords.includes(term));
   };
@@ -42,6 +43,11 @@ export function createExactMatcher(termList: string): TermMatcher {
     terms ??= new Set(splitTerms(termList).map(normalizeWords));
     return terms.has(words);
   };
+}
+
+/** A file that was once saved in the wrong encoding has U+FFFD for each accented letter. */
+function listSpellings(term: string): string[] {
+  return [...new Set([term, term.replace(ACCENTED_LETTER_PATTERN, '\ufffd')])];
 }
 
 function toSearchTerm(term: string): string {

@@ -12,10 +12,11 @@ export const TEXT_HEADER_TERMS = {
   /** A date that many rows share. */
   periodDate: `
     due, statement, period, billing, invoice, export*, fällig*, échéance, vencim*, scadenza, eräpäivä
-    *支払*, *账单*`,
+    start, end, from, to, valuation, von, bis, bewertung*, début, fin, desde, hasta, *支払*, *账单*`,
   payee: `
     payee*, merchant*, vendor, counterpart*, counter party, other party, beneficiar*, recipient
-    receiver, to, *empfänger*, *empfaenger*, begünstigte*, beguenstigte*, *partner*, händler*
+    receiver, to, creditor, target name
+    *empfänger*, *empfaenger*, begünstigte*, beguenstigte*, *partner*, händler*
     zahlungsbeteiligte*, bénéficiaire, contrepartie, commerçant, tiers, comercio, establecimiento
     estabelecimento, destinatario, favorecido, contraparte, controparte, esercente, *tegenpartij
     tegenrekening*, begunstigde, handelaar, *mottagare*, *mottaker*, modtager, *saaja*, odbiorc*, kontrahent*
@@ -23,7 +24,8 @@ export const TEXT_HEADER_TERMS = {
     prejemnik*, gavėj*, saņēmēj*, alıcı, получател*, контрагент*, отримувач*, δικαιούχος, *עסק
     *对方*, *對方*, *商户*, *商店*, *交易场所*, *店名*, *利用先*, *取引先*, *가맹점*, *받는분*, *거래처*`,
   payer: `
-    payer*, sender, from, remitter, *auftraggeber*, zahlungspflichtige*, absender*, émetteur, ordenante
+    payer*, sender, from, remitter, debtor, source name, opdrachtgever, zleceniodawc*
+    *auftraggeber*, zahlungspflichtige*, absender*, émetteur, ordenante
     remitente, ordinante, avsändare*, avsender*, afsender*, *maksaja*, nadawc*, plátce, platitelj*
     mokėtoj*, maksātāj*, gönderen, плательщик*, отправител*, платник*, *보낸분*`,
   name: `
@@ -41,7 +43,7 @@ export const TEXT_HEADER_TERMS = {
     memo*, note*, remark*, comment*, comentari*, message, purpose, payment reference, *zweck, notiz*
     *mitteilung*, bemerkung*, communication*, motif, observa*, nota, notas, causale, *mededeling*
     meddelande, melding*, besked, viesti, selgitus, tytuł*, zpráva, správa, poznámka, közlemény
-    megjegyzés, paskirtis, namen, назначение, призначення, основание, комментарий, αιτιολογία, פרטים
+    reason, megjegyzés, paskirtis, namen, назначение, призначення, основание, комментарий, αιτιολογία, פרטים
     *备注*, *備註*, *備考*, *附言*, *商品*, *メモ*, *메모*`,
   reference: 'ref, referen*, référence, *referenz, info*, viite',
   /** A classification of the row, with few distinct values. */
@@ -59,11 +61,12 @@ export const TEXT_HEADER_TERMS = {
     id, no, nr, num, numer*, *number*, *nummer*, *numero, *code, kod, código, iban, bic, swift, blz, bsb
     mcc, check, cheque, chq, serial, seq*, account, acct, card, *konto, konta, compte, cuenta, conta
     conto, *rekening, rachunek, číslo, *szám, *száma, számla, *azonosító, *tunnus, doc, documento
-    identif*, номер, код, счет, *单号*, *账号*, *帳號*, *卡号*, *番号*, *번호*`,
+    identif*, key, *schlüssel, номер, код, счет, *单号*, *账号*, *帳號*, *卡号*, *番号*, *번호*`,
   /** A property of the user or of the payee that is not the payee's name. */
   attribute: `
     *holder*, member, owner, user*, account name, *inhaber*, kontoname, titul, titular, titulaire, *houder
+    first name, last name, *havare, *haver, kontoeier, właściciel*, majitel*
     felhasználó*, address, adres*, city, town, merchant state, county, country, zip, postal, postcode, location
     area, region, place, street, sted, stad, plaats, ciudad, cidade, città, místo, miejsce
-    branch, bank, ort, land, ville, pays, país, locatie, sucursal, cím, címe, город, страна, *国家*, *银行*`,
+    security, branch, bank, ort, land, ville, pays, país, locatie, sucursal, cím, címe, город, страна, *国家*, *银行*`,
 };

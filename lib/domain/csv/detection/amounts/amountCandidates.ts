@@ -1,6 +1,7 @@
 import { getRatio } from '../../statistics';
 import { findCurrencyCode } from '../../values/currencyText';
 import { isDateInAnyOrder } from '../../values/dateText';
+import { normalizeNumberText } from '../../values/numberText';
 import { hasRole, isConstant, type ColumnProfile } from '../columnProfiles';
 
 /** One way to read the amounts: a single column, or a debit and a credit column in that order. */
@@ -24,23 +25,40 @@ export function listAmountCandidates(
   currencyCode: string,
 ): AmountCandidate[] {
   const moneyColumns = columns.filter(({ kind }) => kind === 'number' || kind === 'blank');
-  const singles = moneyColumns.map((column) => createSingle(column, currencyCode));
+  const hasFeeColumn = moneyColumns.some((column) => hasRole(column, 'fee'));
+  const singles = moneyColumns.map((column) => createSingle(column, currencyCode, hasFeeColumn));
   const pairs = moneyColumns.flatMap((debit) =>
     moneyColumns
       .filter((credit) => isNamedPair(debit, credit) || isUnnamedPair(debit, credit))
       .map((credit) => createPair(debit, credit, currencyCode)),
   );
-  return [...singles, ...pairs].filter((candidate) =>
+  const distinctSingles = singles.filter(
+    (single) => !pairs.some((pair) => isUnsignedCopy(single, pair)),
+  );
+  return [...distinctSingles, ...pairs].filter((candidate) =>
     candidate.columns.some(({ kind }) => kind === 'number'),
   );
 }
 
-function createSingle(column: ColumnProfile, currencyCode: string): AmountCandidate {
+/** Whether `single` repeats the amounts of a named `pair`, but not their direction. */
+function isUnsignedCopy(single: AmountCandidate, pair: AmountCandidate): boolean {
+  return (
+    pair.isNamedByHeader &&
+    single.amounts.every((amount = 0, index) => amount === Math.abs(pair.amounts[index] ?? 0))
+  );
+}
+
+function createSingle(
+  column: ColumnProfile,
+  currencyCode: string,
+  hasFeeColumn: boolean,
+): AmountCandidate {
   const isNamedByHeader = hasRole(column, 'amount', 'debit', 'credit');
   const nameScore = getSide(column) ? 2.5 : 4;
   const score =
     (isNamedByHeader ? nameScore : 0) +
     scoreQualifiers(column, currencyCode) +
+    scoreNetAmount(column, hasFeeColumn) +
     scoreCoverage(column.numbers) +
     scoreShape(column.filledValues) +
     scoreSigns(column) -
@@ -114,8 +132,12 @@ function scoreQualifiers(column: ColumnProfile, currencyCode: string): number {
   const namedCode = findCurrencyCode(column.name);
   if (namedCode) return namedCode === currencyCode ? 1.5 : -1;
   if (hasRole(column, 'billed')) return 1.5;
-  if (hasRole(column, 'foreign')) return -2;
-  return hasRole(column, 'net') ? 1.5 : 0;
+  return hasRole(column, 'foreign') ? -2 : 0;
+}
+
+/** Without a fee column, "Total" can be a balance and "Net" an amount before tax. */
+function scoreNetAmount(column: ColumnProfile, hasFeeColumn: boolean): number {
+  return hasFeeColumn && hasRole(column, 'net') && !hasRole(column, 'foreign') ? 1.5 : 0;
 }
 
 /** A column of only negative numbers can also be an overdrawn balance. */
@@ -130,7 +152,7 @@ function scoreCoverage(amounts: (number | undefined)[]): number {
 
 function scoreShape(values: string[]): number {
   const hasCents = values.some((value) => CENTS_PATTERN.test(value.replace(/\D+$/, '')));
-  const hasPunctuation = values.some((value) => !DIGITS_PATTERN.test(value));
+  const hasPunctuation = values.some((value) => !DIGITS_PATTERN.test(normalizeNumberText(value)));
   const referenceRatio = getRatio(values, (value) => REFERENCE_PATTERN.test(value));
   return Number(hasCents) + Number(hasPunctuation) - 2 * referenceRatio;
 }

@@ -1,8 +1,7 @@
 import { findMaxItem } from '../../statistics';
-import { namesOtherCurrency } from '../../values/currencyText';
 import { hasRole, type ColumnProfile } from '../columnProfiles';
 import { listAmountCandidates, type AmountCandidate } from './amountCandidates';
-import { isCurrencyColumn } from './currencyColumn';
+import { findForeignLabelColumn } from './currencyColumn';
 import { fitRunningBalance, type BalanceFit, type RowOrder } from './runningBalance';
 
 type BalanceColumn = { column: ColumnProfile; fit: BalanceFit };
@@ -32,7 +31,7 @@ export function findAmountLayout(
       const score =
         candidate.score +
         BALANCE_WEIGHT * (balance?.fit.matchRatio ?? 0) -
-        (precedesOtherCurrency(candidate, columns, currencyCode) ? 0.5 : 0);
+        (findForeignLabelColumn(columns, candidate.columns, currencyCode) ? 0.5 : 0);
       return { ...candidate, balance, score };
     })
     .sort(compareScores);
@@ -77,23 +76,13 @@ function findRunningBalance(
 ): BalanceColumn | undefined {
   const balances = columns.flatMap((column) => {
     const fit = column.kind === 'number' && fitRunningBalance(amounts, column.numbers, rowOrder);
+    if (!fit) return [];
     // One match in an unnamed column can be a coincidence, unless it is the only pair of rows.
-    const isProven =
-      fit && (fit.changes.length > 1 || fit.matchRatio === 1 || hasRole(column, 'balance'));
+    const isOnlyPair = fit.matchRatio === 1 && !hasRole(column, 'amount');
+    const isProven = fit.changes.length > 1 || isOnlyPair || hasRole(column, 'balance');
     return isProven ? [{ column, fit }] : [];
   });
   return findMaxItem(balances, ({ fit }) => fit.matchRatio - (fit.isBeforeRow ? 0.01 : 0));
-}
-
-function precedesOtherCurrency(
-  candidate: AmountCandidate,
-  columns: ColumnProfile[],
-  currencyCode: string,
-): boolean {
-  const nextIndex = Math.max(...candidate.columns.map(({ index }) => index)) + 1;
-  const nextColumn = columns.find(({ index }) => index === nextIndex);
-  if (!nextColumn || !isCurrencyColumn(nextColumn)) return false;
-  return nextColumn.filledValues.some((value) => namesOtherCurrency(value, currencyCode));
 }
 
 function hasOtherAmounts(candidate: AmountCandidate, best: AmountCandidate): boolean {

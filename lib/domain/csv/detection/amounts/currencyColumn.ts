@@ -20,7 +20,11 @@ export function findCurrencyColumn(
     ),
     (column) => Number(hasRole(column, 'billed')) / 1000 - getRatio(column.filledValues, isForeign),
   );
-  if (!candidate || currencyColumns.length > 1) return candidate;
+  if (currencyColumns.length > 1) {
+    // The debit and the credit can each have a currency column, so that neither is full.
+    return candidate ?? findForeignLabelColumn(columns, amountColumns, currencyCode);
+  }
+  if (!candidate) return undefined;
 
   // Beside a second amount, a lone currency column describes the purchase and not the account.
   const foreignRowIndex = candidate.values.findIndex(isForeign);
@@ -31,6 +35,41 @@ export function findCurrencyColumn(
   return isConverted || (hasPurchaseAmount && !hasRole(amountColumn, 'net'))
     ? undefined
     : candidate;
+}
+
+/** Returns a column that labels some of `amountColumns`' values with another currency. */
+export function findForeignLabelColumn(
+  columns: ColumnProfile[],
+  amountColumns: ColumnProfile[],
+  currencyCode: string,
+): ColumnProfile | undefined {
+  return columns.find((column) => {
+    // A currency follows its number, unless there is no number before it.
+    const labeledColumn = columns.find(
+      ({ index, kind }) => kind === 'number' && Math.abs(index - column.index) === 1,
+    );
+    if (!labeledColumn || !amountColumns.includes(labeledColumn)) return false;
+    return (
+      isCurrencyColumn(column) &&
+      column.filledValues.length >= labeledColumn.filledValues.length &&
+      column.filledValues.some((value) => namesOtherCurrency(value, currencyCode))
+    );
+  });
+}
+
+/** Whether some amounts are labeled with another currency, which `currencyColumn` does not report. */
+export function hasIgnoredCurrency(
+  columns: ColumnProfile[],
+  amountColumns: ColumnProfile[],
+  currencyColumn: ColumnProfile | undefined,
+  currencyCode: string,
+): boolean {
+  const labelColumn = findForeignLabelColumn(columns, amountColumns, currencyCode);
+  if (!labelColumn || labelColumn === currencyColumn || hasRole(labelColumn, 'foreign'))
+    return false;
+  return !amountColumns.some(
+    (column) => hasRole(column, 'billed') || findCurrencyCode(column.name),
+  );
 }
 
 export function isCurrencyColumn(column: ColumnProfile): boolean {

@@ -18,7 +18,8 @@ export function findFeeColumn(
       (column.kind === 'number' || column.kind === 'blank') && !layout.columns.includes(column),
   );
   const namedFee = otherColumns.find(
-    (column) => hasRole(column, 'fee') && !hasRole(column, 'net', 'foreign', 'otherFigure'),
+    (column) =>
+      hasRole(column, 'fee') && !hasRole(column, 'net', 'foreign', 'otherFigure', 'identifier'),
   );
   const fee = namedFee ?? otherColumns.find(({ index }) => index === amountColumn.index + 1);
   if (!fee || hasRole(amountColumn, 'net')) return NO_FEE;

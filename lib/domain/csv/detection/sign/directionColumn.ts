@@ -2,7 +2,7 @@ import { groupItems } from '../../../collections';
 import type { AccountType } from '../../../ledger/account';
 import { memoizeByText } from '../../memoizeByText';
 import { findMaxItem, findMode, getRatio } from '../../statistics';
-import { parseDirection, type Direction } from '../../vocabulary/directionWords';
+import { isDirectionMarker, parseDirection, type Direction } from '../../vocabulary/directionWords';
 import type { AmountLayout } from '../amounts/amountColumns';
 import type { BalanceFit } from '../amounts/runningBalance';
 import { hasRole, type ColumnProfile } from '../columnProfiles';
@@ -17,7 +17,6 @@ export type DirectionColumn = {
 const MAX_LABEL_COUNT = 20;
 const MIN_KNOWN_RATIO = 0.5;
 const MAX_CODE_LENGTH = 2;
-const MARKER_PATTERN = /^(?:cr|dr|db|credit|debit|[+-])$/i;
 
 /** Returns the column that states each row's direction, by its words or by the running balance. */
 export function findDirectionColumn(
@@ -63,6 +62,13 @@ export function findUnknownLabels(
   return { column, labels: inflowLabel === labels[0] ? labels : labels.reverse() };
 }
 
+/** Whether `column` states directions, and not kinds of transaction that only suggest one. */
+export function isMarkerColumn(column: ColumnProfile): boolean {
+  if (column.distinctCount > MAX_LABEL_COUNT) return false;
+  const markerRatio = getRatio(column.filledValues, memoizeByText(isDirectionMarker));
+  return hasDirectionName(column) || markerRatio > MIN_KNOWN_RATIO;
+}
+
 function readLabels(column: ColumnProfile, layout: AmountLayout): DirectionColumn | undefined {
   if (isFreeText(column)) return undefined;
   const directions = column.values.map(memoizeByText(parseDirection));
@@ -76,17 +82,15 @@ function readLabels(column: ColumnProfile, layout: AmountLayout): DirectionColum
 
   const [label, ...otherLabels] = listLabels(column).filter(Boolean);
   if (otherLabels.length > 0) return undefined;
+  const isMarker = isDirectionMarker(label) && (label.length > 1 || isAdjacent(column, layout));
   if (column.values.includes('')) {
     // The file marks one direction and leaves the other blank.
     const inflowLabel = knownDirections.has('inflow') ? label : '';
-    return isNamed || MARKER_PATTERN.test(label)
-      ? createLabelColumn(column, inflowLabel)
-      : undefined;
+    return isNamed || isMarker ? createLabelColumn(column, inflowLabel) : undefined;
   }
-  // A lone "C" or "Credit" is as likely a status or a card type.
-  const isOutflowLabel =
-    knownDirections.has('outflow') && (label.length > 1 || isAdjacent(column, layout));
-  return isNamed || isOutflowLabel ? wordColumn : undefined;
+  // Alone, "Credit" is as likely a card type, "Sale" a seller's income, and "-" an empty field.
+  const isOutflowMarker = isMarker && knownDirections.has('outflow') && label !== '-';
+  return isNamed || isOutflowMarker ? wordColumn : undefined;
 }
 
 /** Finds two labels, of which one always raises the balance and the other lowers it. */
@@ -115,7 +119,7 @@ function hasDirectionName(column: ColumnProfile): boolean {
 }
 
 function isFreeText(column: ColumnProfile): boolean {
-  if (column.filledValues.every((value) => MARKER_PATTERN.test(value))) return false;
+  if (column.filledValues.every(isDirectionMarker)) return false;
   return hasRole(column, 'description', 'payee', 'name', 'memo');
 }
 

@@ -13,11 +13,12 @@ type SignVerdict = { isInverted: boolean; isCertain: boolean };
 const MAX_DESCRIPTION_LENGTH = 60;
 /** A longer statement without one negative amount more likely lists spending. */
 const MAX_INCOME_ONLY_COUNT = 5;
+const MAX_PAYMENT_ONLY_COUNT = 2;
 
 /** Weighs the running balance, the descriptions, and the rule that most transactions are outflows. */
 export function weighSignEvidence(
   layout: AmountLayout,
-  payeeColumn: ColumnProfile,
+  descriptionColumns: ColumnProfile[],
   accountType: AccountType,
 ): SignVerdict {
   const { amounts, balance, columns } = layout;
@@ -40,7 +41,16 @@ export function weighSignEvidence(
     }
   }
 
-  const inflowSign = findDescribedInflowSign(amounts, payeeColumn, accountType);
+  // No card statement lists only payments, whatever words its purchases contain.
+  const hasOneSign = negativeCount === 0 || positiveCount === 0;
+  if (accountType === 'credit' && hasOneSign && amounts.length > MAX_PAYMENT_ONLY_COUNT) {
+    return { isInverted: isSpendingPositive, isCertain: false };
+  }
+
+  const inflowSign =
+    descriptionColumns
+      .map((column) => findDescribedInflowSign(amounts, column, accountType))
+      .find(Boolean) ?? 0;
   if (accountType === 'credit' || isPair) {
     const isInverted = inflowSign === 0 ? isSpendingPositive : inflowSign < 0;
     const isCertain = inflowSign !== 0 && inflowSign === Math.sign(negativeCount - positiveCount);
@@ -60,7 +70,7 @@ export function weighSignEvidence(
 /** Returns the sign whose rows are more often described as inflows, or 0 when neither's are. */
 function findDescribedInflowSign(
   amounts: AmountLayout['amounts'],
-  payeeColumn: ColumnProfile,
+  { values }: ColumnProfile,
   accountType: AccountType,
 ): number {
   const describesInflow = (description: string) => {
@@ -69,7 +79,7 @@ function findDescribedInflowSign(
   };
   const [positiveRatio, negativeRatio] = [1, -1].map((sign) =>
     getRatio(
-      payeeColumn.values.filter((_, index) => Math.sign(amounts[index] ?? 0) === sign),
+      values.filter((_, index) => Math.sign(amounts[index] ?? 0) === sign),
       describesInflow,
     ),
   );

@@ -70,6 +70,55 @@ it('keeps the signs of a card file whose purchases are negative', () => {
   expect(readCsvText('2027-03-14,Bakery,-3.10', CREDIT_ACCOUNT).amounts).toEqual([-3_10]);
 });
 
+it('does not let transaction types overrule signs outside a card', () => {
+  const { amounts } = readCsvText(`
+    Date,Type,Payee,Amount
+    2027-03-14,Credit transfer,Landlord,-800.00
+    2027-03-15,Direct debit reversal,Gym,20.00`);
+
+  expect(amounts).toEqual([-800_00, 20_00]);
+});
+
+it.each(['Charge', '-'])('does not read the lone label %j as a direction', (label) => {
+  const { amounts } = readCsvText(`Date,Payee,Type,Amount\n2027-03-14,Acme,${label},900.00`);
+
+  expect(amounts).toEqual([900_00]);
+});
+
+it('does not invert signed amounts that are all labeled as debits', () => {
+  const { amounts } = readCsvText(`
+    Date,Payee,Card,Amount
+    2027-03-14,Bakery,Debit,-3.10
+    2027-03-15,Acme,Debit,900.00
+    2027-03-16,Tenant,Debit,400.00`);
+
+  expect(amounts).toEqual([-3_10, 900_00, 400_00]);
+});
+
+it('finds the inflows of a card from its category column', () => {
+  const text = `
+    Date,Payee,Category,Amount
+    2027-03-14,Grocer,Food,40.00
+    2027-03-15,Grocer,Payments and Credits,-5.00`;
+
+  expect(readCsvText(text, CREDIT_ACCOUNT).amounts).toEqual([-40_00, 5_00]);
+});
+
+it('reads a card file of one sign as spending, though its rows say payment', () => {
+  const text = '2027-03-14,Card payment Bakery,-3.10\n'.repeat(3);
+
+  expect(readCsvText(text, CREDIT_ACCOUNT).amounts).toEqual([-3_10, -3_10, -3_10]);
+});
+
+it('asks about the signs of a card file in a checking account', () => {
+  const { ambiguityKinds } = readCsvText(`
+    2027-03-14,Bakery,3.10
+    2027-03-15,Kiosk,2.00
+    2027-03-16,Payment - thank you,-50.00`);
+
+  expect(ambiguityKinds).toEqual(['sign']);
+});
+
 it('asks with a row of the file when no amount has a sign', () => {
   expect(readCsvText('2027-03-14,Bakery,3.10').ambiguities).toMatchObject([
     {

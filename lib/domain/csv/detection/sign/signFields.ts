@@ -3,8 +3,13 @@ import type { CsvMapping, SignRule } from '../../csvMapping';
 import { getRatio } from '../../statistics';
 import { getSide } from '../amounts/amountCandidates';
 import type { AmountLayout } from '../amounts/amountColumns';
-import type { ColumnProfile } from '../columnProfiles';
-import { findDirectionColumn, findUnknownLabels, type DirectionColumn } from './directionColumn';
+import { hasRole, type ColumnProfile } from '../columnProfiles';
+import {
+  findDirectionColumn,
+  findUnknownLabels,
+  isMarkerColumn,
+  type DirectionColumn,
+} from './directionColumn';
 import { weighSignEvidence } from './signEvidence';
 
 /** The mapping fields that decide which rows are outflows. */
@@ -37,7 +42,12 @@ export function listSignFields(
     return [inverted, asWritten];
   }
 
-  const { isInverted, isCertain } = weighSignEvidence(layout, payeeColumn, accountType);
+  const typeColumns = columns.filter((column) => hasRole(column, 'category'));
+  const { isInverted, isCertain } = weighSignEvidence(
+    layout,
+    [payeeColumn, ...typeColumns],
+    accountType,
+  );
   const rankedOptions = isInverted ? [inverted, asWritten] : options;
   return isCertain ? rankedOptions.slice(0, 1) : rankedOptions;
 }
@@ -53,7 +63,11 @@ function listStatedFields(
   if (markers.has('outflow')) return [{ signRule: 'negativeIsOutflow' }];
   if (markers.has('inflow') && !markers.has('-')) return [{ signRule: 'unsignedIsOutflow' }];
 
-  const direction = findDirectionColumn(columns, layout, accountType);
+  const isSigned = markers.has('-') || !markers.has(undefined);
+  // A "Sale" or a "Credit transfer" goes either way outside a card, so it cannot overrule a sign.
+  const needsMarkers = isSigned && accountType !== 'credit';
+  const labelColumns = needsMarkers ? columns.filter(isMarkerColumn) : columns;
+  const direction = findDirectionColumn(labelColumns, layout, accountType);
   if (direction) {
     const byDirection = {
       directionCol: direction.column.index,
@@ -62,12 +76,12 @@ function listStatedFields(
     if (!markers.has('-')) return [byDirection];
     const signRule = findAgreeingRule(layout, direction);
     if (signRule) return [{ signRule }];
-    if (direction.directions.every(Boolean)) {
+    if (direction.directions.every(Boolean) && direction.directions.includes('inflow')) {
       return [byDirection, { directionCol: null, inflowLabel: null }];
     }
   }
-  if (markers.has('-')) return undefined;
-  if (markers.has('+') && markers.has(undefined)) {
+  if (isSigned) return undefined;
+  if (markers.has('+')) {
     return [{ signRule: 'unsignedIsOutflow' }, { signRule: 'negativeIsOutflow' }];
   }
   const unknown = findUnknownLabels(columns, layout);
@@ -89,7 +103,7 @@ function findAgreeingRule(
     getRatio(negatives, (amount) => !isNegative(amount)) < MAX_REVERSAL_RATIO &&
     getRatio(positives, isNegative) < MAX_REVERSAL_RATIO;
   if (hasSigns(outflows, inflows)) return 'negativeIsOutflow';
-  return hasSigns(inflows, outflows) ? 'positiveIsOutflow' : undefined;
+  return inflows.length > 0 && hasSigns(inflows, outflows) ? 'positiveIsOutflow' : undefined;
 }
 
 function isNegative(amount = 0): boolean {
