@@ -19,7 +19,8 @@ type Band = {
   highPoints: readonly ChartPoint[];
 };
 
-type Markers = { label: string; points: readonly ChartPoint[] };
+/** Markers without a label are not in the legend. */
+type Markers = { label?: string; points: readonly ChartPoint[] };
 
 type Props = ScrubProps & {
   /** The first series is drawn on top. */
@@ -48,7 +49,7 @@ function listLegendEntries(
     symbol: isDashed ? 'dashes' : 'line',
   }));
   if (band) entries.splice(1, 0, { label: band.label, color: band.color, symbol: 'band' });
-  if (markers?.points.length)
+  if (markers?.label !== undefined && markers.points.length > 0)
     entries.push({ label: markers.label, color: 'negativeFill', symbol: 'dot' });
   return entries;
 }
@@ -69,7 +70,7 @@ export function LineChart({
   const lines = [...series];
   if (threshold) {
     const points = xDomain.map((x) => ({ x, y: threshold.amount }));
-    lines.push({
+    lines.splice(1, 0, {
       label: threshold.label,
       points,
       color: 'warningFill',

@@ -3,6 +3,7 @@ import { Chip } from '@/components/ui/controls/Chip';
 import { OptionSheet } from '@/components/ui/fields/Select';
 import { SummaryCard } from '@/components/ui/layout/SummaryCard';
 import { useFormatters } from '@/hooks/app/useFormatters';
+import { addDays } from '@/lib/domain/dates/dates';
 import { getMonth, getMonthEnd } from '@/lib/domain/dates/months';
 import type { AccountForecast, ScopedForecast } from '@/lib/domain/forecast/forecast';
 import {
@@ -33,9 +34,9 @@ const RANGE_OPTIONS = [1, 3, FORECAST_MONTH_COUNT].map((value) => ({
   description: value === FORECAST_MONTH_COUNT ? 'Month by month' : 'Day by day',
 }));
 
-/** No-break spaces make a narrow label wrap before `detail` rather than inside it. */
-function joinLabel(name: string, detail: string): string {
-  return `${name} · ${detail.replaceAll(' ', '\u00A0')}`;
+/** Makes a narrow label wrap before `text` rather than inside it. */
+function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
 }
 
 export function ForecastSummary({ forecast, accounts, monthCount, onChangeMonthCount }: Props) {
@@ -48,9 +49,10 @@ export function ForecastSummary({ forecast, accounts, monthCount, onChangeMonthC
   const rangeLabel = formatCount(monthCount, 'month');
   const lowest = findLowestBalance(sliceProjection(projection, range));
   const monthEnd = getDailyBalance(projection, getMonthEnd(getMonth(today)));
+  const safeUntilText = `until ${formatDate(addDays(today, SAFE_TO_SPEND_DAY_COUNT))}`;
   const headline = safeToSpend
     ? {
-        label: joinLabel('Safe to spend', `next ${SAFE_TO_SPEND_DAY_COUNT} days`),
+        label: `Safe to spend ${preventWrapping(safeUntilText)}`,
         amount: safeToSpend.amount,
         onPressAmount: () => setOpenSheet('safeToSpend'),
       }
@@ -74,12 +76,12 @@ export function ForecastSummary({ forecast, accounts, monthCount, onChangeMonthC
         }
         statistics={[
           buildStatistic('Today', currentBalance),
-          buildStatistic(joinLabel('Lowest', formatDate(lowest.date)), lowest.balance),
+          buildStatistic(`Lowest, ${preventWrapping(formatDate(lowest.date))}`, lowest.balance),
           buildStatistic(`In ${rangeLabel}`, getDailyBalance(projection, range.endDate).balance),
         ]}
       >
         <ForecastChart forecast={forecast} accounts={accounts} monthCount={monthCount} />
-        <ChartCaption everydayAmount={everydayAmount} />
+        {everydayAmount >= 0 && <ChartCaption everydayAmount={everydayAmount} />}
       </SummaryCard>
       {openSheet === 'range' && (
         <OptionSheet

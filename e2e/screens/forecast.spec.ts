@@ -151,6 +151,12 @@ test('the forecast holds long names and nine-digit amounts @layout', async ({
   await captureState('forecast-extreme-safe-to-spend');
 });
 
+test('a forecast that fails to load @layout', async ({ page, captureState }) => {
+  await page.goto('/forecast?sample=starter&today=2027-01-09&database=failingReads');
+  await getButton(page, 'Try again').waitFor();
+  await captureState('forecast-load-error');
+});
+
 test.describe('in German with yen', () => {
   test.use({ locale: 'de-DE' });
 

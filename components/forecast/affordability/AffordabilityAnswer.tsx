@@ -32,7 +32,7 @@ function buildNoticeProps(
         tone: 'positive',
         icon: 'checkmark-circle',
         title: 'Yes, you can afford it',
-        message: `The lowest ${account.name} would get is ${balanceText}.`,
+        message: `At its lowest, ${account.name} would have ${balanceText}.`,
       };
     case 'affordableNearTerm':
       return {

@@ -4,14 +4,13 @@ import type { MinorUnits } from '@/lib/domain/money/money';
 
 type Props = { everydayAmount: MinorUnits };
 
-/** Says what the projection includes, because rules alone overstate future balances. */
+/** Says what the projection omits, because rules alone overstate future balances. */
 export function ChartCaption({ everydayAmount }: Props) {
-  const { formatMoney } = useFormatters();
-  const exclusion =
-    everydayAmount < 0 ? `of about ${formatMoney(-everydayAmount)} a month` : 'such as groceries';
+  const { formatCompactMoney } = useFormatters();
+  const amountText = everydayAmount < 0 ? `, ${formatCompactMoney(-everydayAmount)} a month` : '';
   return (
     <Text variant="caption" color="textMuted">
-      {`The solid line counts recurring and planned transactions, not everyday spending ${exclusion}.`}
+      {`Leaves out everyday spending${amountText}.`}
     </Text>
   );
 }

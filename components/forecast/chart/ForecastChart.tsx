@@ -1,5 +1,6 @@
 import type { LineSeries, TooltipContent, TooltipLine } from '@/components/charts/chartTypes';
 import { LineChart } from '@/components/charts/LineChart';
+import type { ColorName } from '@/constants/colors';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { toDayNumber } from '@/lib/domain/dates/dates';
 import { addEverydaySpending } from '@/lib/domain/forecast/everydaySpending';
@@ -13,7 +14,13 @@ import {
   type Projection,
 } from '@/lib/domain/forecast/projection';
 import { listItemLines, summarizeChart } from './chartText';
-import { listMonthLabels, listStepBalances, listWeekLabels, toChartPoint } from './forecastSeries';
+import {
+  buildBandEdges,
+  listMonthLabels,
+  listStepBalances,
+  listWeekLabels,
+  toChartPoint,
+} from './forecastSeries';
 import { getBalanceColor } from '../itemDisplay';
 
 type Props = {
@@ -29,6 +36,11 @@ const MAX_YEARLY_STEP_COUNT = 12;
 
 const EVERYDAY_LABEL = 'With everyday spending';
 
+function getLineColor({ account, minimum }: ScopedForecast, days: Projection): ColorName {
+  if (minimum !== null && days.every(({ balance }) => balance < minimum)) return 'negativeFill';
+  return account?.type === 'credit' ? 'textSecondary' : 'positiveFill';
+}
+
 export function ForecastChart({ forecast, accounts, monthCount, baseline }: Props) {
   const formatters = useFormatters();
   const { today, account, projection, minimum, everydayAmount } = forecast;
@@ -38,13 +50,14 @@ export function ForecastChart({ forecast, accounts, monthCount, baseline }: Prop
   const shortfallDates = new Set(shortfalls.map(({ date }) => date));
   const minThreshold = account?.minThreshold ?? null;
   const hasEverydayLine = everydayAmount < 0;
-  const color = account?.type === 'credit' ? 'textSecondary' : 'positiveFill';
+  const color = getLineColor(forecast, days);
 
   const isMonthly =
     monthCount === FORECAST_MONTH_COUNT && projection.length > MAX_YEARLY_STEP_COUNT;
-  const monthly = isMonthly ? listMonthlyBalances(projection, range) : undefined;
-  const curve = monthly ? 'smooth' : 'linear';
-  const balances = monthly ? monthly.closings : listStepBalances(projection, range);
+  const curve = isMonthly ? 'smooth' : 'linear';
+  const listBalances = (source: Projection) =>
+    isMonthly ? listMonthlyBalances(source) : listStepBalances(source, range);
+  const balances = listBalances(projection);
   const addEveryday = (day: DatedBalance) => addEverydaySpending(day, everydayAmount, today);
 
   function buildComparison(label: string, comparedBalances: DatedBalance[]): LineSeries {
@@ -54,22 +67,20 @@ export function ForecastChart({ forecast, accounts, monthCount, baseline }: Prop
 
   const series: LineSeries[] = [
     {
-      label: monthly ? 'Month end' : 'Balance',
+      label: 'Scheduled',
       points: balances.map(toChartPoint),
       curve,
       color,
-      isFilled: !monthly,
-      hasEndDot: !monthly,
+      isFilled: !isMonthly,
+      hasEndDot: true,
       colorThreshold: minimum ?? undefined,
     },
   ];
-  if (hasEverydayLine) series.push(buildComparison(EVERYDAY_LABEL, balances.map(addEveryday)));
-  if (baseline) {
-    const baselineBalances = monthly
-      ? listMonthlyBalances(baseline, range).closings
-      : listStepBalances(baseline, range);
-    series.push(buildComparison('Without the purchase', baselineBalances));
+  if (hasEverydayLine) {
+    const label = `${EVERYDAY_LABEL}, ${formatters.formatCompactMoney(-everydayAmount)} a month`;
+    series.push(buildComparison(label, balances.map(addEveryday)));
   }
+  if (baseline) series.push(buildComparison('Without the purchase', listBalances(baseline)));
 
   function buildBalanceLine(label: string, { balance }: DatedBalance): TooltipLine {
     const value = formatters.formatMoney(balance);
@@ -95,18 +106,14 @@ export function ForecastChart({ forecast, accounts, monthCount, baseline }: Prop
         monthCount === 1 ? listWeekLabels(range, formatters) : listMonthLabels(range, formatters)
       }
       band={
-        monthly && {
-          label: 'Low to high',
-          color,
-          lowPoints: monthly.lows.map(toChartPoint),
-          highPoints: monthly.highs.map(toChartPoint),
-        }
+        isMonthly
+          ? { label: 'Low to high', color, ...buildBandEdges(projection, shortfallDates) }
+          : undefined
       }
-      threshold={
-        minThreshold === null ? undefined : { label: 'Your minimum', amount: minThreshold }
-      }
+      threshold={minThreshold === null ? undefined : { label: 'Minimum', amount: minThreshold }}
       markers={{
-        label: 'Shortfall',
+        // A marker under the line of the minimum needs no legend.
+        label: minThreshold === null ? 'Shortfall' : undefined,
         points: days.filter(({ date }) => shortfallDates.has(date)).map(toChartPoint),
       }}
       scrubPoints={days.map(toChartPoint)}

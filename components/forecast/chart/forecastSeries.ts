@@ -1,7 +1,8 @@
 import type { AxisLabel, ChartPoint } from '@/components/charts/chartTypes';
 import type { Formatters } from '@/lib/domain/appEnvironment';
-import { addDays, toDayNumber, type DateRange } from '@/lib/domain/dates/dates';
+import { addDays, toDayNumber, type DateRange, type IsoDate } from '@/lib/domain/dates/dates';
 import { getMonth, getMonthStart, listMonths } from '@/lib/domain/dates/months';
+import { getBalanceBounds, listMonthlyBalances } from '@/lib/domain/forecast/monthlyBalances';
 import {
   sliceProjection,
   type DatedBalance,
@@ -21,6 +22,16 @@ export function listStepBalances(projection: Projection, range: DateRange): Date
   return days.flatMap<DatedBalance>((day, index) =>
     index === 0 ? [day] : [{ date: day.date, balance: days[index - 1].balance }, day],
   );
+}
+
+/** The low edge also has a point on each of `markerDates`, so that no marker lies below it. */
+export function buildBandEdges(projection: Projection, markerDates: Iterable<IsoDate>) {
+  const monthlyDates = listMonthlyBalances(projection).map(({ date }) => date);
+  const lowDates = [...new Set([...monthlyDates, ...markerDates])].sort();
+  return {
+    lowPoints: lowDates.map((date) => toChartPoint(getBalanceBounds(projection, date).low)),
+    highPoints: monthlyDates.map((date) => toChartPoint(getBalanceBounds(projection, date).high)),
+  };
 }
 
 export function listWeekLabels({ startDate }: DateRange, { formatDate }: Formatters): AxisLabel[] {

@@ -1,22 +1,31 @@
 import { buildAccountForecast, TODAY } from '@/test/buildAccountForecast';
-import { listMonthlyBalances } from './monthlyBalances';
+import { getBalanceBounds, listMonthlyBalances } from './monthlyBalances';
+import { getForecastRange } from './projection';
 
 const { projection } = buildAccountForecast({ balance: 1000_00 }, [
   ['2027-04-10', -900_00],
   ['2027-04-20', 1200_00],
 ]);
-const range = { startDate: TODAY, endDate: '2027-05-15' };
 
-it('lists today and each month end inside the range as closings', () => {
-  expect(listMonthlyBalances(projection, range).closings).toMatchObject([
-    { date: TODAY, balance: 1000_00 },
-    { date: '2027-03-31', balance: 1000_00 },
-    { date: '2027-04-30', balance: 1300_00 },
+it('lists the balance today and on the same day of each later month', () => {
+  expect(listMonthlyBalances(projection).slice(0, 3)).toMatchObject([
+    { date: '2027-03-15', balance: 1000_00 },
+    { date: '2027-04-15', balance: 100_00 },
+    { date: '2027-05-15', balance: 1300_00 },
   ]);
 });
 
-it('keeps a mid-month low on its exact date', () => {
-  expect(listMonthlyBalances(projection, range).lows).toContainEqual(
-    expect.objectContaining({ date: '2027-04-10', balance: 100_00 }),
-  );
+it('ends on the last date of the forecast', () => {
+  expect(listMonthlyBalances(projection).at(-1)?.date).toBe(getForecastRange(TODAY).endDate);
+});
+
+it('bounds a date by the balances within 15 days of it', () => {
+  expect(getBalanceBounds(projection, '2027-03-26')).toMatchObject({
+    low: { balance: 100_00 },
+    high: { balance: 1000_00 },
+  });
+});
+
+it('excludes a dip 16 days away from the bounds', () => {
+  expect(getBalanceBounds(projection, '2027-03-25').low.balance).toBe(1000_00);
 });
