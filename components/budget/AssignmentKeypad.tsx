@@ -38,18 +38,19 @@ export function AssignmentKeypad({ category, toAssign, editor }: Props) {
         <View accessible style={styles.preview}>
           <FieldError message={error} />
           {error === undefined && (
-            <ShrinkToFit>
+            <>
               <Text variant="caption" color="textMuted">
                 Left to assign
               </Text>
-              <MoneyText amount={nextToAssign} color={getBalanceColor(nextToAssign)} />
-            </ShrinkToFit>
+              <ShrinkToFit>
+                <MoneyText amount={nextToAssign} color={getBalanceColor(nextToAssign)} />
+              </ShrinkToFit>
+            </>
           )}
         </View>
         {targetAmount !== null && targetAmount !== typedAmount && (
           <Chip
             label="Use target"
-            icon="flag-outline"
             onPress={() =>
               updateDraft({ text: toTypedAmount(targetAmount, amountNotation), isNegative: false })
             }

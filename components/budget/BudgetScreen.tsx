@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { MonthArrows } from '@/components/ledger/MonthArrows';
-import { IconButton } from '@/components/ui/controls/IconButton';
+import { MonthPickerButton } from '@/components/ledger/MonthPickerButton';
 import { TabScreen } from '@/components/ui/layout/TabScreen';
 import { QueryBoundary } from '@/components/ui/states/QueryBoundary';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
@@ -10,7 +10,6 @@ import { useBudgetOverview } from '@/hooks/budget/useBudgetQueries';
 import { getMonth, type IsoMonth } from '@/lib/domain/dates/months';
 import { AssignmentKeypad } from './AssignmentKeypad';
 import { BudgetContent } from './BudgetContent';
-import { MonthPickerButton } from './MonthPickerButton';
 import { BudgetOverlays, type BudgetOverlay } from './sheets/BudgetOverlays';
 
 export function BudgetScreen() {
@@ -33,21 +32,8 @@ export function BudgetScreen() {
   return (
     <TabScreen
       title="Budget"
-      subtitle={
-        <MonthPickerButton month={month} onPress={() => openOverlay({ name: 'monthPicker' })} />
-      }
-      actions={
-        <>
-          {month !== currentMonth && (
-            <IconButton
-              icon="today-outline"
-              label="Back to this month"
-              onPress={() => changeMonth(currentMonth)}
-            />
-          )}
-          <MonthArrows month={month} onChange={changeMonth} />
-        </>
-      }
+      subtitle={<MonthPickerButton month={month} onChange={changeMonth} isSubtitle />}
+      actions={<MonthArrows month={month} onChange={changeMonth} />}
       isAddButtonHidden={editor.editedCategory !== undefined}
       footer={
         overview &&
@@ -67,7 +53,6 @@ export function BudgetScreen() {
         <BudgetOverlays
           overlay={overlay}
           overview={overview}
-          onChangeMonth={changeMonth}
           onClose={() => setOverlay(undefined)}
         />
       )}

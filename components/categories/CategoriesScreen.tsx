@@ -18,21 +18,23 @@ export function CategoriesScreen() {
       title="Categories"
       onBack={closeScreen}
       footer={
-        <View style={styles.buttons}>
-          <Button
-            label="Edit groups"
-            variant="secondary"
-            onPress={() => router.navigate('/groups')}
-            style={styles.button}
-          />
-          {!isEmpty && (
+        !listsQuery.isError && (
+          <View style={styles.buttons}>
             <Button
-              label="Add category"
-              onPress={() => router.navigate('/category')}
+              label="Edit groups"
+              variant="secondary"
+              onPress={() => router.navigate('/groups')}
               style={styles.button}
             />
-          )}
-        </View>
+            {!isEmpty && (
+              <Button
+                label="Add category"
+                onPress={() => router.navigate('/category')}
+                style={styles.button}
+              />
+            )}
+          </View>
+        )
       }
     >
       <QueryBoundary query={listsQuery}>

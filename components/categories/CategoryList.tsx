@@ -46,16 +46,11 @@ export function CategoryList({ groups, categories }: CategoryLists) {
   return (
     <ContentScrollView ref={scrollViewRef}>
       <CategoryLimitCard categories={categories} />
-      {activeCategories.length > 1 && (
-        <Text variant="label" color="textMuted" align="center">
-          Hold and drag a category to reorder it.
-        </Text>
-      )}
-      {groups.map(({ id, name, targetPercent }) => (
+      {groups.map(({ id, name, targetPercent }, index) => (
         <Section
           key={id}
-          title={name}
-          detail={usesPercentages(method) ? `${targetPercent ?? 0}% of income` : undefined}
+          title={usesPercentages(method) ? `${name} · ${targetPercent ?? 0}%` : name}
+          detail={index === 0 && activeCategories.length > 1 ? 'Hold to reorder' : undefined}
         >
           {renderGroupRows(id)}
         </Section>

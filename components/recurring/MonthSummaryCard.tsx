@@ -1,9 +1,6 @@
-import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/controls/Chip';
-import { ProgressBar } from '@/components/ui/layout/ProgressBar';
+import { SummaryBar } from '@/components/ui/layout/SummaryBar';
 import { SummaryCard } from '@/components/ui/layout/SummaryCard';
-import { Text } from '@/components/ui/text/Text';
-import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { formatCount } from '@/lib/domain/formatCount';
 import { summarizeMonth, type MonthEntry } from '@/lib/domain/recurring/overview';
@@ -16,6 +13,7 @@ export function MonthSummaryCard({ entries }: Props) {
   const { bills, leftToPay, income, billCount, paidBillCount } = summarizeMonth(entries);
   const paidAmount = bills - leftToPay;
   const remainder = income - bills;
+  const isIncomeExpected = entries.some(({ rule, isPaid }) => rule.kind === 'income' && !isPaid);
   return (
     <SummaryCard
       label="Left to pay"
@@ -30,7 +28,11 @@ export function MonthSummaryCard({ entries }: Props) {
         />
       }
       statistics={[
-        { label: 'Income', value: formatMoney(income), color: income > 0 ? 'positive' : 'text' },
+        {
+          label: isIncomeExpected ? 'Expected pay' : 'Income',
+          value: formatMoney(income),
+          color: income > 0 ? 'positive' : 'text',
+        },
         { label: 'Bills', value: formatMoney(bills) },
         {
           label: 'After bills',
@@ -39,18 +41,14 @@ export function MonthSummaryCard({ entries }: Props) {
         },
       ]}
     >
-      <View style={styles.progress}>
-        <ProgressBar ratio={bills > 0 ? paidAmount / bills : 0} tone="positive" isLarge />
-        <Text variant="label" color="textMuted">
-          {billCount === 0
-            ? 'No bills this month'
-            : `${paidBillCount} of ${formatCount(billCount, 'bill')} paid · ${formatMoney(paidAmount)}`}
-        </Text>
-      </View>
+      <SummaryBar
+        ratio={bills > 0 ? paidAmount / bills : 0}
+        tone="positive"
+        leftCaption={billCount > 0 ? `${formatMoney(paidAmount)} paid` : 'No bills this month'}
+        rightCaption={
+          billCount > 0 ? `${paidBillCount} of ${formatCount(billCount, 'bill')}` : undefined
+        }
+      />
     </SummaryCard>
   );
 }
-
-const styles = StyleSheet.create({
-  progress: { gap: SPACING.sm },
-});

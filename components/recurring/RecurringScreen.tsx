@@ -1,18 +1,15 @@
 import { useState } from 'react';
 import { MonthArrows } from '@/components/ledger/MonthArrows';
-import { IconButton } from '@/components/ui/controls/IconButton';
+import { MonthPickerButton } from '@/components/ledger/MonthPickerButton';
 import { TabScreen } from '@/components/ui/layout/TabScreen';
 import { QueryBoundary } from '@/components/ui/states/QueryBoundary';
-import { Text } from '@/components/ui/text/Text';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
-import { useFormatters } from '@/hooks/app/useFormatters';
 import { useRecurringOverview, useSuggestions } from '@/hooks/recurring/useRecurringQueries';
 import { getMonth, type IsoMonth } from '@/lib/domain/dates/months';
 import { RecurringContent } from './RecurringContent';
 
 export function RecurringScreen() {
   const { today } = useAppEnvironment();
-  const { formatMonth } = useFormatters();
   const currentMonth = getMonth(today);
   // Null follows `today` into a new month.
   const [otherMonth, setOtherMonth] = useState<IsoMonth | null>(null);
@@ -29,26 +26,9 @@ export function RecurringScreen() {
     <TabScreen
       title="Recurring"
       subtitle={
-        hasMonthControls && (
-          <Text aria-live="polite" variant="row" color="textSecondary">
-            {formatMonth(month)}
-          </Text>
-        )
+        hasMonthControls && <MonthPickerButton month={month} onChange={selectMonth} isSubtitle />
       }
-      actions={
-        hasMonthControls && (
-          <>
-            {month !== currentMonth && (
-              <IconButton
-                icon="today-outline"
-                label="Back to this month"
-                onPress={() => selectMonth(currentMonth)}
-              />
-            )}
-            <MonthArrows month={month} onChange={selectMonth} />
-          </>
-        )
-      }
+      actions={hasMonthControls && <MonthArrows month={month} onChange={selectMonth} />}
     >
       <QueryBoundary query={overviewQuery}>
         {(overview) => (

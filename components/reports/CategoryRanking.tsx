@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { describeMonthChange } from '@/components/budget/monthChangeText';
 import { getCategoryDisplay } from '@/components/ledger/categoryDisplay';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { ProgressBar } from '@/components/ui/layout/ProgressBar';
@@ -10,8 +11,7 @@ import { SIZES, SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import type { BudgetMonth } from '@/lib/domain/budget/budgetMonth';
-import { formatMonthChange } from '@/lib/domain/budget/monthChange';
-import { getMonthRange, shiftMonth } from '@/lib/domain/dates/months';
+import { getMonthRange } from '@/lib/domain/dates/months';
 import type { RankedCategory } from '@/lib/domain/reports/spendingReport';
 import { openActivity } from './openActivity';
 
@@ -25,20 +25,19 @@ function describeShare({ spent, share }: RankedCategory): string {
 
 export function CategoryRanking({ budget, rankedCategories }: Props) {
   const styles = useStyles();
-  const { formatMoney, formatMonth, formatSignedMoney } = useFormatters();
+  const formatters = useFormatters();
 
   function renderCategory(rankedCategory: RankedCategory) {
     const { categoryChoice, spent, share, change } = rankedCategory;
     const { label, icon } = getCategoryDisplay(categoryChoice, budget.categories);
     const tone = categoryChoice === 'uncategorized' ? 'warning' : undefined;
     const shareText = describeShare(rankedCategory);
-    const changeText =
-      change.amount === 0 ? 'No change' : formatMonthChange(change, formatSignedMoney);
+    const changeText = describeMonthChange(change, budget.month, formatters);
     return (
       <Pressable
         key={categoryChoice}
         role="button"
-        aria-label={`${label}, ${formatMoney(spent)}, ${shareText}, ${changeText}`}
+        aria-label={`${label}, ${formatters.formatMoney(spent)}, ${shareText}, ${changeText}`}
         onPress={() => openActivity(label, { ...getMonthRange(budget.month), categoryChoice })}
         style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       >
@@ -65,10 +64,7 @@ export function CategoryRanking({ budget, rankedCategories }: Props) {
   }
 
   return (
-    <Section
-      title="By category"
-      detail={`Change from ${formatMonth(shiftMonth(budget.month, -1), 'short')}`}
-    >
+    <Section title="Share by category">
       <RowGroup>{rankedCategories.map(renderCategory)}</RowGroup>
     </Section>
   );

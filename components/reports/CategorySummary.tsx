@@ -1,13 +1,11 @@
-import { StyleSheet, View } from 'react-native';
 import { getCategoryIconName } from '@/components/ledger/categoryDisplay';
 import { RowGroup } from '@/components/ui/layout/Card';
-import { ProgressBar } from '@/components/ui/layout/ProgressBar';
 import { Row } from '@/components/ui/layout/Row';
+import { SummaryBar } from '@/components/ui/layout/SummaryBar';
 import { SummaryCard } from '@/components/ui/layout/SummaryCard';
 import { IconTile } from '@/components/ui/layout/Tiles';
 import { MoneyText } from '@/components/ui/text/MoneyText';
 import { Text } from '@/components/ui/text/Text';
-import { SPACING } from '@/constants/layout';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import {
@@ -21,6 +19,7 @@ import { getMonthRange, shiftMonth, type IsoMonth } from '@/lib/domain/dates/mon
 import { negateAmount } from '@/lib/domain/money/money';
 import { getDailyAllowance, type CategoryReport } from '@/lib/domain/reports/categoryReport';
 import { openActivity } from './openActivity';
+import { OverspendingNotice } from './OverspendingNotice';
 
 type Props = { report: CategoryReport; onEdit: () => void };
 
@@ -29,27 +28,21 @@ function SpendingProgress({ report: { category, month } }: Pick<Props, 'report'>
   const { formatMoney } = useFormatters();
   const progress = getSpendingProgress(category);
   const elapsedRatio = getElapsedRatio(month, today);
+  const hasDailyAllowance = elapsedRatio !== undefined && category.available > 0;
   return (
-    <View style={styles.progress}>
-      <ProgressBar
-        ratio={progress.ratio}
-        tone={progress.tone ?? 'positive'}
-        markerRatio={elapsedRatio}
-        isLarge
-      />
-      <View style={styles.captions}>
-        <Text variant="label" color="textMuted">
-          {isOverspent(category)
-            ? 'Carries into next month unless you cover it'
-            : `${Math.round(progress.ratio * 100)}% spent`}
-        </Text>
-        {elapsedRatio !== undefined && category.available > 0 && (
-          <Text variant="label" color="textMuted">
-            {`${formatMoney(getDailyAllowance(category.available, today))} a day left`}
-          </Text>
-        )}
-      </View>
-    </View>
+    <SummaryBar
+      ratio={progress.ratio}
+      tone={progress.tone ?? 'positive'}
+      markerRatio={elapsedRatio}
+      leftCaption={
+        isOverspent(category) ? 'Over 100% spent' : `${Math.round(progress.ratio * 100)}% spent`
+      }
+      rightCaption={
+        hasDailyAllowance
+          ? `${formatMoney(getDailyAllowance(category.available, today))} left per day`
+          : undefined
+      }
+    />
   );
 }
 
@@ -84,10 +77,11 @@ export function CategorySummary({ report, onEdit }: Props) {
       >
         <SpendingProgress report={report} />
       </SummaryCard>
+      <OverspendingNotice report={report} />
       <RowGroup>
         <Row
-          title="Change"
-          subtitle={`${formatMonth(previousMonth, 'short')}: ${formatMoney(negateAmount(previousActivity))}`}
+          title={`Vs ${formatMonth(previousMonth, 'long')}`}
+          subtitle={`Spent ${formatMoney(negateAmount(previousActivity))} then`}
           trailing={
             <Text variant="row" align="right">
               {change.amount === 0 ? 'No change' : formatMonthChange(change, formatSignedMoney)}
@@ -120,13 +114,3 @@ export function CategorySummary({ report, onEdit }: Props) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  progress: { gap: SPACING.sm },
-  captions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
-});

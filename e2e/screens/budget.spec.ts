@@ -48,9 +48,11 @@ test('planning a later month is accessible', async ({ page, captureState }) => {
 
   await page.getByRole('radio', { name: 'February 2027' }).click();
   await getButton(page, 'Auto-assign').click();
+  await getButton(page, 'Assign to 12 categories').waitFor();
   await captureState('budget-planning-auto-assign');
 
   await getButton(page, 'Assign to 12 categories').click();
+  await getButton(page, 'Assigned, $4,026.50').waitFor();
   await captureState('budget-planning-done');
 });
 
@@ -70,6 +72,14 @@ for (const method of BUDGET_METHODS) {
     await captureState(`budget-empty-${method}`);
   });
 }
+
+test('a group total and the end of the budget @layout', async ({ page, captureState }) => {
+  await openBudget(page, 'sample=household');
+  await scrollToButton(page, /^Assigned to Insurance/);
+  await captureState('budget-rows');
+  await scrollToButton(page, /^Starting balances/);
+  await captureState('budget-rows-end');
+});
 
 test('a zero-based budget at zero and below it @layout', async ({ page, captureState }) => {
   await openBudget(page, 'sample=household');
@@ -143,6 +153,12 @@ test('long names and large amounts in the budget @layout', async ({ page, captur
   await captureState('budget-extreme-auto-assign');
 });
 
+test('a budget that fails to load @layout', async ({ page, captureState }) => {
+  await page.goto('/budget?sample=starter&today=2027-01-09&database=failingReads');
+  await getButton(page, 'Try again').waitFor();
+  await captureState('budget-load-error');
+});
+
 test.describe('in German', () => {
   test.use({ locale: 'de-DE' });
 
@@ -150,5 +166,7 @@ test.describe('in German', () => {
     await openBudget(page, 'sample=household&currency=JPY');
     await getButton(page, 'Previous month').click();
     await captureState('budget-yen');
+    await scrollToButton(page, /^Assigned to Insurance/);
+    await captureState('budget-yen-rows');
   });
 });

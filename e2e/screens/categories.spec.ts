@@ -79,3 +79,24 @@ test('long category and group names @layout', async ({ page, captureState }) => 
   await getButton(page, /^Delete Wants/).click();
   await captureState('categories-extreme-group-deletion');
 });
+
+test('categories that fail to load @layout', async ({ page, captureState }) => {
+  await page.goto('/categories?sample=starter&today=2027-01-09&database=failingReads');
+  await getButton(page, 'Try again').waitFor();
+  await captureState('categories-load-error');
+});
+
+test.describe('in German', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('targets in yen @layout', async ({ page, captureState }) => {
+    await page.goto(
+      '/categories?sample=household&method=fiftyThirtyTwenty&currency=JPY&today=2027-01-09',
+    );
+    await getButton(page, /^Housing/).waitFor();
+    await captureState('categories-yen');
+
+    await getButton(page, /^Housing/).click();
+    await captureState('categories-yen-edit');
+  });
+});

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { getButton } from '../support/fixtures';
+import { getButton, openTab } from '../support/fixtures';
 import { test } from '../support/screenTest';
 
 async function openRecurring(page: Page, parameters: string) {
@@ -63,9 +63,9 @@ test('the first rule of an empty ledger is accessible', async ({ page, captureSt
   await captureState('recurring-empty');
 
   await getButton(page, 'Add recurring').click();
-  await getButton(page, 'Add account').waitFor();
+  await getButton(page, 'Add an account').waitFor();
   await captureState('recurring-form-no-account');
-  await getButton(page, 'Add account').click();
+  await getButton(page, 'Add an account').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Checking');
   await page.getByRole('textbox', { name: 'Opening balance' }).fill('2400');
   await getButton(page, 'Save account').click();
@@ -120,6 +120,28 @@ test('suggestions lead a ledger that has no rules @layout', async ({ page, captu
   }
   await getButton(page, 'Add Orbit Mobile').waitFor();
   await captureState('recurring-empty-suggestions');
+});
+
+test('the rule of an archived account is paused @layout', async ({ page, captureState }) => {
+  await page.goto('/?today=2027-01-09&sample=household');
+  await getButton(page, /^Wallet/).click();
+  await getButton(page, 'Edit account').click();
+  await getButton(page, 'Archive').click();
+  await getButton(page, 'Archive account').click();
+  await openTab(page, 'Recurring');
+  await getButton(page, /^Cash withdrawal.*Paused/).click();
+  await page.getByText(/^Wallet is archived/).waitFor();
+  await captureState('recurring-edit-archived-account');
+});
+
+test('rules that fail to load @layout', async ({ page, captureState }) => {
+  await page.goto('/recurring?sample=starter&today=2027-01-09&database=failingReads');
+  await getButton(page, 'Try again').waitFor();
+  await captureState('recurring-load-error');
+
+  await page.goto('/rule?today=2027-01-09&ruleId=deleted');
+  await getButton(page, 'Go back').waitFor();
+  await captureState('recurring-edit-missing');
 });
 
 test.describe('in German', () => {

@@ -38,7 +38,7 @@ it('check 11: Food of 400 in May after 300 in April shows +100 (+33%)', async ()
 
   await pressButton('Previous month');
 
-  expect(await screen.findByText('+$100.00 (+33%)')).toBeOnTheScreen();
+  expect(await screen.findByText('+$100.00 (+33%) vs Apr')).toBeOnTheScreen();
 });
 
 it('accepts a comma as the decimal key of an assignment', async () => {
@@ -89,6 +89,17 @@ it('covers overspending from another category', async () => {
   await pressButton('Cover it');
 
   expect(await findButton('Assigned to Fun, $31.80')).toBeOnTheScreen();
+});
+
+it('covers overspending from the detail of a category', async () => {
+  const { dependencies, accountId, categoryId } = await createBudgetLedger();
+  await seedTransaction(dependencies, { accountId, categoryId, amount: -18_20 });
+  renderApp(dependencies, `/category-detail?categoryId=${categoryId}`);
+
+  await pressButton('Cover overspending');
+  await pressButton('Cover it');
+
+  expect(await screen.findByText('Available')).toBeOnTheScreen();
 });
 
 it('reorders a category through its accessibility action', async () => {

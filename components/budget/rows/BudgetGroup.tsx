@@ -8,9 +8,9 @@ import { SIZES, SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import type { AssignmentEditor } from '@/hooks/budget/useAssignmentEditor';
 import type { BudgetMonth, CategoryBudget, GroupBudget } from '@/lib/domain/budget/budgetMonth';
-import { isListedInBudget } from '@/lib/domain/budget/categoryStatus';
+import { isListedInBudget, isOverspent } from '@/lib/domain/budget/categoryStatus';
 import { CategoryBudgetRow } from './CategoryBudgetRow';
-import { ActivityFigure } from './RowFigures';
+import { ChangeFigure, SpentFigure } from './RowFigures';
 
 type Props = {
   group: GroupBudget;
@@ -24,8 +24,9 @@ export function BudgetGroup({ group, budget, editor, scrollViewRef, onCoverOvers
   const { formatMoney } = useFormatters();
   const categories = group.categories.filter(isListedInBudget);
   if (categories.length === 0) return null;
+  const statusText = isOverspent(group) ? 'overspent' : 'available';
   return (
-    <Section title={group.name} detail={`${formatMoney(group.available)} available`}>
+    <Section title={group.name} detail={`${formatMoney(group.available)} ${statusText}`}>
       <RowGroup>
         <SortableCategories
           groupId={group.id}
@@ -43,15 +44,18 @@ export function BudgetGroup({ group, budget, editor, scrollViewRef, onCoverOvers
         />
         {categories.length > 1 && (
           <View accessible style={styles.subtotal}>
-            <View style={styles.assigned}>
-              <Text variant="chip" color="textSecondary">
-                Group total
-              </Text>
-              <Text variant="label" color="textMuted" style={styles.amount}>
+            <View style={styles.line}>
+              <Text variant="label" color="textSecondary" style={styles.assigned}>
                 {`${formatMoney(group.assigned)} assigned`}
               </Text>
+              <SpentFigure figures={group} />
             </View>
-            <ActivityFigure figures={group} />
+            <View style={styles.line}>
+              <Text variant="caption" color="textMuted">
+                Group total
+              </Text>
+              <ChangeFigure figures={group} month={budget.month} />
+            </View>
           </View>
         )}
       </RowGroup>
@@ -60,14 +64,7 @@ export function BudgetGroup({ group, budget, editor, scrollViewRef, onCoverOvers
 }
 
 const styles = StyleSheet.create({
-  subtotal: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.sm,
-    paddingHorizontal: SIZES.rowPaddingHorizontal,
-    paddingVertical: SPACING.md,
-  },
-  assigned: { flexShrink: 1 },
-  amount: { fontVariant: ['tabular-nums'] },
+  subtotal: { gap: 2, paddingHorizontal: SIZES.rowPaddingHorizontal, paddingVertical: SPACING.md },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  assigned: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

@@ -13,7 +13,7 @@ import type { BudgetMonth, CategoryBudget } from '@/lib/domain/budget/budgetMont
 import { getSpendingProgress } from '@/lib/domain/budget/categoryStatus';
 import { AssignedButton, AssignedInput } from './AssignedField';
 import { CategoryStatusLine } from './CategoryStatusLine';
-import { ActivityFigure, AvailableFigure } from './RowFigures';
+import { AvailableFigure, ChangeFigure, SpentFigure } from './RowFigures';
 import { useRevealedRow } from './useRevealedRow';
 
 type Props = {
@@ -77,7 +77,12 @@ export function CategoryBudgetRow({
           ) : (
             <AssignedButton category={category} onPress={() => editor.editCategory(categoryId)} />
           )}
-          <ActivityFigure figures={category} />
+          <View style={styles.spent}>
+            <SpentFigure figures={category} />
+          </View>
+        </View>
+        <View style={styles.change}>
+          <ChangeFigure figures={category} month={budget.month} />
         </View>
         <CategoryStatusLine category={category} onCoverOverspending={onCoverOverspending} />
       </View>
@@ -109,5 +114,13 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     columnGap: SPACING.sm,
     pointerEvents: 'box-none',
+  },
+  spent: { flexShrink: 1, marginLeft: 'auto', paddingVertical: SPACING.sm, pointerEvents: 'none' },
+  // It overlaps the blank edge of the assigned button's touch target.
+  change: {
+    minHeight: SPACING.sm,
+    marginTop: -SPACING.sm,
+    paddingBottom: 2,
+    pointerEvents: 'none',
   },
 }));

@@ -5,7 +5,11 @@ import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import type { BudgetFigures } from '@/lib/domain/budget/budgetMonth';
 import { isOverspent } from '@/lib/domain/budget/categoryStatus';
-import { calculateMonthChange, formatMonthChange } from '@/lib/domain/budget/monthChange';
+import { calculateMonthChange } from '@/lib/domain/budget/monthChange';
+import type { IsoMonth } from '@/lib/domain/dates/months';
+import { describeMonthChange } from '../monthChangeText';
+
+type ActivityProps = { figures: Pick<BudgetFigures, 'activity' | 'previousActivity'> };
 
 export function AvailableFigure({ figures }: { figures: BudgetFigures }) {
   return (
@@ -18,30 +22,23 @@ export function AvailableFigure({ figures }: { figures: BudgetFigures }) {
   );
 }
 
-type ActivityFigureProps = { figures: Pick<BudgetFigures, 'activity' | 'previousActivity'> };
-
-/** The month's spending above its change on the previous month. */
-export function ActivityFigure({ figures: { activity, previousActivity } }: ActivityFigureProps) {
-  const { formatMoney, formatSignedMoney } = useFormatters();
-  const change = calculateMonthChange(activity, previousActivity);
-  const changeText = formatMonthChange(change, formatSignedMoney);
+export function SpentFigure({ figures: { activity } }: ActivityProps) {
+  const { formatMoney } = useFormatters();
   return (
-    <View style={styles.activity}>
-      <Text variant="label" color="textMuted" align="right" style={styles.amount}>
-        {`${activity > 0 ? 'Refunded' : 'Spent'} ${formatMoney(Math.abs(activity))}`}
-      </Text>
-      {(activity !== 0 || previousActivity !== 0) && (
-        <Text
-          variant="label"
-          color="textMuted"
-          align="right"
-          accessibilityHint="Change from the month before"
-          style={styles.amount}
-        >
-          {changeText}
-        </Text>
-      )}
-    </View>
+    <Text variant="label" color="textSecondary" align="right" style={styles.trailingText}>
+      {`${activity > 0 ? 'Refunded' : 'Spent'} ${formatMoney(Math.abs(activity))}`}
+    </Text>
+  );
+}
+
+export function ChangeFigure({ figures, month }: ActivityProps & { month: IsoMonth }) {
+  const formatters = useFormatters();
+  const { activity, previousActivity } = figures;
+  if (activity === 0 && previousActivity === 0) return null;
+  return (
+    <Text variant="caption" color="textMuted" align="right" style={styles.trailingText}>
+      {describeMonthChange(calculateMonthChange(activity, previousActivity), month, formatters)}
+    </Text>
   );
 }
 
@@ -53,6 +50,5 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: SPACING.xs,
   },
-  activity: { flexShrink: 1, marginLeft: 'auto', pointerEvents: 'none' },
-  amount: { fontVariant: ['tabular-nums'] },
+  trailingText: { flexShrink: 1, marginLeft: 'auto', fontVariant: ['tabular-nums'] },
 });

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text/Text';
 import type { BudgetMonth } from '@/lib/domain/budget/budgetMonth';
 import { getMonthRange } from '@/lib/domain/dates/months';
 import { formatCount } from '@/lib/domain/formatCount';
-import { ActivityFigure } from './RowFigures';
+import { ChangeFigure, SpentFigure } from './RowFigures';
 
 type Props = { budget: BudgetMonth };
 
@@ -22,7 +22,12 @@ export function UncategorizedRow({ budget: { month, uncategorized } }: Props) {
           </Text>
         }
         leading={<IconTile icon="help-outline" tone="warning" />}
-        trailing={<ActivityFigure figures={uncategorized} />}
+        trailing={
+          <>
+            <SpentFigure figures={uncategorized} />
+            <ChangeFigure figures={uncategorized} month={month} />
+          </>
+        }
         onPress={() =>
           openActivity('Uncategorized', {
             ...getMonthRange(month),

@@ -1,4 +1,5 @@
 import { getCategoryIconName } from '@/components/ledger/categoryDisplay';
+import { Button } from '@/components/ui/controls/Button';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Row';
 import { EmptyState } from '@/components/ui/states/EmptyState';
@@ -7,12 +8,16 @@ import { Text } from '@/components/ui/text/Text';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import type { AssignmentChange, AutoAssignStrategy } from '@/lib/domain/budget/autoAssign';
 
-type Props = { strategy: AutoAssignStrategy; changes: readonly AssignmentChange[] };
+type Props = {
+  strategy: AutoAssignStrategy;
+  changes: readonly AssignmentChange[];
+  onSetTargets: () => void;
+};
 
 const STRATEGY_TEXTS: Record<AutoAssignStrategy, { description: string; emptyMessage: string }> = {
   targets: {
     description: 'Tops up each category to its monthly target.',
-    emptyMessage: 'No category is short of a target. You can set targets in Categories.',
+    emptyMessage: 'No category is short of a target.',
   },
   previousMonth: {
     description: 'Copies what you assigned the month before.',
@@ -24,11 +29,15 @@ const STRATEGY_TEXTS: Record<AutoAssignStrategy, { description: string; emptyMes
   },
 };
 
-export function AutoAssignPreview({ strategy, changes }: Props) {
+export function AutoAssignPreview({ strategy, changes, onSetTargets }: Props) {
   const { formatMoney } = useFormatters();
   const { description, emptyMessage } = STRATEGY_TEXTS[strategy];
   if (changes.length === 0)
-    return <EmptyState icon="flash-outline" title="Nothing to change" message={emptyMessage} />;
+    return (
+      <EmptyState icon="flash-outline" title="Nothing to change" message={emptyMessage}>
+        {strategy === 'targets' && <Button label="Set targets" onPress={onSetTargets} />}
+      </EmptyState>
+    );
   return (
     <>
       <Text variant="label" color="textMuted">

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button } from '@/components/ui/controls/Button';
 import { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
@@ -47,6 +48,11 @@ export function AutoAssignSheet({ budget: { month, toAssign }, onClose }: Props)
     });
   }
 
+  function openCategories() {
+    onClose();
+    router.navigate('/categories');
+  }
+
   return (
     <ModalSheet
       title="Auto-assign"
@@ -77,7 +83,11 @@ export function AutoAssignSheet({ budget: { month, toAssign }, onClose }: Props)
               value={strategy}
               onChange={setSelectedStrategy}
             />
-            <AutoAssignPreview strategy={strategy} changes={changes} />
+            <AutoAssignPreview
+              strategy={strategy}
+              changes={changes}
+              onSetTargets={openCategories}
+            />
           </>
         )}
       </QueryBoundary>

@@ -15,7 +15,7 @@ function GroupTarget({ group, target, expectedTarget }: GroupTargetProps) {
   const { formatMoney } = useFormatters();
   const { name, targetPercent, assigned } = group;
   const excess = assigned - Math.max(0, expectedTarget);
-  const isIncomeExpected = expectedTarget !== target;
+  const isIncomePartlyReceived = target !== 0 && target !== expectedTarget;
   return (
     <View accessible style={styles.group}>
       <View style={styles.line}>
@@ -25,25 +25,22 @@ function GroupTarget({ group, target, expectedTarget }: GroupTargetProps) {
         </Text>
         <Text variant="chip" style={[styles.text, styles.amount]}>
           {formatMoney(assigned)}
-          <Text
-            variant="label"
-            color="textMuted"
-          >{` of ${formatMoney(expectedTarget)}${isIncomeExpected ? ' expected' : ''}`}</Text>
+          <Text variant="label" color="textMuted">{` of ${formatMoney(expectedTarget)}`}</Text>
         </Text>
       </View>
       <ProgressBar
         ratio={assigned / Math.max(1, expectedTarget)}
         tone={excess > 0 ? 'warning' : 'positive'}
       />
-      {(isIncomeExpected || excess > 0) && (
+      {(isIncomePartlyReceived || excess > 0) && (
         <View style={styles.line}>
           {excess > 0 && (
             <Text variant="caption" color="warning" style={styles.text}>
               {`${formatMoney(excess)} over`}
             </Text>
           )}
-          {isIncomeExpected && (
-            <Text variant="caption" color="textMuted" style={[styles.text, styles.expected]}>
+          {isIncomePartlyReceived && (
+            <Text variant="caption" color="textMuted" style={[styles.text, styles.currentTarget]}>
               {`Target so far ${formatMoney(target)}`}
             </Text>
           )}
@@ -60,7 +57,7 @@ export function GroupTargets({ budget: { groups, income, expectedIncome } }: Pro
   return (
     <View style={styles.targets}>
       <Text variant="heading" color="textMuted">
-        Assigned against target
+        {expectedIncome === income ? 'Assigned vs target' : 'Assigned vs expected target'}
       </Text>
       {groups.map((group, index) => (
         <GroupTarget
@@ -85,5 +82,5 @@ const styles = StyleSheet.create({
   },
   text: { flexShrink: 1 },
   amount: { fontVariant: ['tabular-nums'] },
-  expected: { marginLeft: 'auto' },
+  currentTarget: { marginLeft: 'auto' },
 });

@@ -94,7 +94,7 @@ export function CategoryRemovalActions({
         <ConfirmDialog
           icon="git-merge-outline"
           title={`Merge into ${destination.name}?`}
-          message={`The transactions, recurring items and assigned money of ${category.name} move there, and it is deleted. This can’t be undone.`}
+          message={`${category.name} will be deleted once its transactions, recurring items and money have moved. This can’t be undone.`}
           confirmLabel="Merge categories"
           isLoading={mergeMutation.isPending}
           onConfirm={() => mergeInto(destination)}

@@ -30,7 +30,7 @@ const STEP_TEXTS = {
   method: { title: 'Budgeting method', description: 'Switching keeps every category and amount.' },
   groups: { title: 'Your groups', description: 'Give each group a share of your monthly income.' },
   membership: {
-    title: 'Sort categories',
+    title: 'Choose groups',
     description: 'Which group does each category belong to?',
   },
 };

@@ -4,6 +4,7 @@ import { Sheet } from '@/components/ui/overlays/Sheet';
 import { EmptyState } from '@/components/ui/states/EmptyState';
 import { ErrorState } from '@/components/ui/states/ErrorState';
 import { useRuleEditorData } from '@/hooks/recurring/useRecurringQueries';
+import { closeScreen } from '@/hooks/ui/navigation';
 import type { RuleEditorData, RuleSource } from '@/lib/domain/recurring/ruleDraft';
 import { RuleEditor } from './RuleEditor';
 
@@ -25,9 +26,11 @@ export function RuleSheet({ source }: Props) {
       {editorData === null && (
         <EmptyState
           icon="calendar-outline"
-          title="Not found"
-          message="It may have been deleted. Close this and choose another one."
-        />
+          title="This item is gone"
+          message="It may have been deleted."
+        >
+          <Button label="Go back" variant="secondary" onPress={closeScreen} />
+        </EmptyState>
       )}
       {editorData && (
         <EmptyState
@@ -35,7 +38,7 @@ export function RuleSheet({ source }: Props) {
           title="Add an account first"
           message="Every bill and paycheck belongs to one of your accounts."
         >
-          <Button label="Add account" onPress={() => router.navigate('/account')} />
+          <Button label="Add an account" onPress={() => router.navigate('/account')} />
         </EmptyState>
       )}
     </Sheet>

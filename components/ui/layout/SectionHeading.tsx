@@ -13,15 +13,17 @@ type Props = {
 
 export function SectionHeading({ title, detail, actions }: Props) {
   return (
-    <View style={styles.heading}>
-      <Text role="heading" variant="heading" color="textMuted" style={styles.text}>
-        {title}
-      </Text>
-      {detail !== undefined && (
-        <Text variant="heading" color="textMuted" style={styles.text}>
-          {detail}
+    <View style={styles.line}>
+      <View style={[styles.line, styles.texts]}>
+        <Text role="heading" variant="heading" color="textMuted" style={styles.text}>
+          {title}
         </Text>
-      )}
+        {detail !== undefined && (
+          <Text variant="heading" color="textMuted" style={styles.text}>
+            {detail}
+          </Text>
+        )}
+      </View>
       {actions ? <View style={styles.actions}>{actions}</View> : null}
     </View>
   );
@@ -38,13 +40,14 @@ export function Section({ children, ...headingProps }: Props & { children: React
 }
 
 const styles = StyleSheet.create({
-  heading: {
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  text: { flexShrink: 1, paddingHorizontal: 2, paddingVertical: SPACING.sm },
+  texts: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 2, paddingVertical: SPACING.sm },
+  text: { flexShrink: 1 },
   actions: { flexShrink: 1, flexDirection: 'row', gap: SPACING.sm, paddingBottom: 2 },
 });

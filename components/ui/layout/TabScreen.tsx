@@ -39,7 +39,7 @@ export function TabScreen({
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.header}>
-        <View style={styles.fill}>
+        <View style={styles.titleColumn}>
           <ShrinkToFit>
             <Text role="heading" variant="screenTitle">
               {title}
@@ -74,13 +74,15 @@ export function TabScreen({
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
+  // Top alignment keeps the title and the actions at one height, with or without a subtitle.
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  titleColumn: { flex: 1, minHeight: SIZES.touchTarget, paddingTop: 2 },
   floatingRow: {
     position: 'absolute',
     left: SPACING.lg,

@@ -1,4 +1,4 @@
-import type { CategoryBudget } from '../budget/budgetMonth';
+import type { BudgetMonth, CategoryBudget } from '../budget/budgetMonth';
 import { countDaysBetween, type IsoDate } from '../dates/dates';
 import { getMonth, getMonthEnd, type IsoMonth } from '../dates/months';
 import type { MinorUnits } from '../money/money';
@@ -14,6 +14,7 @@ export type PayeeSpending = {
 
 export type CategoryReport = {
   month: IsoMonth;
+  budget: BudgetMonth;
   category: CategoryBudget;
   /** Both lists have one amount for each of `listHistoryMonths(month)`. */
   monthlyAssigned: MinorUnits[];

@@ -32,6 +32,7 @@ export async function getCategoryReport(
     const activity = await selectDailyTotals(connection, historyCriteria);
     return {
       month,
+      budget,
       category,
       monthlyAssigned: months.map((historyMonth) => assignedByMonth.get(historyMonth) ?? 0),
       monthlySpending: sumByMonth(activity, months).map(negateAmount),
