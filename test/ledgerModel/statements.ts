@@ -19,11 +19,14 @@ export function getBankKey({ accountId, date, payee, thousandths }: BankLine) {
 function listKnownPayments(model: Model, accountId: string) {
   const getSign = (source: { accountId: string }) => (source.accountId === accountId ? 1 : -1);
   return [
-    ...model.rows.slice(-12).map((row) => ({
-      date: row.date,
-      payee: row.payee,
-      amount: getSign(row) * getRowAmount(row),
-    })),
+    ...model.rows
+      .filter(({ payee }) => payee !== 'Balance adjustment')
+      .slice(-12)
+      .map((row) => ({
+        date: row.date,
+        payee: row.payee,
+        amount: getSign(row) * getRowAmount(row),
+      })),
     ...model.rules
       .filter((rule) => usesAccount(rule, accountId))
       .map((rule) => ({

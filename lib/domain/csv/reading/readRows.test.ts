@@ -141,3 +141,14 @@ describe('lines that are not transactions', () => {
     expect(readCsvText(`${STATEMENT}\n2027-03-03;${payee};-40`).payees).toContain(payee);
   });
 });
+
+it('reads a repeated payee named like a total, even when it equals the rows above it', () => {
+  const { amounts } = readCsvText(`
+    Date,Payee,Amount
+    2027-03-01,Total Fitness,-35.00
+    2027-03-02,Kiosk,-4.50
+    2027-03-03,Kiosk,4.50
+    2027-04-01,Total Fitness,-35.00`);
+
+  expect(amounts).toHaveLength(4);
+});

@@ -24,9 +24,14 @@ export function* readRows(
   return result;
 }
 
-/** A payee can be called "Total", so a dated total must also equal the sum of the rows above it. */
+/**
+ * A payee can be called "Total", so a dated total must also equal the sum of the rows above it, and
+ * none of them may have its label as the payee.
+ */
 function endsWithTotal(rows: CsvRow[]): boolean {
   const lastRow = rows.at(-1);
   if (!lastRow || rows.length < 3 || !isTotalLabel(lastRow.payee)) return false;
-  return sumAmounts(rows.slice(0, -1).map(({ amount }) => amount)) === lastRow.amount;
+  const earlierRows = rows.slice(0, -1);
+  if (earlierRows.some(({ payee }) => payee === lastRow.payee)) return false;
+  return sumAmounts(earlierRows.map(({ amount }) => amount)) === lastRow.amount;
 }
