@@ -19,6 +19,7 @@ import type { MinorUnits } from '@/lib/domain/money/money';
 import { ChartCaption } from './chart/ChartCaption';
 import { ForecastChart } from './chart/ForecastChart';
 import { getBalanceColor } from './itemDisplay';
+import { preventWrapping } from './preventWrapping';
 import { SafeToSpendSheet } from './SafeToSpendSheet';
 
 type Props = {
@@ -33,11 +34,6 @@ const RANGE_OPTIONS = [1, 3, FORECAST_MONTH_COUNT].map((value) => ({
   label: formatCount(value, 'month'),
   description: value === FORECAST_MONTH_COUNT ? 'Month by month' : 'Day by day',
 }));
-
-/** Makes a narrow label wrap before `text` rather than inside it. */
-function preventWrapping(text: string): string {
-  return text.replaceAll(' ', '\u00A0');
-}
 
 export function ForecastSummary({ forecast, accounts, monthCount, onChangeMonthCount }: Props) {
   const { formatDate, formatMoney } = useFormatters();

@@ -86,5 +86,5 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  name: { flexGrow: 1, flexBasis: 96 },
+  name: { flexShrink: 1 },
 }));

@@ -8,6 +8,8 @@ import { MoneyText } from '@/components/ui/text/MoneyText';
 import { Text } from '@/components/ui/text/Text';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useFormatters } from '@/hooks/app/useFormatters';
+import type { Formatters } from '@/lib/domain/appEnvironment';
+import type { CategoryBudget } from '@/lib/domain/budget/budgetMonth';
 import {
   getAmountNeeded,
   getSpendingProgress,
@@ -23,9 +25,17 @@ import { OverspendingNotice } from './OverspendingNotice';
 
 type Props = { report: CategoryReport; onEdit: () => void };
 
+/** Names the funds, because a carried-over amount makes them differ from what was assigned. */
+function describeProgress(category: CategoryBudget, { formatMoney }: Formatters): string {
+  if (isOverspent(category)) return 'Nothing left to spend';
+  if (category.activity >= 0) return 'Nothing spent';
+  const percent = Math.round(getSpendingProgress(category).ratio * 100);
+  return `${percent}% of ${formatMoney(category.carriedOver + category.assigned)} spent`;
+}
+
 function SpendingProgress({ report: { category, month } }: Pick<Props, 'report'>) {
   const { today } = useAppEnvironment();
-  const { formatMoney } = useFormatters();
+  const formatters = useFormatters();
   const progress = getSpendingProgress(category);
   const elapsedRatio = getElapsedRatio(month, today);
   const hasDailyAllowance = elapsedRatio !== undefined && category.available > 0;
@@ -34,12 +44,10 @@ function SpendingProgress({ report: { category, month } }: Pick<Props, 'report'>
       ratio={progress.ratio}
       tone={progress.tone ?? 'positive'}
       markerRatio={elapsedRatio}
-      leftCaption={
-        isOverspent(category) ? 'Over 100% spent' : `${Math.round(progress.ratio * 100)}% spent`
-      }
+      leftCaption={describeProgress(category, formatters)}
       rightCaption={
         hasDailyAllowance
-          ? `${formatMoney(getDailyAllowance(category.available, today))} left per day`
+          ? `${formatters.formatMoney(getDailyAllowance(category.available, today))} left per day`
           : undefined
       }
     />
@@ -81,7 +89,7 @@ export function CategorySummary({ report, onEdit }: Props) {
       <RowGroup>
         <Row
           title={`Vs ${formatMonth(previousMonth, 'long')}`}
-          subtitle={`Spent ${formatMoney(negateAmount(previousActivity))} then`}
+          subtitle={`Was ${formatMoney(negateAmount(previousActivity))}`}
           trailing={
             <Text variant="row" align="right">
               {change.amount === 0 ? 'No change' : formatMonthChange(change, formatSignedMoney)}

@@ -20,7 +20,7 @@ export function OverspendingNotice({ report: { budget, category, month } }: Prop
           tone="negative"
           icon="alert-circle"
           title={`This carries into ${formatMonth(shiftMonth(month, 1), 'long')}`}
-          message="Move money here to get back to zero."
+          message="Move money here to clear it."
           actions={
             <Chip
               label="Cover overspending"

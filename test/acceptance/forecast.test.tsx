@@ -69,7 +69,7 @@ it('answers "Can I afford this?" without saving the purchase', async () => {
 
   await enterText('Amount', '5200');
 
-  expect(await screen.findByText(/^Savings would drop to −\$200.00/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Savings would drop to −\u2060\$200.00/)).toBeOnTheScreen();
   expect(await readTransactions(dependencies)).toEqual([]);
 });
 

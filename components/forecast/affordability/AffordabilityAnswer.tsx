@@ -4,6 +4,8 @@ import { useFormatters } from '@/hooks/app/useFormatters';
 import type { Formatters } from '@/lib/domain/appEnvironment';
 import type { Affordability } from '@/lib/domain/forecast/affordability';
 import type { Account } from '@/lib/domain/ledger/account';
+import { preventWrapping } from '../preventWrapping';
+import { describeBalance } from '../shortfallText';
 
 type Props = { affordability: Affordability; account: Account };
 
@@ -13,7 +15,8 @@ function describeAlternatives(
 ): string {
   const alternatives = [];
   if (maxAmount > 0) alternatives.push(`spend up to ${formatMoney(maxAmount)}`);
-  if (earliestDate !== undefined) alternatives.push(`wait until ${formatDate(earliestDate)}`);
+  if (earliestDate !== undefined)
+    alternatives.push(`wait until ${preventWrapping(formatDate(earliestDate))}`);
   return alternatives.length > 0 ? ` You could ${alternatives.join(', or ')}.` : '';
 }
 
@@ -21,8 +24,7 @@ function buildNoticeProps(
   { affordability, account }: Props,
   formatters: Formatters,
 ): ComponentProps<typeof Notice> {
-  const { balance, date } = affordability.decisiveDay;
-  const balanceText = `${formatters.formatMoney(balance)} on ${formatters.formatDate(date)}`;
+  const balanceText = describeBalance(affordability.decisiveDay, formatters);
   const minimumText = account.minThreshold === null ? '' : ', below your minimum';
   const dropText = `${account.name} would drop to ${balanceText}${minimumText}.`;
 

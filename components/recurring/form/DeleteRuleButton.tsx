@@ -32,7 +32,7 @@ export function DeleteRuleButton({ ruleId }: Props) {
         <ConfirmDialog
           icon="trash-outline"
           title="Delete this recurring transaction?"
-          message="It stops repeating and leaves your forecast. The transactions it already added stay."
+          message="It stops repeating and leaves your forecast. Past transactions are kept."
           confirmLabel="Delete"
           isDestructive
           onConfirm={confirmDeletion}
