@@ -91,12 +91,13 @@ export function selectTransferCandidates(
   return connection.getAllAsync<TransferCandidate>(
     `SELECT transactions.id AS transactionId, date, amount, kind,
             accounts.name AS accountName, accounts.type AS accountType
-     FROM accounts CROSS JOIN transactions INDEXED BY transactions_by_account
-       ON account_id = accounts.id
+     FROM transactions INDEXED BY transactions_without_category
+     CROSS JOIN accounts ON accounts.id = account_id
      WHERE accounts.id <> $accountId AND archived = 0 AND date BETWEEN $startDate AND $endDate
        AND -amount IN (SELECT value FROM json_each($amounts))
-       AND kind <> 'split' AND category_id IS NULL AND recurring_rule_id IS NULL
-       AND linked_transaction_id IS NULL`,
+       AND kind IN ('standard', 'income', 'transfer') AND category_id IS NULL
+       AND recurring_rule_id IS NULL AND linked_transaction_id IS NULL
+     ORDER BY accounts.sort, sequence`,
     { ...range, amounts: JSON.stringify(amounts) },
   );
 }
