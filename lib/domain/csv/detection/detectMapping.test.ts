@@ -62,6 +62,14 @@ describe('columns', () => {
     expect(skippedRows).toMatchObject([{ lineNumber: 3, reason: 'otherCurrency' }]);
   });
 
+  it('lists unreadable amounts instead of reading the balance as the amount', () => {
+    const { skippedRows } = readCsvText(
+      'Date,Payee,Amount,Balance\n2027-03-14,Bakery,-3.1E+00,96.90',
+    );
+
+    expect(skippedRows).toMatchObject([{ reason: 'invalidAmount', fieldValue: '-3.1E+00' }]);
+  });
+
   it('does not date a row by the statement period', () => {
     const { dates } = readCsvText(`
       Start date,End date,Date,Payee,Amount

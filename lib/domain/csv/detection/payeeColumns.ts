@@ -17,9 +17,10 @@ export function findPayeeColumns(
   const payee = findPayeeColumn(columns);
   if (!payee) return { payee };
   const payer = findPayerColumn(columns, payee);
-  const names = payee.values.map(
-    (name, index) => ((amounts[index] ?? 0) > 0 && payer?.values[index]) || name,
-  );
+  const names = amounts.map((amount = 0, index) => {
+    const payerName = amount > 0 ? payer?.values[index] : undefined;
+    return payerName || payee.values[index];
+  });
   const description = findCompleteDescription(columns, names);
   if (description) return { payee: description };
   if (!payer) return { payee };

@@ -35,7 +35,11 @@ export function findAmountLayout(
       return { ...candidate, balance, score };
     })
     .sort(compareScores);
-  if (!best) return createFallbackLayout(columns);
+  const namedColumn = columns.find(
+    (column) => hasRole(column, 'amount', 'debit') && !hasRole(column, 'balance'),
+  );
+  if (!best) return createFallbackLayout(namedColumn ?? columns[0]);
+  if (namedColumn && hasRole(best.columns[0], 'balance')) return createFallbackLayout(namedColumn);
   const isContested = others.some(
     (other) => best.score - other.score < MIN_SCORE_MARGIN && hasOtherAmounts(other, best),
   );
@@ -43,8 +47,7 @@ export function findAmountLayout(
 }
 
 /** No column holds amounts. Mapping the named one lets the review list each row's value. */
-function createFallbackLayout(columns: ColumnProfile[]): AmountLayout {
-  const column = columns.find((candidate) => hasRole(candidate, 'amount', 'debit')) ?? columns[0];
+function createFallbackLayout(column: ColumnProfile): AmountLayout {
   return {
     columns: [column],
     amounts: column.numbers,
