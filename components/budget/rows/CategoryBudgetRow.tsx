@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text/Text';
 import { SIZES, SPACING } from '@/constants/layout';
 import { useBudgetStore } from '@/hooks/budget/budgetStore';
 import type { AssignmentEditor } from '@/hooks/budget/useAssignmentEditor';
+import { useHasLargeText } from '@/hooks/ui/useHasLargeText';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import type { BudgetMonth, CategoryBudget } from '@/lib/domain/budget/budgetMonth';
 import { getSpendingProgress } from '@/lib/domain/budget/categoryStatus';
@@ -38,10 +39,12 @@ export function CategoryBudgetRow({
   const isIndented = useWindowDimensions().width >= MIN_INDENTED_WINDOW_WIDTH;
   const { id: categoryId, name, icon } = category;
   const isEdited = useBudgetStore(({ draft }) => draft?.categoryId === categoryId);
-  const rowRef = useRevealedRow(isEdited, budget);
+  const revealedRef = useRevealedRow(isEdited, budget);
+  // With large text the row is taller than the space above the keypad.
+  const revealsOnlyFigures = useHasLargeText();
 
   return (
-    <View ref={rowRef} collapsable={false} style={styles.row}>
+    <View ref={revealsOnlyFigures ? undefined : revealedRef} collapsable={false} style={styles.row}>
       {/* It lies behind the content, because a pressable cannot contain the row's other buttons. */}
       <Pressable
         role="button"
@@ -68,7 +71,11 @@ export function CategoryBudgetRow({
         </View>
       </View>
       <View style={[styles.details, isIndented && styles.indentedDetails]}>
-        <View style={styles.figureLine}>
+        <View
+          ref={revealsOnlyFigures ? revealedRef : undefined}
+          collapsable={false}
+          style={styles.figureLine}
+        >
           {isEdited ? (
             <AssignedInput
               category={category}
