@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { seedAccount } from '@/test/database/seeds';
 import { enterText, pressButton, renderApp } from '@/test/renderApp';
 import { createTestLedger } from '@/test/testDependencies';
@@ -41,6 +41,18 @@ it('shows only the badge when the notification permission is denied', async () =
 
   expect(await screen.findByText('Below minimum')).toBeOnTheScreen();
   expect(dependencies.notifications.sentNotifications).toEqual([]);
+});
+
+it('hides an open sheet when a notification opens the forecast', async () => {
+  const dependencies = await createTestLedger();
+  const accountId = await seedAccount(dependencies);
+  renderApp(dependencies, '/transactions');
+  await pressButton(/^Account filter/);
+  await screen.findByRole('radio', { name: /All accounts/ });
+
+  await act(async () => dependencies.notifications.emitTap(accountId));
+
+  expect(screen.queryByText('All accounts', { includeHiddenElements: true })).toBeNull();
 });
 
 it('opens the forecast of the notification that launched the app', async () => {
