@@ -1,6 +1,6 @@
 import { memoizeByText } from '../memoizeByText';
 import { findMaxItem, getRatio } from '../statistics';
-import { parseStatus } from '../vocabulary/statusWords';
+import { parseStatus, parseStatusField } from '../vocabulary/statusWords';
 import { getFillRatio, hasRole, isConstant, type ColumnProfile } from './columnProfiles';
 
 /** Three letters with at most a short number after them, or one character of a script without spaces. */
@@ -42,7 +42,7 @@ export function findMemoColumn(columns: ColumnProfile[]): ColumnProfile | undefi
 export function findStatusColumn(columns: ColumnProfile[]): ColumnProfile | undefined {
   const candidates = columns.filter((column) => {
     if (column.distinctCount > MAX_STATUS_COUNT || hasRole(column, 'attribute')) return false;
-    if (hasRole(column, 'status')) return true;
+    if (hasRole(column, 'status') || isUnpostedFlagColumn(column)) return true;
     return getStatusRatio(column) > 0.5 && !hasRole(column, 'memo', 'description');
   });
   return findMaxItem(candidates, getStatusRatio);
@@ -55,6 +55,12 @@ export function findPendingDateColumn(columns: ColumnProfile[]): ColumnProfile |
   );
 }
 
+function isUnpostedFlagColumn(column: ColumnProfile): boolean {
+  const status = parseStatus(column.name);
+  return (status === 'pending' || status === 'declined') && getStatusRatio(column) > 0;
+}
+
 function getStatusRatio(column: ColumnProfile): number {
-  return getRatio(column.filledValues.map(memoizeByText(parseStatus)), Boolean);
+  const readStatus = memoizeByText((text) => parseStatusField(text, column.name));
+  return getRatio(column.filledValues.map(readStatus), Boolean);
 }

@@ -178,3 +178,11 @@ describe('table', () => {
     expect(progressValues.some((progress) => progress > 0 && progress < 1)).toBe(true);
   });
 });
+
+it('keeps a quoted line break that a date follows in one record', () => {
+  const text = 'Date,Amount,Memo,Balance,Payee\n2027-03-14,-3.10,"Paid\n2027-03-13",96.90,Bakery';
+
+  expect(parseFields(text)).toEqual([
+    ['2027-03-14', '-3.10', 'Paid\n2027-03-13', '96.90', 'Bakery'],
+  ]);
+});

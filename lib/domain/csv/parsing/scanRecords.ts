@@ -81,7 +81,9 @@ function scanField(lines: readonly string[], start: Position, delimiter: string)
 /** Returns whether both lines have as many fields, a number, and a date in the same column. */
 function areSeparateRows(firstLine: string, secondLine: string, delimiter: string): boolean {
   const [firstKinds, secondKinds] = [firstLine, secondLine].map((line) =>
-    line.split(delimiter, MAX_FIELD_COUNT).map((field) => getFieldKind(field.trim())),
+    line
+      .split(delimiter, MAX_FIELD_COUNT)
+      .map((field) => (field.includes(QUOTE) ? 'text' : getFieldKind(field.trim()))),
   );
   return (
     firstKinds.length === secondKinds.length &&

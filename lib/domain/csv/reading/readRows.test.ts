@@ -84,6 +84,22 @@ describe('dates', () => {
 });
 
 describe('skipped rows', () => {
+  it('skips a row whose Pending flag is true', () => {
+    const { skippedRows } = readCsvText(`
+      Date,Payee,Amount,Pending
+      2027-03-13,Grocer,-20.00,false
+      2027-03-14,Bakery,-6.00,false
+      2027-03-15,Kiosk,-2.00,true`);
+
+    expect(skippedRows).toMatchObject([{ reason: 'pending', fieldValue: 'true' }]);
+  });
+
+  it.each(['B/F', 'BALANCE B/FWD', 'Bal. c/d'])('omits the balance line "%s"', (label) => {
+    const { rows } = readCsvText(`${STATEMENT}\n2027-03-03;${label};480`);
+
+    expect(rows).toEqual(readCsvText(STATEMENT).rows);
+  });
+
   it.each([
     ['zeroAmount', '2027-03-15,Kiosk,0.00,USD,Posted'],
     ['pending', '2027-03-15,Kiosk,-2.00,USD,Pending'],

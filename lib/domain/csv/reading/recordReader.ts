@@ -5,7 +5,7 @@ import type { CsvRow, SkippedRow, SkipReason } from '../csvRow';
 import { memoizeByText } from '../memoizeByText';
 import { namesOtherCurrency } from '../values/currencyText';
 import { parseDate } from '../values/dateText';
-import { parseStatus } from '../vocabulary/statusWords';
+import { parseStatusField } from '../vocabulary/statusWords';
 import { createAmountReader } from './amountReader';
 import { createDateTextGetter } from './dateTextGetter';
 import { createBalanceLineMatcher, resemblesTransaction } from './nonTransactions';
@@ -23,7 +23,8 @@ export function createRecordReader(
   const isBalanceLine = createBalanceLineMatcher(file, mapping);
   const getDateText = createDateTextGetter(file, mapping.dateCol);
   const readDate = memoizeByText((text) => parseDate(text, mapping.dateFormat));
-  const readStatus = memoizeByText(parseStatus);
+  const statusHeaderName = mapping.headerNames[mapping.statusCol ?? -1] ?? '';
+  const readStatus = memoizeByText((text) => parseStatusField(text, statusHeaderName));
   const isOtherCurrency = memoizeByText((text) => namesOtherCurrency(text, currencyCode));
 
   return (record) => {

@@ -1,4 +1,4 @@
-import { createTermMatcher, normalizeWords } from './termMatcher';
+import { createExactMatcher, createTermMatcher, normalizeWords } from './termMatcher';
 
 type RowStatus = 'pending' | 'declined' | 'posted';
 
@@ -25,6 +25,8 @@ const hasPostedWord = createTermMatcher(`
   terminé*, concluíd*, contabilizzat*, eseguit*, voltooid, bokförd, bokført, udført, zakończon*
   выполнен*, *成功*, *完了*, *완료*`);
 
+const isTrueWord = createExactMatcher('true, yes, y, ja, oui, sí, sim');
+
 export function parseStatus(text: string): RowStatus | undefined {
   if (text.length > MAX_STATUS_LENGTH) return undefined;
   const words = normalizeWords(text);
@@ -32,4 +34,10 @@ export function parseStatus(text: string): RowStatus | undefined {
   if (hasDeclinedWord(words)) return 'declined';
   if (hasPendingWord(words)) return 'pending';
   return hasPostedWord(words) ? 'posted' : undefined;
+}
+
+/** Also reads a flag column, whose `headerName` gives the status: "true" under "Pending". */
+export function parseStatusField(text: string, headerName: string): RowStatus | undefined {
+  const isFlagSet = text.length <= MAX_STATUS_LENGTH && isTrueWord(normalizeWords(text));
+  return parseStatus(isFlagSet ? headerName : text);
 }

@@ -5,6 +5,9 @@ const MAX_LABEL_LENGTH = 48;
 const MAX_LABEL_WORD_COUNT = 3;
 const MAX_CONNECTIVE_LENGTH = 2;
 
+/** "B/F", "Bal c/fwd" and "Balance b/d": brought or carried, forward or down. */
+const CARRIED_BALANCE_PATTERN = /^(bal(ance|\.)? +)?[bc]\/(f|fwd|d)\.?$/i;
+
 const isConnective = createExactMatcher('per, vom, zum, the, for, del');
 
 /** Written without connectives, as `toLabelWords` returns them. */
@@ -35,7 +38,8 @@ const hasSummaryWord = createTermMatcher(`
 
 /** Whether all of `text` names a statement balance, such as "Ending balance as of 01/31/2027". */
 export function isBalanceLabel(text: string): boolean {
-  return text.length <= MAX_LABEL_LENGTH && isBalancePhrase(toLabelWords(text));
+  if (text.length > MAX_LABEL_LENGTH) return false;
+  return CARRIED_BALANCE_PATTERN.test(text) || isBalancePhrase(toLabelWords(text));
 }
 
 /** Whether `text` is only the word "balance", which a payee could also be called. */
