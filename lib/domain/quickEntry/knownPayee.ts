@@ -2,6 +2,7 @@ import { groupItems } from '../collections';
 import { toCategoryChoice, type CategoryChoice } from '../ledger/categoryChoice';
 import type { Transaction } from '../ledger/transaction';
 import { toPayeeKey } from '../payeeKey';
+import { getCommonPayeeName } from '../payeeName';
 import { normalizeSearchText } from '../searchText';
 
 /** One recent transaction of a payee. An archived category or account is null. */
@@ -35,13 +36,9 @@ export function summarizePayee(rows: readonly PayeeHistoryRow[]): KnownPayee {
   const categoryChoices = rows
     .map(toCategoryChoice)
     .filter((choice) => choice !== 'uncategorized' && choice !== 'split');
-  // The shortest spelling has no store number or reference from a bank.
-  const { payeeKey, payee } = rows.reduce((shortest, row) =>
-    row.payee.length < shortest.payee.length ? row : shortest,
-  );
   return {
-    payeeKey,
-    payee,
+    payeeKey: rows[0].payeeKey,
+    payee: getCommonPayeeName(rows.map((row) => row.payee)),
     isInflow: rows.filter(({ amount }) => amount > 0).length > rows.length / 2,
     categoryChoice: findMostFrequent(categoryChoices),
     accountId: findMostFrequent(rows.map((row) => row.accountId)),

@@ -4,6 +4,7 @@ import { toCategoryChoice, toClassification } from '../ledger/categoryChoice';
 import type { RecurringRule } from '../ledger/recurringRule';
 import { isUncategorized, type Transaction } from '../ledger/transaction';
 import { toPayeeKey } from '../payeeKey';
+import { getCommonPayeeName } from '../payeeName';
 import { findNextDate } from './nextDate';
 import { findOccurrenceOnOrAfter } from './occurrences';
 import {
@@ -47,16 +48,6 @@ type SuggestionSources = {
 /** Below half a month, so that a rule for the 1st does not hide pay on the 15th. */
 const SAME_PAYMENT_DAYS = 10;
 
-/** Removes the dates and references that differ between two payments. */
-function getStablePayee(latestRow: HistoryRow, previousRow: HistoryRow): string {
-  const previousWords = previousRow.payee.split(' ');
-  const stablePayee = latestRow.payee
-    .split(' ')
-    .filter((word) => previousWords.includes(word))
-    .join(' ');
-  return toPayeeKey(stablePayee) === latestRow.payeeKey ? stablePayee : latestRow.payee;
-}
-
 function buildSuggestion(series: PaymentSeries<HistoryRow>, today: IsoDate): RuleSuggestion {
   const { frequency, payments } = series;
   const { accountId, transferAccountId, payeeKey, amount, date } = payments[0];
@@ -65,7 +56,7 @@ function buildSuggestion(series: PaymentSeries<HistoryRow>, today: IsoDate): Rul
     ...toClassification(classifiedRow ? toCategoryChoice(classifiedRow) : 'uncategorized'),
     accountId,
     transferAccountId,
-    payee: getStablePayee(payments[0], payments[1]),
+    payee: getCommonPayeeName([payments[0].payee, payments[1].payee]),
     memo: '',
     amount,
     frequency,

@@ -6,7 +6,6 @@ import type { MatchedTransaction } from '../transactionList/transactionPage';
 
 export type PayeeSpending = {
   payeeKey: string;
-  /** As written on the payee's latest transaction. */
   payee: string;
   spent: MinorUnits;
   transactionCount: number;

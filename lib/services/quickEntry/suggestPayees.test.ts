@@ -33,6 +33,12 @@ describe('before typing', () => {
     expect(await suggestNames('')).toEqual(['Bean Cart', 'Megamart']);
   });
 
+  it('names a payee without the store number and date of an imported row', async () => {
+    await seedRows({ payee: 'MEGAMART #0412 03/01' }, { payee: 'MEGAMART #0077 03/08' });
+
+    expect(await suggestNames('')).toEqual(['MEGAMART']);
+  });
+
   it('omits a payee that only a rule enters', async () => {
     const recurringRuleId = await seedRecurringRule(dependencies, {
       accountId,
