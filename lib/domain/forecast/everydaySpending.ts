@@ -1,9 +1,14 @@
 import { addDays, countDaysBetween, type DateRange, type IsoDate } from '../dates/dates';
-import { divideRounded, type MinorUnits } from '../money/money';
+import { divideRounded, sumAmounts, type MinorUnits } from '../money/money';
 import type { DatedBalance } from './projection';
 
 const DAYS_PER_MONTH = 30;
 const MAX_SAMPLE_DAY_COUNT = 90;
+/** With fewer transactions, an ordinary purchase can outweigh all the others. */
+const MIN_OUTLIER_SAMPLE_SIZE = 10;
+
+/** The sampled transactions of one payee. A purchase without a payee is its own group. */
+export type EverydayGroup = { total: MinorUnits; transactionCount: number; transferCount: number };
 
 function countRangeDays({ startDate, endDate }: DateRange): number {
   return countDaysBetween(startDate, endDate) + 1;
@@ -20,8 +25,29 @@ export function getSampleRange(
   return { startDate: addDays(today, 1 - sampleDayCount), endDate: today };
 }
 
-export function toMonthlyAverage(total: MinorUnits, sampleRange: DateRange): MinorUnits {
+function toMonthlyAverage(total: MinorUnits, sampleRange: DateRange): MinorUnits {
   return divideRounded(total * DAYS_PER_MONTH, countRangeDays(sampleRange));
+}
+
+/**
+ * Returns the monthly average of `groups` without outliers, such as a roof repair. An outlier is a
+ * payee's only purchase, and is larger than a month of all other outflows.
+ */
+export function calculateEverydayAmount(
+  groups: readonly EverydayGroup[],
+  sampleRange: DateRange,
+): MinorUnits {
+  const sampleSize = groups.reduce((count, group) => count + group.transactionCount, 0);
+  const outflow = sumAmounts(groups.map(({ total }) => Math.min(total, 0)));
+
+  function isOutlier({ total, transactionCount, transferCount }: EverydayGroup): boolean {
+    const isSinglePurchase = transactionCount === 1 && transferCount === 0;
+    return isSinglePurchase && total < toMonthlyAverage(outflow - total, sampleRange);
+  }
+
+  const typicalGroups =
+    sampleSize < MIN_OUTLIER_SAMPLE_SIZE ? groups : groups.filter((group) => !isOutlier(group));
+  return toMonthlyAverage(sumAmounts(typicalGroups.map(({ total }) => total)), sampleRange);
 }
 
 /** Spreads `monthlyAmount` evenly over the days after `today`. */

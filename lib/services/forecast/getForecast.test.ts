@@ -84,6 +84,32 @@ describe('everyday spending', () => {
     expect(await readEverydayAmount()).toBe(-300_00);
   });
 
+  describe('with ten purchases of 30.00 in 30 days of history', () => {
+    beforeEach(async () => {
+      for (let index = 0; index < 10; index += 1)
+        await seedTransaction(dependencies, { accountId, date: '2027-04-16', amount: -30_00 });
+    });
+
+    it('excludes a single purchase that is larger than a month of the others', async () => {
+      await seedTransaction(dependencies, { accountId, payee: 'Roofer', amount: -5000_00 });
+
+      expect(await readEverydayAmount()).toBe(-300_00);
+    });
+
+    it('includes a single purchase that is not larger than a month of the others', async () => {
+      await seedTransaction(dependencies, { accountId, payee: 'Dentist', amount: -300_00 });
+
+      expect(await readEverydayAmount()).toBe(-600_00);
+    });
+
+    it('includes a single card payment of any size', async () => {
+      const transferAccountId = await seedAccount(dependencies, { type: 'credit' });
+      await seedTransfer(dependencies, { accountId, transferAccountId, amount: -5000_00 });
+
+      expect(await readEverydayAmount()).toBe(-5300_00);
+    });
+  });
+
   describe('with 300.00 spent in 30 days of history', () => {
     beforeEach(() =>
       seedTransaction(dependencies, { accountId, date: '2027-04-16', amount: -300_00 }),

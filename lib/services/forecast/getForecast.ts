@@ -1,12 +1,12 @@
 import {
-  selectEverydayTotal,
+  selectEverydayGroups,
   selectFirstTransactionDate,
 } from '@/lib/db/repositories/forecast/everydaySpending';
 import { selectAccountsWithBalances } from '@/lib/db/repositories/ledger/accounts';
 import { selectRecurringRules } from '@/lib/db/repositories/ledger/recurringRules';
 import type { SqlConnection } from '@/lib/db/sqlConnection';
 import type { IsoDate } from '@/lib/domain/dates/dates';
-import { getSampleRange, toMonthlyAverage } from '@/lib/domain/forecast/everydaySpending';
+import { calculateEverydayAmount, getSampleRange } from '@/lib/domain/forecast/everydaySpending';
 import type { AccountForecast, Forecast } from '@/lib/domain/forecast/forecast';
 import { affectsAccount } from '@/lib/domain/forecast/forecastItem';
 import type { RecurringRule } from '@/lib/domain/ledger/recurringRule';
@@ -26,11 +26,11 @@ async function loadEverydayAmount(
   if (!sampleRange) return 0;
 
   const rules = allRules.filter((rule) => affectsAccount(rule, accountId));
-  const total = await selectEverydayTotal(connection, accountId, sampleRange, {
+  const groups = await selectEverydayGroups(connection, accountId, sampleRange, {
     payeeKeys: rules.filter(({ payee }) => payee !== '').map(({ payee }) => toPayeeKey(payee)),
     amounts: rules.map((rule) => (rule.accountId === accountId ? rule.amount : -rule.amount)),
   });
-  return toMonthlyAverage(total, sampleRange);
+  return calculateEverydayAmount(groups, sampleRange);
 }
 
 export function getForecast({ database, clock }: Dependencies): Promise<Forecast> {
