@@ -1,9 +1,6 @@
-import { router } from 'expo-router';
 import type { ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { NoCategoriesState } from '@/components/categories/NoCategoriesState';
-import { Chip } from '@/components/ui/controls/Chip';
-import { ChipRow } from '@/components/ui/controls/ChipRow';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { ContentScrollView } from '@/components/ui/layout/ContentScrollView';
 import { Row } from '@/components/ui/layout/Row';
@@ -14,6 +11,7 @@ import type { CategoryBudget } from '@/lib/domain/budget/budgetMonth';
 import type { BudgetOverview } from '@/lib/domain/budget/budgetOverview';
 import { isListedInBudget } from '@/lib/domain/budget/categoryStatus';
 import { suggestCoveringMove } from '@/lib/domain/budget/moneyMove';
+import { BudgetShortcuts } from './BudgetShortcuts';
 import { BudgetGroup } from './rows/BudgetGroup';
 import { UncategorizedRow } from './rows/UncategorizedRow';
 import type { BudgetOverlay } from './sheets/BudgetOverlays';
@@ -50,24 +48,7 @@ export function BudgetContent({ overview, editor, onOpenOverlay }: Props) {
         onShowCalculation={() => onOpenOverlay({ name: 'calculation' })}
         onAutoAssign={() => onOpenOverlay({ name: 'autoAssign' })}
       />
-      <ChipRow>
-        <Chip
-          label="Spending"
-          icon="stats-chart-outline"
-          onPress={() => router.navigate({ pathname: '/spending', params: { month } })}
-        />
-        <Chip
-          label="Categories"
-          icon="create-outline"
-          onPress={() => router.navigate('/categories')}
-        />
-        <Chip
-          label="Move"
-          accessibilityLabel="Move money"
-          icon="swap-horizontal-outline"
-          onPress={() => onOpenOverlay({ name: 'moveMoney' })}
-        />
-      </ChipRow>
+      <BudgetShortcuts month={month} onMoveMoney={() => onOpenOverlay({ name: 'moveMoney' })} />
       <BudgetNotices overview={overview} onOpenOverlay={onOpenOverlay} />
       <UncategorizedRow budget={budget} />
       {budget.groups.map((group) => (

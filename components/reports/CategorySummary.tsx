@@ -1,9 +1,7 @@
-import { getCategoryIconName } from '@/components/ledger/categoryDisplay';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Row';
 import { SummaryBar } from '@/components/ui/layout/SummaryBar';
 import { SummaryCard } from '@/components/ui/layout/SummaryCard';
-import { IconTile } from '@/components/ui/layout/Tiles';
 import { MoneyText } from '@/components/ui/text/MoneyText';
 import { Text } from '@/components/ui/text/Text';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
@@ -72,7 +70,6 @@ export function CategorySummary({ report, onEdit }: Props) {
         label={isOverspent(category) ? 'Overspent' : 'Available'}
         amount={category.available}
         amountColor={isOverspent(category) ? 'negative' : 'text'}
-        action={<IconTile icon={getCategoryIconName(category.icon)} isRound />}
         statistics={[
           { label: 'Carried over', value: formatMoney(category.carriedOver) },
           { label: 'Assigned', value: formatMoney(category.assigned) },
@@ -88,7 +85,7 @@ export function CategorySummary({ report, onEdit }: Props) {
       <OverspendingNotice report={report} />
       <RowGroup>
         <Row
-          title={`Vs ${formatMonth(previousMonth, 'long')}`}
+          title={`Spent vs ${formatMonth(previousMonth, 'short')}`}
           subtitle={`Was ${formatMoney(negateAmount(previousActivity))}`}
           trailing={
             <Text variant="row" align="right">

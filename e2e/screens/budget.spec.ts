@@ -165,6 +165,7 @@ test.describe('in German', () => {
   test('a budget in yen @layout', async ({ page, captureState }) => {
     await openBudget(page, 'sample=household&currency=JPY');
     await getButton(page, 'Previous month').click();
+    await getButton(page, 'Cover overspending in Groceries').waitFor();
     await captureState('budget-yen');
     await scrollToButton(page, /^Assigned to Insurance/);
     await captureState('budget-yen-rows');

@@ -10,7 +10,7 @@ import { getSpendingProgress } from '@/lib/domain/budget/categoryStatus';
 import type { IsoMonth } from '@/lib/domain/dates/months';
 import { AssignedButton, AssignedInput } from './AssignedField';
 import { CategoryStatusLine } from './CategoryStatusLine';
-import { AvailableFigure, ChangeFigure, SpentFigure } from './RowFigures';
+import { AvailableFigure, CarriedDeficitFigure, ChangeFigure, SpentFigure } from './RowFigures';
 
 type Props = {
   category: CategoryBudget;
@@ -62,7 +62,8 @@ export const CategoryRowContent = memo(function CategoryRowContent({
             <SpentFigure figures={category} />
           </View>
         </View>
-        <View style={styles.change}>
+        <View style={styles.captionLine}>
+          <CarriedDeficitFigure figures={category} />
           <ChangeFigure figures={category} month={month} />
         </View>
         <CategoryStatusLine category={category} onCoverOverspending={onCoverOverspending} />
@@ -92,9 +93,12 @@ const styles = StyleSheet.create({
   },
   spent: { flexShrink: 1, marginLeft: 'auto', paddingVertical: SPACING.sm, pointerEvents: 'none' },
   // It overlaps the blank edge of the assigned button's touch target.
-  change: {
-    minHeight: SPACING.sm,
-    marginTop: -SPACING.sm,
+  captionLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    minHeight: 6,
+    marginTop: -6,
     paddingBottom: 2,
     pointerEvents: 'none',
   },

@@ -22,6 +22,17 @@ export function AvailableFigure({ figures }: { figures: BudgetFigures }) {
   );
 }
 
+/** Explains why less is available than the assigned and spent amounts suggest. */
+export function CarriedDeficitFigure({ figures: { carriedOver } }: { figures: BudgetFigures }) {
+  const { formatMoney } = useFormatters();
+  if (carriedOver >= 0) return null;
+  return (
+    <Text variant="caption" color="textMuted">
+      {`${formatMoney(carriedOver)} carried`}
+    </Text>
+  );
+}
+
 export function SpentFigure({ figures: { activity } }: ActivityProps) {
   const { formatMoney } = useFormatters();
   return (

@@ -24,7 +24,7 @@ const STRATEGY_TEXTS: Record<AutoAssignStrategy, { description: string; emptyMes
     emptyMessage: 'The month before has nothing new to copy. Try another way to assign.',
   },
   averageSpent: {
-    description: 'Uses what you spent on average in the three months before.',
+    description: 'Uses your three-month average spending.',
     emptyMessage: 'The three months before suggest nothing new. Try another way to assign.',
   },
 };
