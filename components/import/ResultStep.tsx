@@ -13,6 +13,7 @@ import { SPACING } from '@/constants/layout';
 import { closeScreen } from '@/hooks/ui/navigation';
 import type { ImportResult } from '@/lib/domain/import/importResult';
 import { describeRowCounts } from './describeRowCounts';
+import { NextSteps } from './NextSteps';
 import { SkippedRowList } from './SkippedRowList';
 import { VerificationLine } from './VerificationLine';
 
@@ -42,6 +43,7 @@ function ResultSummary({ result }: Props) {
       <SummaryCard label={`${accountName} balance`} amount={result.balance}>
         {verification && <VerificationLine verification={verification} />}
       </SummaryCard>
+      <NextSteps accountId={result.accountId} />
       {skipGroups.length > 0 && (
         <Section title="Skipped">
           <RowGroup>

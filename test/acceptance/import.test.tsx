@@ -41,6 +41,18 @@ it('check 4: a file of 20 rows with 2 malformed imports 18 and lists the reasons
   expect(screen.getByText('“12.3.4” isn’t an amount.')).toBeOnTheScreen();
 });
 
+it('leads from the result to the rows that need a category', async () => {
+  await pickFile(TWENTY_ROW_CSV);
+  await pressButton('Review 20 rows');
+  await pressButton('Import 18 transactions');
+
+  await pressButton(/^Categorize 18 transactions/);
+
+  expect(
+    await screen.findByRole('button', { name: 'Category filter, Uncategorized' }),
+  ).toBeOnTheScreen();
+});
+
 it('check 5: the same file again is flagged as duplicates, and imports nothing', async () => {
   await importCsv(ledger, accountId, TWENTY_ROW_CSV);
 
@@ -157,7 +169,7 @@ it('saves the new name and format of a bank', async () => {
   await importCsv(ledger, accountId, TWENTY_ROW_CSV);
   renderApp(ledger, '/banks');
 
-  await pressButton('My bank');
+  await pressButton('Checking');
   await enterText('Bank name', 'Harbor Bank');
   await pressButton('Decimals, Point');
   await pressControl('radio', 'Comma');

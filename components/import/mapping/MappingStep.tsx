@@ -8,7 +8,11 @@ import { Section } from '@/components/ui/layout/SectionHeading';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import type { ImportFlow, ImportStep } from '@/hooks/import/useImportFlow';
 import { requestPremium } from '@/hooks/premium/requestPremium';
-import { canAddProfile, type BankProfile } from '@/lib/domain/banks/bankProfile';
+import {
+  canAddProfile,
+  suggestProfileName,
+  type BankProfile,
+} from '@/lib/domain/banks/bankProfile';
 import { editMapping } from '@/lib/domain/banks/importDraft';
 import { listEncodingSamples } from '@/lib/domain/csv/csvEncodings';
 import { listPreviewRecords } from '@/lib/domain/csv/csvFile';
@@ -43,7 +47,9 @@ export function MappingStep({ flow, step, accounts, profiles }: Props) {
   const hasProfiles = profiles.length > 0;
   const isNewProfile = profileId === null;
   const needsPremium = isNewProfile && !canAddProfile(profiles.length, settings.premium);
-  const nameError = nameSchema.safeParse(draft.newProfileName).error?.issues[0].message;
+  const accountName = accounts.find(({ id }) => id === draft.accountId)?.name ?? '';
+  const profileName = draft.newProfileName ?? suggestProfileName(profiles, accountName);
+  const nameError = nameSchema.safeParse(profileName).error?.issues[0].message;
 
   function changeMapping(changes: Partial<CsvMapping>) {
     if (changes.encoding) flow.redetectDraft(editMapping(draft, changes));
@@ -107,7 +113,7 @@ export function MappingStep({ flow, step, accounts, profiles }: Props) {
             autoCapitalize="words"
             returnKeyType="done"
             selectTextOnFocus
-            value={draft.newProfileName}
+            value={profileName}
             onChangeText={(newProfileName) => flow.editDraft({ ...draft, newProfileName })}
           />
         )}

@@ -14,15 +14,22 @@ export function getRowTitle({ bankRow }: ReviewRow): string {
   return bankRow.payee || 'No payee';
 }
 
-/** Returns the payee of the match, and its date and amount where the bank's differ. */
+/** Omits a payee that the bank row beside it already shows. */
+function getMatchName({ payee, payeeKey, recurringRuleId }: MatchCandidate, bankRow: BankRow) {
+  if (payee !== '' && payeeKey !== bankRow.payeeKey) return payee;
+  return recurringRuleId === null ? 'your entry' : 'your recurring item';
+}
+
+/** Returns the name of the match, and its date and amount where the bank's differ. */
 export function describeMatch(
-  { transactionId, payee, date, amount }: MatchCandidate,
+  match: MatchCandidate,
   bankRow: BankRow,
   { formatDate, formatSignedMoney }: Formatters,
 ): string {
+  const { transactionId, date, amount } = match;
   const dateText = transactionId === null ? `due ${formatDate(date)}` : formatDate(date);
   return [
-    payee || 'your entry',
+    getMatchName(match, bankRow),
     date !== bankRow.date && dateText,
     amount !== bankRow.amount && `was ${formatSignedMoney(amount)}`,
   ]

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { CsvMapping } from '../csv/csvMapping';
-import { nameSchema } from '../fieldSchemas';
+import { MAX_NAME_LENGTH, nameSchema } from '../fieldSchemas';
 
 const FREE_PROFILE_LIMIT = 1;
 
@@ -23,10 +23,13 @@ export function canAddProfile(profileCount: number, isPremium: boolean): boolean
   return isPremium || profileCount < FREE_PROFILE_LIMIT;
 }
 
-/** Returns the first of "My bank", "My bank 2" and so on that no profile has. */
-export function suggestProfileName(profiles: readonly BankProfile[]): string {
+/** Returns `accountName`, with the lowest number from 2 that makes it unique among `profiles`. */
+export function suggestProfileName(profiles: readonly BankProfile[], accountName: string): string {
   const usedNames = new Set(profiles.map(({ name }) => name));
-  let name = 'My bank';
-  for (let number = 2; usedNames.has(name); number += 1) name = `My bank ${number}`;
+  let name = accountName;
+  for (let number = 2; usedNames.has(name); number += 1) {
+    const suffix = ` ${number}`;
+    name = accountName.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
+  }
   return name;
 }

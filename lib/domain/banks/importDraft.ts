@@ -13,7 +13,8 @@ export type ImportDraft = StatementFile & {
   ambiguities: readonly CsvAmbiguity[];
   /** The profile that confirming updates. When null, it saves a new one as `newProfileName`. */
   profileId: string | null;
-  newProfileName: string;
+  /** When null, the profile is named after the account. */
+  newProfileName: string | null;
 };
 
 export function editMapping(draft: ImportDraft, changes: Partial<CsvMapping>): ImportDraft {

@@ -17,7 +17,7 @@ let accountId: string;
 
 beforeEach(async () => {
   ledger = await createTestLedger();
-  await seedAccount(ledger, { name: 'Wallet' });
+  await seedAccount(ledger, { name: 'Wallet', type: 'cash' });
   accountId = await seedAccount(ledger);
   await importCsv(ledger, accountId, FIRST_BANK_CSV);
 });
@@ -40,7 +40,44 @@ it('reads an ambiguous date in the saved order, not that of the locale', async (
 });
 
 it('preselects the account of the first import', async () => {
+  await seedAccount(ledger, { type: 'savings' });
+
   expect((await openCsv(ledger, undefined, FIRST_BANK_CSV)).accountId).toBe(accountId);
+});
+
+it('names a profile after its account', async () => {
+  expect(await listBankProfiles(ledger)).toMatchObject([{ name: 'Checking' }]);
+});
+
+it('numbers the name of a second profile for the same account', async () => {
+  await setPremium(true);
+
+  await confirmSecondBank();
+
+  expect(await listBankProfiles(ledger)).toMatchObject([
+    { name: 'Checking' },
+    { name: 'Checking 2' },
+  ]);
+});
+
+it('preselects a bank account without a profile for a new layout', async () => {
+  const savingsId = await seedAccount(ledger, { type: 'savings' });
+
+  expect((await openCsv(ledger, undefined, SECOND_BANK_CSV)).accountId).toBe(savingsId);
+});
+
+it('preselects a credit account for a new layout whose purchases are positive', async () => {
+  await seedAccount(ledger, { type: 'savings' });
+  const cardId = await seedAccount(ledger, { type: 'credit' });
+  const csv = [
+    'Posted,Merchant,Amount',
+    '2027-04-23,METRO,2.80',
+    '2027-04-24,MEGAMART,54.18',
+    '2027-04-25,BEAN CART,4.50',
+    '2027-04-26,PAYMENT THANK YOU,-300.00',
+  ].join('\n');
+
+  expect((await openCsv(ledger, undefined, csv)).accountId).toBe(cardId);
 });
 
 it('keeps one profile and its default account when a file goes to another account', async () => {

@@ -1,8 +1,8 @@
 import { selectBankProfiles } from '@/lib/db/repositories/banks/bankProfiles';
 import { selectAccount, selectAccounts } from '@/lib/db/repositories/ledger/accounts';
 import { selectSettings } from '@/lib/db/repositories/ledger/settings';
-import { suggestProfileName } from '@/lib/domain/banks/bankProfile';
 import type { ImportDraft, StatementFile } from '@/lib/domain/banks/importDraft';
+import { guessTargetAccount } from '@/lib/domain/banks/targetAccount';
 import { MAX_CSV_BYTE_COUNT, type CsvFile, type CsvFileError } from '@/lib/domain/csv/csvFile';
 import { detectMapping } from '@/lib/domain/csv/detection/detectMapping';
 import { fitsMapping } from '@/lib/domain/csv/fitsMapping';
@@ -29,14 +29,12 @@ async function detectForAccount(
   return scheduler.runTask(detectMapping(file, hints), 1);
 }
 
-/** Returns the first of `preferredIds` that is active, or else the first active account. */
-function chooseAccountId(
-  accounts: readonly Account[],
-  preferredIds: readonly (string | null | undefined)[],
-): string {
-  const activeIds = accounts.filter(({ archived }) => !archived).map(({ id }) => id);
-  if (activeIds.length === 0) throw new Error('an import needs an account that is not archived');
-  return preferredIds.find((id) => id && activeIds.includes(id)) ?? activeIds[0];
+async function loadActiveAccounts({ database }: Dependencies): Promise<Account[]> {
+  const accounts = (await database.runExclusive(selectAccounts)).filter(
+    ({ archived }) => !archived,
+  );
+  if (accounts.length === 0) throw new Error('an import needs an account that is not archived');
+  return accounts;
 }
 
 /** Parses a file. Its mapping comes from a saved profile that fits it, or else from detection. */
@@ -58,11 +56,16 @@ export async function openStatement(
   if ('error' in parseResult) return { status: 'rejected', error: parseResult.error };
 
   const { file } = parseResult;
-  const accounts = await database.runExclusive(selectAccounts);
-  const accountId = chooseAccountId(accounts, [requestedAccountId, profile?.accountId]);
+  const accounts = await loadActiveAccounts(dependencies);
+  const findAccount = (accountId?: string | null) => accounts.find(({ id }) => id === accountId);
+  const knownAccount = findAccount(requestedAccountId) ?? findAccount(profile?.accountId);
+  // A guessed account is not a hint, because a credit account would settle the sign unasked.
+  const hintAccount = knownAccount ?? accounts[0];
   const { mapping, ambiguities } = profile
     ? { mapping: profile.mapping, ambiguities: [] }
-    : await detectForAccount(dependencies, scheduler, file, accountId);
+    : await detectForAccount(dependencies, scheduler, file, hintAccount.id);
+  const isCardFile = mapping.signRule === 'positiveIsOutflow';
+  const { id: accountId } = knownAccount ?? guessTargetAccount(accounts, profiles, { isCardFile });
   const draft: ImportDraft = {
     fileName,
     bytes,
@@ -72,7 +75,7 @@ export async function openStatement(
     fixedFields: profile?.mapping ?? {},
     ambiguities,
     profileId: profile?.id ?? null,
-    newProfileName: suggestProfileName(profiles),
+    newProfileName: null,
   };
   return { status: 'opened', draft };
 }

@@ -1,6 +1,6 @@
 import { selectBankProfiles } from '@/lib/db/repositories/banks/bankProfiles';
 import { selectSettings } from '@/lib/db/repositories/ledger/settings';
-import type { BankProfile } from '@/lib/domain/banks/bankProfile';
+import { suggestProfileName, type BankProfile } from '@/lib/domain/banks/bankProfile';
 import type { ImportDraft } from '@/lib/domain/banks/importDraft';
 import type { CsvRow, SkippedRow } from '@/lib/domain/csv/csvRow';
 import { readRows } from '@/lib/domain/csv/reading/readRows';
@@ -46,12 +46,14 @@ async function fingerprintRows(
 async function buildProfile(
   { database, crypto }: Dependencies,
   draft: ImportDraft,
+  accountName: string,
 ): Promise<BankProfile> {
   const profiles = await database.runExclusive(selectBankProfiles);
   const existingProfile = profiles.find(({ id }) => id === draft.profileId);
+  const newName = draft.newProfileName ?? suggestProfileName(profiles, accountName);
   return {
     id: existingProfile?.id ?? crypto.createId(),
-    name: existingProfile?.name ?? nameSchema.parse(draft.newProfileName),
+    name: existingProfile?.name ?? nameSchema.parse(newName),
     accountId: existingProfile?.accountId ?? draft.accountId,
     mapping: draft.mapping,
   };
@@ -87,7 +89,7 @@ export async function prepareReview(
     ...comparison,
     statement,
     batchId: crypto.createId(),
-    profile: await buildProfile(dependencies, draft),
+    profile: await buildProfile(dependencies, draft, comparison.account.name),
     openingInclusion: getDefaultInclusion(comparison.account, comparison.today),
     newOpeningBalance: null,
   };
