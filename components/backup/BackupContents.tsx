@@ -32,7 +32,7 @@ export function BackupContents({ summary }: Props) {
         message={`The file is complete. ${spanText}`}
       />
       <SummaryCard
-        label="Total balance"
+        label="Net balance"
         amount={sumAmounts(activeAccounts.map(({ balance }) => balance))}
         statistics={[
           { label: 'Transactions', value: formatInteger(summary.transactionCount) },

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { DateRange } from '@/lib/domain/dates/dates';
 import type { TransactionFilter } from '@/lib/domain/transactionList/transactionFilter';
 
-type ActivityFilter = DateRange & Pick<TransactionFilter, 'categoryChoice' | 'payeeKey'>;
+type ActivityFilter = Omit<TransactionFilter, 'accountId' | 'searchText'>;
 
 /** Opens the transactions behind a figure. */
 export function openActivity(title: string, filter: ActivityFilter): void {

@@ -19,6 +19,18 @@ import { TransactionList } from './TransactionList';
 
 type Props = { title: string; filter: TransactionFilter };
 
+const NO_TRANSACTIONS = {
+  icon: 'receipt-outline',
+  title: 'No transactions',
+  message: 'There’s nothing here for this period.',
+} as const;
+
+const ALL_CATEGORIZED = {
+  icon: 'checkmark-done-outline',
+  title: 'All categorized',
+  message: 'Nothing in this period needs a category.',
+} as const;
+
 function describePeriod(
   { startDate, endDate }: TransactionFilter,
   { formatDate, formatMonth }: DateFormatter,
@@ -54,6 +66,8 @@ export function ActivityScreen({ title, filter }: Props) {
   const formatters = useFormatters();
   const totalsQuery = useTransactionTotals(filter);
   const selection = useTransactionSelection(filter);
+  const emptyContent =
+    filter.categoryChoice === 'uncategorized' ? ALL_CATEGORIZED : NO_TRANSACTIONS;
   return (
     <StackScreen
       title={title}
@@ -67,11 +81,7 @@ export function ActivityScreen({ title, filter }: Props) {
       <QueryBoundary query={totalsQuery}>
         {(totals) =>
           totals.transactionCount === 0 ? (
-            <EmptyState
-              icon="receipt-outline"
-              title="No transactions"
-              message="There’s nothing here for this period."
-            >
+            <EmptyState {...emptyContent}>
               <Button label="Go back" variant="secondary" onPress={closeScreen} />
             </EmptyState>
           ) : (

@@ -41,6 +41,16 @@ it('check 11: Food of 400 in May after 300 in April shows +100 (+33%)', async ()
   expect(await screen.findByText('+$100.00 (+33%) vs Apr')).toBeOnTheScreen();
 });
 
+it('opens the uncategorized spending of earlier months from a notice', async () => {
+  const { dependencies, accountId } = await createBudgetLedger();
+  await seedTransaction(dependencies, { accountId, date: '2027-03-10', payee: 'Shoe Barn' });
+  renderApp(dependencies, '/budget');
+
+  await pressButton('Categorize 1 transaction');
+
+  expect(await screen.findByRole('button', { name: /^Shoe Barn,/ })).toBeOnTheScreen();
+});
+
 it('accepts a comma as the decimal key of an assignment', async () => {
   const { dependencies } = await createBudgetLedger();
   renderApp(dependencies, '/budget');

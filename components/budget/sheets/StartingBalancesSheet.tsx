@@ -6,7 +6,10 @@ import { ModalSheet } from '@/components/ui/overlays/Sheet';
 import { Text } from '@/components/ui/text/Text';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useSetStartingBalanceBudgeted } from '@/hooks/budget/useBudgetMutations';
-import type { BudgetOverview } from '@/lib/domain/budget/budgetOverview';
+import type {
+  AccountWithStartingBalance,
+  BudgetOverview,
+} from '@/lib/domain/budget/budgetOverview';
 import { ToAssignLine } from './ToAssignLine';
 
 type Props = { overview: BudgetOverview; onClose: () => void };
@@ -14,6 +17,14 @@ type Props = { overview: BudgetOverview; onClose: () => void };
 export function StartingBalancesSheet({ overview: { budget, accounts }, onClose }: Props) {
   const { formatMoney } = useFormatters();
   const { mutate: setBudgeted } = useSetStartingBalanceBudgeted();
+
+  function describeBalance({ startingBalance, openingBalance }: AccountWithStartingBalance) {
+    const amountText = formatMoney(startingBalance);
+    return startingBalance === openingBalance
+      ? amountText
+      : `${amountText} before its first transaction`;
+  }
+
   return (
     <ModalSheet
       title="Starting balances"
@@ -30,14 +41,14 @@ export function StartingBalancesSheet({ overview: { budget, accounts }, onClose 
         You can switch back at any time.
       </Text>
       <RowGroup>
-        {accounts.map(({ id, name, type, startingBalance, isOpeningBalanceBudgeted }) => (
+        {accounts.map((account) => (
           <SwitchRow
-            key={id}
-            icon={ACCOUNT_TYPE_DISPLAY[type].icon}
-            title={name}
-            subtitle={formatMoney(startingBalance)}
-            value={isOpeningBalanceBudgeted}
-            onChange={(isBudgeted) => setBudgeted({ accountId: id, isBudgeted })}
+            key={account.id}
+            icon={ACCOUNT_TYPE_DISPLAY[account.type].icon}
+            title={account.name}
+            subtitle={describeBalance(account)}
+            value={account.isOpeningBalanceBudgeted}
+            onChange={(isBudgeted) => setBudgeted({ accountId: account.id, isBudgeted })}
           />
         ))}
       </RowGroup>

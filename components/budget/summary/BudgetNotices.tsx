@@ -10,6 +10,7 @@ import {
 import { getMonth } from '@/lib/domain/dates/months';
 import { formatCount } from '@/lib/domain/formatCount';
 import type { BudgetOverlay } from '../sheets/BudgetOverlays';
+import { EarlierUncategorizedNotice } from './EarlierUncategorizedNotice';
 
 type Props = { overview: BudgetOverview; onOpenOverlay: (overlay: BudgetOverlay) => void };
 
@@ -33,6 +34,7 @@ export function BudgetNotices({ overview, onOpenOverlay }: Props) {
           }
         />
       )}
+      {budget.month === getMonth(today) && <EarlierUncategorizedNotice month={budget.month} />}
       {unbudgetedSpending.spent > 0 && budget.month <= getMonth(today) && (
         <Notice
           icon="time-outline"
