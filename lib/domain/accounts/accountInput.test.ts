@@ -34,6 +34,12 @@ it.each([
   expect(parseForm({ minThreshold }).data?.minThreshold).toBe(expected);
 });
 
+it('rejects a positive minimum on a credit card, which any debt would be below', () => {
+  expect(parseForm({ type: 'credit', minThreshold: '500' }).error?.issues).toMatchObject([
+    { path: ['minThreshold'] },
+  ]);
+});
+
 it('rejects a blank name', () => {
   expect(parseForm({ name: '  ' }).error?.issues).toMatchObject([{ path: ['name'] }]);
 });

@@ -40,6 +40,10 @@ export function createAccountFormSchema(
       openingDate: dateSchema,
       minThreshold: createOptionalTypedAmountSchema(amountNotation),
     })
+    .refine(({ type, minThreshold }) => type !== 'credit' || (minThreshold ?? 0) <= 0, {
+      path: ['minThreshold'],
+      message: 'A card’s debt is negative. Tap +/− to make this a limit on what you owe.',
+    })
     .transform((values) => ({
       ...values,
       openingBalance: convertStatementSign(values.openingBalance ?? 0, values.type),
