@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { listCategoryOptions } from '@/components/ledger/categoryDisplay';
 import { OptionSheet } from '@/components/ui/fields/Select';
+import { useChooseNewCategory } from '@/hooks/categories/useCreateCategory';
 import { useCategories } from '@/hooks/ledger/useLedgerLists';
 import { useCategorizeTransactions } from '@/hooks/transactions/useCategorizeTransactions';
 import type { CategoryChoice } from '@/lib/domain/ledger/categoryChoice';
@@ -16,6 +17,7 @@ type Props = {
 export function CategorizeSheet({ transactionIds, onChoose, ...sheetProps }: Props) {
   const { data: categories = [] } = useCategories();
   const categorizeTransactions = useCategorizeTransactions();
+  const chooseNewCategory = useChooseNewCategory(chooseCategory);
 
   function chooseCategory(categoryChoice: CategoryChoice) {
     void categorizeTransactions(transactionIds, categoryChoice);
@@ -28,6 +30,7 @@ export function CategorizeSheet({ transactionIds, onChoose, ...sheetProps }: Pro
       options={listCategoryOptions(categories)}
       value={undefined}
       onChange={chooseCategory}
+      onCreate={chooseNewCategory}
     />
   );
 }

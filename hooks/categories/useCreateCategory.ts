@@ -13,3 +13,12 @@ export function useCreateCategory() {
     return undefined;
   };
 }
+
+/** Returns the `onCreate` handler of a category picker, which passes the new id to `onChoose`. */
+export function useChooseNewCategory(onChoose: (categoryId: string) => void) {
+  const createCategory = useCreateCategory();
+  return async function chooseNewCategory(name: string): Promise<void> {
+    const categoryId = await createCategory({ name });
+    if (categoryId !== undefined) onChoose(categoryId);
+  };
+}

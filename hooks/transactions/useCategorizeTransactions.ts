@@ -11,6 +11,9 @@ import {
   type UncategorizedMatches,
 } from '@/lib/services/transactions/categorizeTransactions';
 
+/** The offer is a question of up to three lines, which takes longer to read than a confirmation. */
+const OFFER_DURATION_MS = 10_000;
+
 function describeResult(categorizedCount: number, requestedCount: number): string {
   if (categorizedCount === 0) return 'Open a split or a transfer to change its category.';
   const summary = `${formatCount(categorizedCount, 'transaction')} updated.`;
@@ -52,6 +55,7 @@ export function useConfirmCategorization() {
     if (!matches) return showToast({ message });
     showToast({
       message: `${message} ${describeOffer(matches)}`,
+      durationMs: OFFER_DURATION_MS,
       action: {
         label: 'Apply',
         onPress: () => void acceptOffer({ ...saved, transactionIds: matches.transactionIds }),

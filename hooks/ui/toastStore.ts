@@ -1,11 +1,12 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
-const TOAST_DURATION_MS = 5000;
+const DEFAULT_DURATION_MS = 5000;
 
 type ToastContent = {
   message: string;
   isError?: boolean;
+  durationMs?: number;
   action?: { label: string; onPress: () => void };
 };
 
@@ -32,7 +33,7 @@ export function showToast(content: ToastContent): void {
     toasts: [...toasts.filter(({ action }) => action), { ...content, id }],
   }));
   AccessibilityInfo.announceForAccessibility(content.message);
-  setTimeout(() => dismissToast(id), TOAST_DURATION_MS);
+  setTimeout(() => dismissToast(id), content.durationMs ?? DEFAULT_DURATION_MS);
 }
 
 export function clearToasts(): void {

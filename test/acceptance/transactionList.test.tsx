@@ -50,6 +50,18 @@ it('categorizes an uncategorized row in two taps', async () => {
   expect(await screen.findByText('Food · Checking')).toBeOnTheScreen();
 });
 
+it('categorizes a row with a category that is created in the picker', async () => {
+  const { dependencies } = await createLedgerWithExpense();
+  await seedCategory(dependencies, { name: 'Food' });
+  renderApp(dependencies, '/transactions');
+  fireEvent.press(await findExpenseRow());
+
+  await enterText('Search or create', 'Pets');
+  await pressButton('Create “Pets”');
+
+  expect(await screen.findByText('Pets · Checking')).toBeOnTheScreen();
+});
+
 it('deletes only the selected rows', async () => {
   const { dependencies, accountId } = await createLedgerWithExpense();
   await seedTransaction(dependencies, { accountId, payee: 'Bean Cart' });

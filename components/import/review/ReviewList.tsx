@@ -7,10 +7,12 @@ import { OptionSheet } from '@/components/ui/fields/Select';
 import { RowGroupItem } from '@/components/ui/layout/Card';
 import { SectionHeading } from '@/components/ui/layout/SectionHeading';
 import { SPACING } from '@/constants/layout';
+import { useChooseNewCategory } from '@/hooks/categories/useCreateCategory';
 import type { ImportFlow } from '@/hooks/import/useImportFlow';
 import { setNewRowsSelected, setRowCategory } from '@/lib/domain/import/reviewEdits';
 import type { ReviewRow } from '@/lib/domain/import/reviewRows';
 import type { Category } from '@/lib/domain/ledger/category';
+import type { CategoryChoice } from '@/lib/domain/ledger/categoryChoice';
 import { isReviewRow, listReviewItems, type ReviewItem, type ReviewSection } from './reviewItems';
 import { ReviewRowItem } from './ReviewRowItem';
 import { getRowTitle } from './rowText';
@@ -52,6 +54,11 @@ function ReviewHeading({ section, onEdit }: { section: ReviewSection } & Pick<Pr
 export function ReviewList({ rows, categories, header, onEdit }: Props) {
   const [editedRow, setEditedRow] = useState<ReviewRow>();
   const items = useMemo(() => listReviewItems(rows), [rows]);
+  const chooseNewCategory = useChooseNewCategory(chooseCategory);
+
+  function chooseCategory(choice: CategoryChoice) {
+    if (editedRow) onEdit((review) => setRowCategory(review, editedRow.bankRow.lineNumber, choice));
+  }
 
   function renderItem({ item, index }: ListRenderItemInfo<ReviewItem>) {
     if (!isReviewRow(item)) return <ReviewHeading section={item} onEdit={onEdit} />;
@@ -87,9 +94,8 @@ export function ReviewList({ rows, categories, header, onEdit }: Props) {
           title={getRowTitle(editedRow)}
           options={listCategoryOptions(categories)}
           value={editedRow.isTransferLinked ? 'transfer' : editedRow.categoryChoice}
-          onChange={(choice) =>
-            onEdit((review) => setRowCategory(review, editedRow.bankRow.lineNumber, choice))
-          }
+          onChange={chooseCategory}
+          onCreate={chooseNewCategory}
           onClose={() => setEditedRow(undefined)}
         />
       )}

@@ -3,6 +3,7 @@ import { listAccountOptions } from '@/components/ledger/accountDisplay';
 import { listCategoryOptions } from '@/components/ledger/categoryDisplay';
 import type { Option } from '@/components/ui/fields/OptionList';
 import { Select } from '@/components/ui/fields/Select';
+import { useChooseNewCategory } from '@/hooks/categories/useCreateCategory';
 import type { RuleForm } from '@/hooks/recurring/useRuleForm';
 import type { RuleEditorData } from '@/lib/domain/recurring/ruleDraft';
 
@@ -47,6 +48,7 @@ function TransferFields({ form: { control, setValue, trigger }, editorData: { ac
 function CategoryFields({ form: { control }, editorData: { accounts, categories, draft } }: Props) {
   const { field: account } = useController({ control, name: 'accountId' });
   const { field: category } = useController({ control, name: 'categoryChoice' });
+  const chooseNewCategory = useChooseNewCategory(category.onChange);
   const categoryOptions = listCategoryOptions(categories, category.value);
   return (
     <>
@@ -62,6 +64,7 @@ function CategoryFields({ form: { control }, editorData: { accounts, categories,
         options={categoryOptions.filter(({ value }) => value !== 'transfer')}
         value={category.value}
         onChange={category.onChange}
+        onCreate={chooseNewCategory}
       />
     </>
   );

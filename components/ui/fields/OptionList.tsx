@@ -7,6 +7,7 @@ import { normalizeSearchText } from '@/lib/domain/searchText';
 import { SelectionMark } from '../controls/SelectionMark';
 import { RowGroup, RowGroupItem } from '../layout/Card';
 import { Row } from '../layout/Row';
+import { IconTile } from '../layout/Tiles';
 import { EmptyState } from '../states/EmptyState';
 import type { IconName } from '../text/Icon';
 import { SearchField } from './SearchField';
@@ -61,17 +62,29 @@ export function OptionList<Value>({ options, ...selection }: OptionListProps<Val
   );
 }
 
+type SearchableOptionListProps<Value> = OptionListProps<Value> & {
+  searchPlaceholder: string;
+  /** Offers search text that is no option's label as the name of a new one. */
+  onCreate?: (name: string) => void;
+};
+
 /** A search field above a virtualized OptionList. It fills its parent and adds the gutters. */
 export function SearchableOptionList<Value>({
   options,
   searchPlaceholder,
+  onCreate,
   ...selection
-}: OptionListProps<Value> & { searchPlaceholder: string }) {
+}: SearchableOptionListProps<Value>) {
   const [searchText, setSearchText] = useState('');
   const searchTerm = normalizeSearchText(searchText);
   const matchingOptions = options.filter(({ label, description = '', keywords = '' }) =>
     normalizeSearchText(`${label} ${description} ${keywords}`).includes(searchTerm),
   );
+  const newName = searchText.trim();
+  const canCreate =
+    onCreate !== undefined &&
+    newName !== '' &&
+    matchingOptions.every(({ label }) => normalizeSearchText(label) !== searchTerm);
   return (
     <View style={styles.container}>
       <View style={styles.search}>
@@ -88,11 +101,26 @@ export function SearchableOptionList<Value>({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListEmptyComponent={
-          <EmptyState
-            icon="search-outline"
-            title="No matches"
-            message="Check the spelling or try another word."
-          />
+          canCreate ? null : (
+            <EmptyState
+              icon="search-outline"
+              title="No matches"
+              message="Check the spelling or try another word."
+            />
+          )
+        }
+        ListFooterComponent={
+          canCreate ? (
+            <View style={matchingOptions.length > 0 && styles.footer}>
+              <RowGroup>
+                <Row
+                  leading={<IconTile icon="add" tone="positive" />}
+                  title={`Create “${newName}”`}
+                  onPress={() => onCreate(newName)}
+                />
+              </RowGroup>
+            </View>
+          ) : null
         }
         renderItem={({ item, index }) => (
           <RowGroupItem isFirst={index === 0} isLast={index === matchingOptions.length - 1}>
@@ -106,6 +134,7 @@ export function SearchableOptionList<Value>({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  footer: { paddingTop: SPACING.md },
   search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   list: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

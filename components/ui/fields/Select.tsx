@@ -9,22 +9,30 @@ const MAX_UNSEARCHED_OPTION_COUNT = 9;
 type OptionSheetProps<Value> = OptionListProps<Value> & {
   title: string;
   footer?: ReactNode;
+  onCreate?: (name: string) => void;
   onClose: () => void;
 };
 
-/** A sheet of choices that closes when one is chosen. A long list gets a search field. */
+/** A sheet that closes when an option is chosen. A long list or `onCreate` adds a search field. */
 export function OptionSheet<Value>({
   title,
   footer,
   onClose,
   onChange,
+  onCreate,
   ...listProps
 }: OptionSheetProps<Value>) {
-  const isSearchable = listProps.options.length > MAX_UNSEARCHED_OPTION_COUNT;
+  const isSearchable =
+    onCreate !== undefined || listProps.options.length > MAX_UNSEARCHED_OPTION_COUNT;
 
   function chooseValue(value: Value) {
     onClose();
     onChange(value);
+  }
+
+  function createOption(name: string) {
+    onClose();
+    onCreate?.(name);
   }
 
   return (
@@ -36,7 +44,12 @@ export function OptionSheet<Value>({
       onClose={onClose}
     >
       {isSearchable ? (
-        <SearchableOptionList searchPlaceholder="Search" onChange={chooseValue} {...listProps} />
+        <SearchableOptionList
+          searchPlaceholder={onCreate ? 'Search or create' : 'Search'}
+          onChange={chooseValue}
+          onCreate={onCreate && createOption}
+          {...listProps}
+        />
       ) : (
         <OptionList onChange={chooseValue} {...listProps} />
       )}
@@ -44,12 +57,14 @@ export function OptionSheet<Value>({
   );
 }
 
-type SelectProps<Value> = FieldProps & OptionListProps<Value> & { placeholder?: string };
+type SelectProps<Value> = FieldProps &
+  OptionListProps<Value> & { placeholder?: string; onCreate?: (name: string) => void };
 
 export function Select<Value>({
   options,
   value,
   onChange,
+  onCreate,
   placeholder = 'Choose',
   ...fieldProps
 }: SelectProps<Value>) {
@@ -70,6 +85,7 @@ export function Select<Value>({
           options={options}
           value={value}
           onChange={onChange}
+          onCreate={onCreate}
           onClose={() => setIsOpen(false)}
         />
       )}
