@@ -1,5 +1,13 @@
 /** Applied once, on the launch that follows setting them. */
-const COMMAND_NAMES = ['reset', 'sample', 'currency', 'method', 'appLock', 'transactions'] as const;
+const COMMAND_NAMES = [
+  'reset',
+  'sample',
+  'currency',
+  'method',
+  'appLock',
+  'transactions',
+  'database',
+] as const;
 
 /** Kept across reloads until they are set again. An empty value restores the default. */
 const PREFERENCE_NAMES = [

@@ -7,6 +7,7 @@ export const FAKE_BILLING_RESULTS = [
   'cancelled',
   'offline',
   'refused',
+  'unavailable',
   'pending',
   'slow',
 ] as const;
@@ -24,6 +25,10 @@ export type FakeBilling = Billing & {
 };
 
 const SLOW_RESPONSE_MS = 15_000;
+
+function isStoreUnreachable(result: PurchaseResult): result is 'offline' | 'unavailable' {
+  return result === 'offline' || result === 'unavailable';
+}
 
 export function createFakeBilling(result: FakeBillingResult = 'success'): FakeBilling {
   const listeners = new Set<(entitlement: Entitlement) => void>();
@@ -44,8 +49,9 @@ export function createFakeBilling(result: FakeBillingResult = 'success'): FakeBi
       listeners.forEach((listener) => listener(entitlement));
     },
     async getPrice() {
-      return (await callStore()) === 'offline'
-        ? { error: 'offline' }
+      const storeResult = await callStore();
+      return isStoreUnreachable(storeResult)
+        ? { error: storeResult }
         : { localizedPrice: '$14.99' };
     },
     async purchasePremium() {
@@ -59,7 +65,7 @@ export function createFakeBilling(result: FakeBillingResult = 'success'): FakeBi
       return fake.entitlement === 'owned' ? 'success' : 'nothingToRestore';
     },
     async isPremium() {
-      return (await callStore()) === 'offline' ? 'unknown' : fake.entitlement;
+      return isStoreUnreachable(await callStore()) ? 'unknown' : fake.entitlement;
     },
     subscribeToEntitlement(listener) {
       listeners.add(listener);

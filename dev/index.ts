@@ -6,6 +6,7 @@ import { registerApp } from '@/registerApp';
 import { createBrowserStandIns } from './browser/browserStandIns';
 import { loadCanvasKit } from './browser/loadCanvasKit';
 import { consumeUrlOptions } from './browser/urlOptions';
+import { injectDatabaseFault } from './databaseFaults';
 import { consumeDevMenuOptions, registerDevMenu } from './devMenu';
 import type { DevOptions } from './devOptions';
 import { createFakeBilling, FAKE_BILLING_RESULTS } from './fakeBilling';
@@ -34,6 +35,7 @@ async function applyDevOptions(
 
   if (options.reset !== undefined) await resetDatabase(await openSqliteConnection());
   await loadSample(dependencies, options);
+  dependencies.database = injectDatabaseFault(dependencies.database, options.database);
   return dependencies;
 }
 

@@ -35,6 +35,12 @@ test('each purchase result is accessible', async ({ page, captureState }) => {
   }
 });
 
+test('an unavailable store is explained @layout', async ({ page, captureState }) => {
+  await page.goto(`${PREMIUM_URL}&billing=unavailable`);
+  await page.getByText('The store isn’t available').waitFor();
+  await captureState('premium-store-unavailable');
+});
+
 test('a purchase persists after a restart', async ({ page }) => {
   await page.goto(PREMIUM_URL);
   await getButton(page, /^Unlock/).click();
