@@ -28,6 +28,7 @@ const TEXT_PAIRS = [
   ...TEXT_COLORS.flatMap((text) => SURFACES.map((surface) => [text, surface])),
   ...TONES.flatMap((tone) => [tone, 'textSecondary'].map((text) => [text, `${tone}Tint`])),
   ...['text', 'textSecondary', ...TONES].map((text) => [text, 'controlOnCard']),
+  ...['onToast', 'positiveOnToast', 'negativeOnToast'].map((text) => [text, 'toast']),
   ['textInverted', 'text'],
   ['onPrimaryButton', 'primaryButton'],
   ['onDestructiveButton', 'destructiveButton'],

@@ -33,6 +33,12 @@ const darkColors = {
   onPrimaryButton: '#0A0A0F',
   destructiveButton: '#C6202C',
   onDestructiveButton: '#FFFFFF',
+
+  // A toast is dark in both themes, so that it stands out from light cards.
+  toast: '#28282A',
+  onToast: '#FFFFFF',
+  positiveOnToast: '#22C55E',
+  negativeOnToast: '#F87171',
 };
 
 export type Colors = typeof darkColors;

@@ -18,6 +18,7 @@ export const TEXT_STYLES = {
   button: { fontFamily: extraBold, fontSize: 16, lineHeight: 22, letterSpacing: -0.2 },
   body: { fontFamily: regular, fontSize: 16, lineHeight: 22 },
   row: { fontFamily: semiBold, fontSize: 15, lineHeight: 20, letterSpacing: -0.2 },
+  message: { fontFamily: regular, fontSize: 14, lineHeight: 20 },
   chip: { fontFamily: semiBold, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: medium, fontSize: 12.5, lineHeight: 17 },
   heading: {

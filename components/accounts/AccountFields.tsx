@@ -33,7 +33,7 @@ const CASH_TEXT = {
 const CREDIT_TEXT = {
   balanceLabel: 'Amount owed',
   balanceHint: 'What you owed on the opening date.',
-  minimumHint: 'Debt is negative: −500 warns before you owe over 500.',
+  minimumHint: 'Enter −500 to be warned before you owe over 500.',
 };
 
 export function AccountFields({ form, isNewAccount }: Props) {

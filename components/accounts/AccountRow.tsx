@@ -25,14 +25,17 @@ export function AccountRow({ account }: Props) {
       aria-label={warning ? `${description}, ${describeWarning(warning, formatters)}` : description}
       icon={icon}
       title={name}
-      subtitle={typeLabel}
-      footer={warning && <LowBalanceBadge warning={warning} />}
       trailing={
+        <MoneyText amount={balance} color={isOverdrawn(account) ? 'negative' : undefined} />
+      }
+      footer={
         <>
-          <MoneyText amount={balance} color={isOverdrawn(account) ? 'negative' : undefined} />
-          <Text variant="label" color="textMuted" align="right">
-            {`${formatMoney(monthEndBalance)} ${monthEndText}`}
+          <Text variant="label" color="textMuted">
+            {account.archived
+              ? typeLabel
+              : `${formatMoney(monthEndBalance)} expected by ${monthEndText}`}
           </Text>
+          {warning && <LowBalanceBadge warning={warning} />}
         </>
       }
       onPress={() => router.navigate({ pathname: '/transactions', params: { accountId } })}

@@ -15,7 +15,7 @@ type Props = { summary: AccountSummary };
 export function AccountSummaryHeader({ summary: { account, history, nextItems } }: Props) {
   const { formatSignedMoney } = useFormatters();
 
-  function openRoute(pathname: '/account' | '/reconcile' | '/forecast') {
+  function openRoute(pathname: '/reconcile' | '/forecast') {
     router.navigate({ pathname, params: { accountId: account.id } });
   }
 
@@ -34,7 +34,6 @@ export function AccountSummaryHeader({ summary: { account, history, nextItems } 
         ]}
       />
       <ChipRow>
-        <Chip label="Edit account" icon="create-outline" onPress={() => openRoute('/account')} />
         <Chip
           label="Check against my bank"
           icon="checkmark-done-outline"
@@ -42,7 +41,7 @@ export function AccountSummaryHeader({ summary: { account, history, nextItems } 
         />
         {!account.archived && (
           <Chip
-            label="See forecast"
+            label="Forecast"
             icon="trending-up-outline"
             onPress={() => openRoute('/forecast')}
           />

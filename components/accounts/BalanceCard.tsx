@@ -1,6 +1,7 @@
 import { LowBalanceBadge } from '@/components/alerts/LowBalanceBadge';
 import { Sparkline } from '@/components/charts/Sparkline';
-import { SummaryCard, type Statistic } from '@/components/ui/layout/SummaryCard';
+import type { Statistic } from '@/components/ui/layout/Statistics';
+import { SummaryCard } from '@/components/ui/layout/SummaryCard';
 import { Text } from '@/components/ui/text/Text';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useFormatters } from '@/hooks/app/useFormatters';

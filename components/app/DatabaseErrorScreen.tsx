@@ -11,13 +11,13 @@ export function DatabaseErrorScreen({ error, onRetry }: Props) {
         icon="arrow-up-circle-outline"
         tone="warning"
         title="Update Tallyfern"
-        message="Your ledger was saved by a newer version. It hasn’t been changed, and it will open after you update the app."
+        message="Your budget was saved by a newer version. It hasn’t been changed, and it will open after you update the app."
       />
     );
   }
   return (
     <ErrorState
-      title="Your ledger didn’t open"
+      title="Your budget didn’t open"
       message="Nothing has been deleted. Check that your phone has free storage, then try again."
       onRetry={onRetry}
     />

@@ -6,7 +6,7 @@ export function AppLockRow() {
   const { isAppLockEnabled, hasPasscode, changeAppLock } = useAppLockSetting();
   return (
     <SwitchRow
-      leading={<IconTile icon="finger-print-outline" isRound />}
+      leading={<IconTile icon="finger-print-outline" />}
       title="App lock"
       subtitle={hasPasscode ? 'Face, fingerprint or passcode' : 'Needs a passcode on this phone'}
       value={isAppLockEnabled}

@@ -48,7 +48,7 @@ export function BackupContents({ summary }: Props) {
                 key={id}
                 icon={ACCOUNT_TYPE_DISPLAY[type].icon}
                 title={name}
-                subtitle={archived ? 'Archived' : ACCOUNT_TYPE_DISPLAY[type].label}
+                subtitle={archived ? 'Archived' : undefined}
                 trailing={<MoneyText amount={balance} />}
               />
             ))}

@@ -51,17 +51,17 @@ export function BackupScreen() {
         />
         <RowGroup style={styles.options}>
           <Row
-            leading={<IconTile icon="archive-outline" tone={lastBackup.tone} isRound />}
+            leading={<IconTile icon="archive-outline" tone={lastBackup.tone} />}
             title={lastBackup.label}
             subtitle="Nothing is backed up automatically"
           />
           <SwitchRow
-            leading={<IconTile icon="key-outline" isRound />}
+            leading={<IconTile icon="key-outline" />}
             title="Lock with a code"
             subtitle={
               flow.isEncrypted
                 ? 'Only the code below opens it'
-                : 'Or anyone with the file can read it'
+                : 'Without one, anyone can read the file'
             }
             disabled={flow.isSharing}
             value={flow.isEncrypted}
@@ -85,7 +85,7 @@ export function BackupScreen() {
             />
           </View>
         )}
-        <Text variant="label" color="textMuted" align="center">
+        <Text variant="label" color="textMuted">
           A backup holds up to {MAX_BACKUP_MEGABYTES} MB: decades of transactions.
         </Text>
       </ContentScrollView>

@@ -46,7 +46,7 @@ export function RestoreCodeStep({ fileName, payload, onOpened, onBack }: Props) 
       <ContentScrollView>
         <RowGroup>
           <Row
-            leading={<IconTile icon="lock-closed-outline" isRound />}
+            leading={<IconTile icon="lock-closed-outline" />}
             title="This backup is locked"
             subtitle={fileName}
           />

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ProgressDialog } from '@/components/import/ProgressDialog';
 import { Button } from '@/components/ui/controls/Button';
 import { RowGroup } from '@/components/ui/layout/Card';
@@ -83,27 +83,26 @@ export function RestoreFileStep({ problem, onOpened }: Props) {
     >
       {problem ? (
         <ContentScrollView>
-          <EmptyState icon="document-outline" tone="warning" {...PROBLEM_TEXTS[problem]} />
-          <Text variant="label" color="textMuted" align="center">
-            Nothing on this phone changed.
-          </Text>
+          <EmptyState icon="document-outline" tone="warning" {...PROBLEM_TEXTS[problem]}>
+            <Text variant="label" color="textMuted" align="center">
+              Nothing on this phone changed.
+            </Text>
+          </EmptyState>
         </ContentScrollView>
       ) : (
         <ContentScrollView>
-          <Headline
-            firstLine="Pick up where"
-            secondLine="you left off."
-            description="A backup brings back your accounts, transactions, budget and saved banks."
-          />
-          <RowGroup style={styles.instructions}>
-            {INSTRUCTIONS.map(({ icon, ...texts }) => (
-              <Row
-                key={icon}
-                leading={<IconTile icon={icon} tone="positive" isRound />}
-                {...texts}
-              />
-            ))}
-          </RowGroup>
+          <View style={styles.introduction}>
+            <Headline
+              firstLine="Pick up where"
+              secondLine="you left off."
+              description="A backup brings back your accounts, transactions, budget and saved banks."
+            />
+            <RowGroup>
+              {INSTRUCTIONS.map(({ icon, ...texts }) => (
+                <Row key={icon} leading={<IconTile icon={icon} tone="positive" />} {...texts} />
+              ))}
+            </RowGroup>
+          </View>
         </ContentScrollView>
       )}
       {opening.progress !== undefined && (
@@ -118,5 +117,5 @@ export function RestoreFileStep({ problem, onOpened }: Props) {
 }
 
 const styles = StyleSheet.create({
-  instructions: { marginTop: SPACING.sm },
+  introduction: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl },
 });

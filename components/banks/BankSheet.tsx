@@ -81,7 +81,7 @@ function BankForm({ profile, accounts }: FormProps) {
       {isConfirmingDeletion && (
         <ConfirmDialog
           icon="trash-outline"
-          title={`Delete ${profile.name}?`}
+          title={`Delete the bank “${profile.name}”?`}
           message="Your transactions stay. You’ll check the columns again the next time you import from this bank."
           confirmLabel="Delete bank"
           isDestructive

@@ -41,7 +41,7 @@ export function ProgressDialog({ title, progress, onCancel }: Props) {
 }
 
 const styles = StyleSheet.create({
-  progress: { gap: SPACING.md, padding: SPACING.sm },
+  progress: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   titleLine: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
   title: { flexShrink: 1 },
   percent: { fontVariant: ['tabular-nums'] },

@@ -11,6 +11,7 @@ import { EmptyState } from '@/components/ui/states/EmptyState';
 import { Text } from '@/components/ui/text/Text';
 import { SPACING } from '@/constants/layout';
 import { closeScreen } from '@/hooks/ui/navigation';
+import { formatInteger } from '@/lib/domain/formatCount';
 import type { ImportResult } from '@/lib/domain/import/importResult';
 import { describeRowCounts } from './describeRowCounts';
 import { NextSteps } from './NextSteps';
@@ -52,14 +53,14 @@ function ResultSummary({ result }: Props) {
                 key={key}
                 icon={icon}
                 title={title}
-                trailing={<Text variant="row">{rowCounts[key]}</Text>}
+                trailing={<Text variant="row">{formatInteger(rowCounts[key])}</Text>}
               />
             ))}
           </RowGroup>
         </Section>
       )}
       {skippedRows.length > 0 && (
-        <SectionHeading title={`Couldn’t be imported · ${skippedRows.length}`} />
+        <SectionHeading title={`Couldn’t be imported · ${formatInteger(skippedRows.length)}`} />
       )}
     </View>
   );

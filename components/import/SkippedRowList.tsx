@@ -80,7 +80,7 @@ type SheetProps = { title: string; rows: readonly SkippedRow[]; onClose: () => v
 export function SkippedRowsSheet({ title, rows, onClose }: SheetProps) {
   const isLong = rows.length > MAX_SHORT_SHEET_ROW_COUNT;
   const advice = (
-    <Text color="textSecondary" style={isLong && styles.listHeader}>
+    <Text variant="message" color="textSecondary" style={isLong && styles.listHeader}>
       If a real transaction is missing, check this file’s columns and formats.
     </Text>
   );

@@ -9,7 +9,7 @@ type Props = { verification: Verification };
 
 function describeVerification(verification: Verification, { formatDate, formatMoney }: Formatters) {
   // No-break spaces keep the day beside its month.
-  const dateText = formatDate(verification.date, 'long').replaceAll(' ', '\u00a0');
+  const dateText = formatDate(verification.date).replaceAll(' ', '\u00a0');
   if (verification.status === 'matches') return `Matches your bank through ${dateText}`;
   const { difference } = verification;
   const comparison = `${formatMoney(Math.abs(difference))} ${difference > 0 ? 'more' : 'less'}`;

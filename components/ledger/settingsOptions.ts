@@ -1,8 +1,5 @@
 import type { Option } from '@/components/ui/fields/OptionList';
 import type { BudgetMethod } from '@/lib/domain/ledger/settings';
-import { CURRENCIES, findCurrency } from '@/lib/domain/money/currencies';
-
-const COMMON_CURRENCY_CODES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'CHF', 'JPY', 'INR'];
 
 export const BUDGET_METHOD_OPTIONS: readonly Option<BudgetMethod>[] = [
   {
@@ -30,20 +27,3 @@ export const BUDGET_METHOD_OPTIONS: readonly Option<BudgetMethod>[] = [
     description: 'Name your own groups and give each a share of your income.',
   },
 ];
-
-/** Lists `firstCode`, then the most used currencies, then the others. */
-export function listCurrencyOptions(firstCode: string): Option<string>[] {
-  const orderedCodes = new Set([
-    firstCode,
-    ...COMMON_CURRENCY_CODES,
-    ...CURRENCIES.map(({ code }) => code),
-  ]);
-  return [...orderedCodes]
-    .flatMap((code) => findCurrency(code) ?? [])
-    .map(({ code, name, countries }) => ({
-      value: code,
-      label: name,
-      description: code,
-      keywords: countries.join(' '),
-    }));
-}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { listCurrencyOptions } from '@/components/ledger/settingsOptions';
+import { listCurrencyOptions } from '@/components/ledger/currencyOptions';
 import { SearchableOptionList } from '@/components/ui/fields/OptionList';
 import { Headline } from '@/components/ui/text/Headline';
 import { SPACING } from '@/constants/layout';

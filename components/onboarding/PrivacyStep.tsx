@@ -7,6 +7,7 @@ import { Headline } from '@/components/ui/text/Headline';
 import { Logo } from '@/components/ui/text/Logo';
 import { Text } from '@/components/ui/text/Text';
 import { SPACING } from '@/constants/layout';
+import { useIsShortWindow } from '@/hooks/ui/useIsShortWindow';
 
 const PRIVACY_FACTS = [
   {
@@ -17,7 +18,7 @@ const PRIVACY_FACTS = [
   {
     icon: 'document-text-outline',
     title: 'No bank passwords',
-    subtitle: 'Import your bank’s CSV file, or type as you spend.',
+    subtitle: 'Import a CSV file, or type as you spend.',
   },
   {
     icon: 'cloud-offline-outline',
@@ -27,11 +28,12 @@ const PRIVACY_FACTS = [
 ] as const;
 
 export function PrivacyStep() {
+  const isShortWindow = useIsShortWindow();
   return (
     <ContentScrollView>
       <View style={styles.content}>
-        <Logo size={64} />
-        <Text variant="heading" color="positive" style={styles.welcome}>
+        {!isShortWindow && <Logo size={88} />}
+        <Text variant="heading" color="positive">
           Welcome to Tallyfern
         </Text>
         <Headline
@@ -56,6 +58,5 @@ export function PrivacyStep() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm },
-  welcome: { marginTop: SPACING.sm },
-  facts: { marginTop: SPACING.lg },
+  facts: { marginTop: SPACING.sm },
 });

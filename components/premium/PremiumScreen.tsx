@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/controls/Button';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { ContentScrollView } from '@/components/ui/layout/ContentScrollView';
@@ -12,14 +12,12 @@ import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { usePremiumRequest } from '@/hooks/premium/requestPremium';
 import { useVerifyPremiumOnMount } from '@/hooks/premium/usePremiumVerification';
 import { closeScreen } from '@/hooks/ui/navigation';
+import { useIsShortWindow } from '@/hooks/ui/useIsShortWindow';
 import type { PremiumReason } from '@/lib/domain/premium/premiumReason';
 import { PremiumBenefits } from './PremiumBenefits';
 import { PurchaseActions } from './PurchaseActions';
 
 const LOGO_SIZE = 88;
-
-/** On a shorter window the logo would push the benefits out of view. */
-const MIN_WINDOW_HEIGHT_FOR_LOGO = 780;
 
 function describeReason(reason: PremiumReason | undefined, freeCategoryLimit: number): string {
   switch (reason?.kind) {
@@ -34,7 +32,7 @@ function describeReason(reason: PremiumReason | undefined, freeCategoryLimit: nu
 
 export function PremiumScreen() {
   const { premium, freeCategoryLimit } = useAppEnvironment().settings;
-  const { height: windowHeight } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const reason = usePremiumRequest(premium);
   useVerifyPremiumOnMount();
 
@@ -45,7 +43,7 @@ export function PremiumScreen() {
       footer={premium ? <Button label="Done" onPress={closeScreen} /> : <PurchaseActions />}
     >
       <ContentScrollView>
-        {windowHeight >= MIN_WINDOW_HEIGHT_FOR_LOGO && <Logo size={LOGO_SIZE} />}
+        {!isShortWindow && <Logo size={LOGO_SIZE} />}
         <View style={styles.introduction}>
           <Text variant="heading" color="positive">
             Tallyfern Premium

@@ -1,4 +1,5 @@
-import { SummaryCard, type Statistic } from '@/components/ui/layout/SummaryCard';
+import type { Statistic } from '@/components/ui/layout/Statistics';
+import { SummaryCard } from '@/components/ui/layout/SummaryCard';
 import { Badge } from '@/components/ui/text/Badge';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useFormatters } from '@/hooks/app/useFormatters';
@@ -68,6 +69,7 @@ export function SpendingSummary({ report }: Props) {
     <SummaryCard
       label="Spent"
       amount={spent}
+      amountIcon="chevron-forward"
       onPressAmount={() => openSpendingActivity(range)}
       statistics={statistics}
     >

@@ -19,7 +19,7 @@ export function AlertsSection() {
     <Section title="Alerts">
       <RowGroup>
         <SwitchRow
-          leading={<IconTile icon="notifications-outline" isRound />}
+          leading={<IconTile icon="notifications-outline" />}
           title="Low balance alerts"
           subtitle="When an account is below its minimum, or heading there"
           value={alertsEnabled}

@@ -26,13 +26,13 @@ export function DataSection() {
         <SettingsRow
           icon="refresh-outline"
           title="Restore"
-          subtitle="Bring a budget back from a backup"
+          subtitle="From a backup file"
           onPress={() => router.navigate('/restore')}
         />
         <SettingsRow
           icon="document-text-outline"
           title="Export transactions"
-          subtitle="One CSV file for a spreadsheet"
+          subtitle="As one CSV file"
           hasChevron={false}
           trailing={shareIcon}
           onPress={() => startExport('transactions')}
@@ -40,7 +40,7 @@ export function DataSection() {
         <SettingsRow
           icon="folder-outline"
           title="Export all data"
-          subtitle="Everything, as CSV files in a ZIP"
+          subtitle="As CSV files in a ZIP"
           hasChevron={false}
           trailing={shareIcon}
           onPress={() => startExport('allData')}

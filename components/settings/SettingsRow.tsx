@@ -15,7 +15,7 @@ export function SettingsRow({ icon, tone, value, trailing, ...rowProps }: Props)
   return (
     <Row
       hasChevron
-      leading={<IconTile icon={icon} tone={tone} isRound />}
+      leading={<IconTile icon={icon} tone={tone} />}
       trailing={trailing || valueText}
       {...rowProps}
     />

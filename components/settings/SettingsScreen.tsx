@@ -41,8 +41,7 @@ export function SettingsScreen() {
             <SettingsRow
               icon="pie-chart-outline"
               title="Method"
-              subtitle="How you budget"
-              value={BUDGET_METHOD_OPTIONS.find(({ value }) => value === method)?.label}
+              subtitle={BUDGET_METHOD_OPTIONS.find(({ value }) => value === method)?.label}
               onPress={() => router.navigate('/method')}
             />
             <SettingsRow
@@ -80,7 +79,7 @@ export function SettingsScreen() {
             <SettingsRow
               icon="shield-checkmark-outline"
               title="Privacy note"
-              subtitle="Your budget stays on this phone"
+              subtitle="What stays on this phone"
               onPress={() => router.navigate('/privacy')}
             />
             <SettingsRow

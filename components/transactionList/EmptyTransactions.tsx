@@ -15,7 +15,7 @@ export function EmptyTransactions({ filter, onClearFilter }: Props) {
       <EmptyState
         icon="receipt-outline"
         title="No transactions yet"
-        message="Add one in seconds, or import a bank statement."
+        message="Add one in seconds, or bring them all in from your bank’s CSV file."
       >
         <Button
           label="Add a transaction"
@@ -23,7 +23,7 @@ export function EmptyTransactions({ filter, onClearFilter }: Props) {
         />
         {accountId === undefined && (
           <Button
-            label="Import a CSV file"
+            label="Import a statement"
             variant="plain"
             onPress={() => router.navigate('/import')}
           />

@@ -5,7 +5,7 @@ import { IconTile } from '@/components/ui/layout/Tiles';
 import { Badge } from '@/components/ui/text/Badge';
 import { MoneyText } from '@/components/ui/text/MoneyText';
 import { Text } from '@/components/ui/text/Text';
-import { SIZES } from '@/constants/layout';
+import { SIZES, SPACING } from '@/constants/layout';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
@@ -72,24 +72,25 @@ export function TransactionRow({
             <IconTile icon={icon} tone={prompt ? 'warning' : undefined} />
           )
         }
-        subtitle={
-          <Text variant="label" color={detailColor} numberOfLines={1}>
-            {prompt && (
-              <Text variant="label" color="warning">
-                {prompt}
-              </Text>
-            )}
-            {prompt && details.length > 0 && DETAIL_SEPARATOR}
-            {details.join(DETAIL_SEPARATOR)}
-          </Text>
-        }
         trailing={
-          <>
-            <MoneyText
-              amount={matchedAmount}
-              isSigned
-              color={kind === 'transfer' ? 'text' : undefined}
-            />
+          <MoneyText
+            amount={matchedAmount}
+            isSigned
+            color={kind === 'transfer' ? 'text' : undefined}
+          />
+        }
+        footer={
+          <View style={styles.detailLine}>
+            <Text variant="label" color={detailColor} numberOfLines={1} style={styles.details}>
+              {prompt && (
+                <Text variant="label" color="warning">
+                  {prompt}
+                </Text>
+              )}
+              {prompt && details.length > 0 && DETAIL_SEPARATOR}
+              {details.join(DETAIL_SEPARATOR)}
+            </Text>
+            {isUpcoming && <Badge label="Upcoming" />}
             {runningBalance !== null && (
               <MoneyText amount={runningBalance} variant="label" color={detailColor} />
             )}
@@ -98,12 +99,7 @@ export function TransactionRow({
                 {splitTotalText}
               </Text>
             )}
-            {isUpcoming && (
-              <View>
-                <Badge label="Upcoming" />
-              </View>
-            )}
-          </>
+          </View>
         }
         {...pressableProps}
       />
@@ -114,5 +110,13 @@ export function TransactionRow({
 const useStyles = createThemedStyles((colors) => ({
   uncategorized: { backgroundColor: colors.warningTint },
   selected: { backgroundColor: colors.positiveTint },
+  detailLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+  },
+  details: { flexGrow: 1, flexBasis: 72 },
   selectionMark: { width: SIZES.iconTile, alignItems: 'center' },
 }));

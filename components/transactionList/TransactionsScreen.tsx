@@ -33,11 +33,20 @@ export function TransactionsScreen({ requestedFilter, onChangeFilter }: Props) {
     <TabScreen
       title="Transactions"
       actions={
-        <IconButton
-          icon="download-outline"
-          label="Import a statement"
-          onPress={() => router.navigate({ pathname: '/import', params: { accountId } })}
-        />
+        <>
+          {accountId !== undefined && (
+            <IconButton
+              icon="create-outline"
+              label="Edit account"
+              onPress={() => router.navigate({ pathname: '/account', params: { accountId } })}
+            />
+          )}
+          <IconButton
+            icon="download-outline"
+            label="Import a statement"
+            onPress={() => router.navigate({ pathname: '/import', params: { accountId } })}
+          />
+        </>
       }
       accountId={accountId}
       isAddButtonHidden={selection.isSelecting}

@@ -10,7 +10,7 @@ it('opens the existing ledger on retry after the database failed to open', async
     .mockRejectedValueOnce(new Error('unable to open database file'))
     .mockResolvedValue(dependencies.connection);
   renderApp({ ...dependencies, database: createDatabase(openConnection) });
-  await screen.findByText('Your ledger didn’t open');
+  await screen.findByText('Your budget didn’t open');
 
   await pressButton('Try again');
 

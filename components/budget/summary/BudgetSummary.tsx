@@ -1,6 +1,7 @@
 import { openIncomeActivity, openSpendingActivity } from '@/components/reports/openActivity';
 import { Chip } from '@/components/ui/controls/Chip';
-import { SummaryCard, type Statistic } from '@/components/ui/layout/SummaryCard';
+import type { Statistic } from '@/components/ui/layout/Statistics';
+import { SummaryCard } from '@/components/ui/layout/SummaryCard';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { getTotalSpent, type BudgetMonth } from '@/lib/domain/budget/budgetMonth';

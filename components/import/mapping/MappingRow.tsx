@@ -42,7 +42,7 @@ export function MappingRow<Value>({ label, sheetTitle, sample, ...listProps }: P
         <View style={styles.texts}>
           <Text
             variant="row"
-            color={listProps.value === null ? 'textSecondary' : 'text'}
+            color={listProps.value === null ? 'textMuted' : 'text'}
             numberOfLines={2}
             style={styles.value}
           >

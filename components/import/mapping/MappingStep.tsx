@@ -63,9 +63,6 @@ export function MappingStep({ flow, step, accounts, profiles }: Props) {
     else flow.reviewDraft(draft);
   }
 
-  const questions = (
-    <AmbiguityNotices draft={draft} encodingSamples={encodingSamples} onChange={changeMapping} />
-  );
   return (
     <StepScreen
       flow={flow}
@@ -82,15 +79,17 @@ export function MappingStep({ flow, step, accounts, profiles }: Props) {
             onChange={(id) => flow.editDraft({ ...draft, profileId: id })}
           />
         )}
-        {/* Below both the notice and the table, a question is off a small screen. */}
-        {hasProfiles && questions}
+        <AmbiguityNotices
+          draft={draft}
+          encodingSamples={encodingSamples}
+          onChange={changeMapping}
+        />
         <Section
           title={draft.fileName}
           detail={isPartialPreview ? `First ${records.length} of ${rowCountText}` : rowCountText}
         >
           <PreviewTable mapping={mapping} records={records} />
         </Section>
-        {!hasProfiles && questions}
         <Select
           label="Import into"
           options={listAccountOptions(accounts)}

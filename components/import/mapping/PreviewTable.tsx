@@ -2,7 +2,7 @@ import { ScrollView, View } from 'react-native';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { Text } from '@/components/ui/text/Text';
 import type { ColorName } from '@/constants/colors';
-import { SIZES, SPACING } from '@/constants/layout';
+import { SIZES } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { listColumnNames } from '@/lib/domain/banks/importDraft';
 import { getField, type CsvRecord } from '@/lib/domain/csv/csvFile';
@@ -11,8 +11,6 @@ import { COLUMN_LABELS, type ColumnField } from './mappingOptions';
 
 type Props = { mapping: CsvMapping; records: readonly CsvRecord[] };
 
-/** Ends in the middle of a row, which shows that the table scrolls. */
-const MAX_TABLE_HEIGHT = 182;
 const MAX_COLUMN_WIDTH = 170;
 /** Gives an empty cell the height of a line. */
 const NO_BREAK_SPACE = '\u00a0';
@@ -39,37 +37,35 @@ export function PreviewTable({ mapping, records }: Props) {
   const styles = useStyles();
   return (
     <RowGroup>
-      <ScrollView nestedScrollEnabled style={styles.table}>
-        <ScrollView horizontal contentContainerStyle={styles.columns}>
-          {listColumnNames(mapping).map((name, columnIndex) => {
-            const label = findColumnLabel(mapping, columnIndex);
-            return (
-              <View key={columnIndex} style={[styles.column, columnIndex > 0 && styles.divided]}>
-                <Cell text={label} color="positive" isHeader />
-                <Cell text={name} color="textSecondary" isHeader />
-                {records.map((record) => (
-                  <Cell
-                    key={record.lineNumber}
-                    text={getField(record, columnIndex)}
-                    color={label ? 'text' : 'textMuted'}
-                  />
-                ))}
-              </View>
-            );
-          })}
-        </ScrollView>
+      <ScrollView horizontal contentContainerStyle={styles.columns}>
+        {listColumnNames(mapping).map((name, columnIndex) => {
+          const label = findColumnLabel(mapping, columnIndex);
+          return (
+            <View key={columnIndex} style={[styles.column, columnIndex > 0 && styles.divided]}>
+              <Cell text={label} color="positive" isHeader />
+              <Cell text={name} color="textSecondary" isHeader />
+              {records.map((record) => (
+                <Cell
+                  key={record.lineNumber}
+                  text={getField(record, columnIndex)}
+                  color={label ? 'text' : 'textMuted'}
+                />
+              ))}
+            </View>
+          );
+        })}
       </ScrollView>
     </RowGroup>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  table: { maxHeight: MAX_TABLE_HEIGHT },
-  columns: { flexGrow: 1 },
+  // The card's border replaces the last row's.
+  columns: { flexGrow: 1, marginBottom: -SIZES.border },
   column: { flexGrow: 1, maxWidth: MAX_COLUMN_WIDTH, borderColor: colors.border },
   divided: { borderLeftWidth: SIZES.border },
   cell: {
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 10,
     paddingVertical: 5,
     borderBottomWidth: SIZES.border,
     borderColor: colors.border,

@@ -9,6 +9,7 @@ import { SectionHeading } from '@/components/ui/layout/SectionHeading';
 import { SPACING } from '@/constants/layout';
 import { useChooseNewCategory } from '@/hooks/categories/useCreateCategory';
 import type { ImportFlow } from '@/hooks/import/useImportFlow';
+import { formatInteger } from '@/lib/domain/formatCount';
 import { setNewRowsSelected, setRowCategory } from '@/lib/domain/import/reviewEdits';
 import type { ReviewRow } from '@/lib/domain/import/reviewRows';
 import type { Category } from '@/lib/domain/ledger/category';
@@ -36,7 +37,7 @@ function ReviewHeading({ section, onEdit }: { section: ReviewSection } & Pick<Pr
   return (
     <View style={styles.heading}>
       <SectionHeading
-        title={`${SECTION_TITLES[name]} · ${rows.length}`}
+        title={`${SECTION_TITLES[name]} · ${formatInteger(rows.length)}`}
         actions={
           name === 'new' &&
           rows.length > 1 && (

@@ -46,15 +46,17 @@ function MatchedRow({ match, ...props }: Props & { match: MatchCandidate }) {
     <Row
       aria-label={`${describeRow(row, formatters)}. ${matchText}. Not the same`}
       title={getRowTitle(row)}
-      subtitle={`${formatters.formatDate(row.bankRow.date)} · ${matchText}`}
       leading={<Icon name="link-outline" size={MARK_SIZE} color="textMuted" />}
-      trailing={
-        <>
-          <MoneyText amount={row.bankRow.amount} isSigned />
+      trailing={<MoneyText amount={row.bankRow.amount} isSigned />}
+      footer={
+        <View style={styles.matchLine}>
+          <Text variant="label" color="textMuted">
+            {`${formatters.formatDate(row.bankRow.date)} · ${matchText}`}
+          </Text>
           <Text variant="label" color="textSecondary" style={styles.link}>
             Not the same
           </Text>
-        </>
+        </View>
       }
       onPress={() => changeAction(props, 'import')}
     />
@@ -91,7 +93,7 @@ function SelectableRow(props: Props) {
         }
         title={getRowTitle(row)}
         titleColor={isSelected ? undefined : 'textSecondary'}
-        subtitle={
+        footer={
           <Text variant="label" color="textMuted">
             {`${formatters.formatDate(bankRow.date)} · `}
             <Text variant="label" color={needsCategory ? 'warning' : 'textMuted'}>
@@ -154,6 +156,13 @@ export const ReviewRowItem = memo(function ReviewRowItem(props: Props) {
 });
 
 const styles = StyleSheet.create({
+  matchLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    rowGap: 2,
+  },
   link: { textDecorationLine: 'underline' },
   // The checkbox lies above the row instead of inside it, because pressables must not nest.
   checkbox: {

@@ -60,7 +60,13 @@ export function Chip({
       onLayout={isChoice ? ({ nativeEvent }) => setLayout(nativeEvent.layout) : undefined}
       style={styles.touchTarget}
     >
-      <View style={[styles.chip, isInverted && styles.inverted]}>
+      <View
+        style={[
+          styles.chip,
+          isInverted && styles.inverted,
+          isChoice && centerChip && styles.scrollingChoice,
+        ]}
+      >
         {icon && <Icon name={icon} size={15} color={color} />}
         <Text variant="chip" color={color} numberOfLines={1} style={styles.label}>
           {label}
@@ -93,5 +99,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.control,
   },
   inverted: { backgroundColor: colors.text, borderColor: colors.text },
+  // A 40-character name would hide the other choices of a ChipRow.
+  scrollingChoice: { maxWidth: 240 },
   label: { flexShrink: 1 },
 }));

@@ -19,8 +19,9 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 /** The base of every button: it shrinks and dims while pressed, and fades when disabled. */
 export function ScalePressable({ role = 'button', disabled, style, ...pressableProps }: Props) {
   const pressProgress = useSharedValue(0);
+  const isFaded = disabled && !pressableProps['aria-busy']; // A busy button must stay readable.
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: disabled ? 0.4 : interpolate(pressProgress.get(), [0, 1], [1, 0.75]),
+    opacity: isFaded ? 0.4 : interpolate(pressProgress.get(), [0, 1], [1, 0.75]),
     transform: [{ scale: interpolate(pressProgress.get(), [0, 1], [1, PRESSED_SCALE]) }],
   }));
   return (

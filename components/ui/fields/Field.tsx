@@ -26,9 +26,10 @@ export function Field({
   error,
   children,
   ref,
-}: FieldProps & { children: ReactNode; ref?: Ref<View> }) {
+  onLayout,
+}: FieldProps & { children: ReactNode; ref?: Ref<View>; onLayout?: () => void }) {
   return (
-    <View ref={ref} collapsable={false} style={styles.field}>
+    <View ref={ref} collapsable={false} onLayout={onLayout} style={styles.field}>
       <Text aria-hidden variant="heading" color="textMuted">
         {label}
       </Text>

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/layout';
 import { playHaptic } from '@/hooks/ui/haptics';
@@ -18,6 +18,8 @@ export type Option<Value> = {
   label: string;
   description?: string;
   icon?: IconName;
+  /** Shown instead of an icon. */
+  leading?: ReactNode;
   /** Further words that a search matches. */
   keywords?: string;
 };
@@ -45,6 +47,7 @@ function OptionRow<Value>({ option, value, onChange }: OptionRowProps<Value>) {
       title={option.label}
       subtitle={option.description}
       icon={option.icon}
+      leading={option.leading}
       trailing={<SelectionMark isSelected={isSelected} />}
       onPress={selectOption}
     />

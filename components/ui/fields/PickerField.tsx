@@ -2,6 +2,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { ScalePressable } from '../controls/ScalePressable';
 import { Icon, type IconName } from '../text/Icon';
 import { Text } from '../text/Text';
+import { SPACING } from '@/constants/layout';
 import { INPUT_TEXT_STYLE } from '@/constants/typography';
 import { Field, useInputStyles, type FieldProps } from './Field';
 
@@ -51,5 +52,5 @@ export function PickerField({
 }
 
 const styles = StyleSheet.create({
-  value: { ...INPUT_TEXT_STYLE, flex: 1 },
+  value: { ...INPUT_TEXT_STYLE, flex: 1, paddingVertical: SPACING.sm },
 });

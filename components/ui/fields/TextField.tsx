@@ -27,8 +27,14 @@ export function TextField({
   const fieldRef = useRef<View>(null);
   const revealField = use(FocusedFieldContext);
   const [isFocused, setIsFocused] = useState(false);
+
+  // An error makes the field taller, which can move its end out of view.
+  function revealIfFocused() {
+    if (isFocused) revealField?.(fieldRef.current);
+  }
+
   return (
-    <Field ref={fieldRef} label={label} hint={hint} error={error}>
+    <Field ref={fieldRef} label={label} hint={hint} error={error} onLayout={revealIfFocused}>
       <View
         style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}
       >

@@ -44,8 +44,9 @@ export function TypedAmountField({
   const { formatTypedMoney, amountNotation } = useFormatters();
   const isLarge = size === 'large';
   const { text } = inputProps;
-  // Rows show every decimal unless they are being typed in, so that their column aligns.
-  const displayedText = isLarge || isActive ? text : padDecimals(text, amountNotation);
+  // Rows show every decimal, so that their column aligns. A large whole amount stays as typed.
+  const isLargeInteger = isLarge && /^\d*$/.test(text);
+  const displayedText = isActive || isLargeInteger ? text : padDecimals(text, amountNotation);
   const sign = isPositive ? '+' : MINUS_SIGN;
   const amountText = (isPositive === undefined ? '' : sign) + formatTypedMoney(displayedText);
   const amount = (

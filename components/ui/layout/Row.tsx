@@ -18,7 +18,7 @@ export type RowProps = Omit<PressableProps, 'style' | 'children'> & {
   leading?: ReactNode;
   /** Stacked and aligned right. Moves below the title when both do not fit. */
   trailing?: ReactNode;
-  /** A full-width line under both columns, such as a badge. */
+  /** Full-width lines under both columns, such as a long subtitle or a badge. */
   footer?: ReactNode;
   hasChevron?: boolean;
 };
@@ -98,6 +98,6 @@ const useStyles = createThemedStyles((colors) => ({
   // No flexShrink: Yoga gives a sole child that grows and shrinks a basis of 0, so nothing wraps.
   textColumn: { flexGrow: 1, flexBasis: 88, gap: 2 },
   wideTextColumn: { flexBasis: 160 },
-  footer: { width: '100%', paddingTop: SPACING.xs },
+  footer: { width: '100%', gap: 6 },
   trailingColumn: { maxWidth: '100%', alignItems: 'flex-end', gap: 2 },
 }));

@@ -1,21 +1,18 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import type { ColorName } from '@/constants/colors';
-import { SIZES, SPACING } from '@/constants/layout';
+import { SPACING } from '@/constants/layout';
 import { DURATIONS_MS } from '@/constants/motion';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useHasLargeText } from '@/hooks/ui/useHasLargeText';
-import { createThemedStyles } from '@/hooks/ui/useTheme';
 import type { MinorUnits } from '@/lib/domain/money/money';
-import { ScalePressable } from '../controls/ScalePressable';
-import { Icon } from '../text/Icon';
+import { Icon, type IconName } from '../text/Icon';
 import { MoneyText } from '../text/MoneyText';
 import { ShrinkToFit } from '../text/ShrinkToFit';
 import { Text } from '../text/Text';
 import { Card, Separator } from './Card';
-
-export type Statistic = { label: string; value: string; color?: ColorName; onPress?: () => void };
+import { Figure, Statistics, type Statistic } from './Statistics';
 
 type Props = {
   label: string;
@@ -23,6 +20,8 @@ type Props = {
   amountColor?: ColorName;
   /** Opens the explanation of the amount. */
   onPressAmount?: () => void;
+  /** Shown after the label when the amount can be pressed. */
+  amountIcon?: IconName;
   /** Short text on the label's line. */
   labelAccessory?: ReactNode;
   /** A chip beside the amount. */
@@ -32,82 +31,43 @@ type Props = {
   statistics?: readonly Statistic[];
 };
 
-type FigureProps = { accessibilityLabel: string; onPress?: () => void; children: ReactNode };
-
-function Figure({ accessibilityLabel, onPress, children }: FigureProps) {
-  const styles = useStyles();
-  if (!onPress)
-    return (
-      <View accessible style={styles.figure}>
-        {children}
-      </View>
-    );
-  return (
-    <ScalePressable
-      aria-label={accessibilityLabel}
-      onPress={() => onPress()}
-      style={[styles.figure, styles.pressableFigure]}
-    >
-      {children}
-    </ScalePressable>
-  );
-}
-
-function StatisticsRow({ statistics }: { statistics: readonly Statistic[] }) {
-  const styles = useStyles();
-  const hasLargeText = useHasLargeText();
-  return (
-    <View style={[styles.statistics, hasLargeText && styles.wrapping]}>
-      {statistics.map(({ label, value, color, onPress }, index) => (
-        <View
-          key={label}
-          style={
-            hasLargeText ? styles.ownLine : [styles.statistic, index > 0 && styles.dividedStatistic]
-          }
-        >
-          <Figure accessibilityLabel={`${label}, ${value}`} onPress={onPress}>
-            <Text variant="caption" color="textMuted">
-              {label}
-            </Text>
-            <ShrinkToFit>
-              <Text variant="row" color={color} style={styles.statisticValue}>
-                {value}
-              </Text>
-            </ShrinkToFit>
-          </Figure>
-        </View>
-      ))}
-    </View>
-  );
-}
+/** A longer amount would have to shrink to leave room for the action. */
+const MAX_AMOUNT_LENGTH_BESIDE_ACTION = 12;
 
 export function SummaryCard({
   label,
   amount,
   amountColor,
   onPressAmount,
+  amountIcon = 'information-circle-outline',
   labelAccessory,
   action,
   children,
   statistics,
 }: Props) {
-  const styles = useStyles();
   const hasLargeText = useHasLargeText();
   const { formatMoney } = useFormatters();
+  const amountText = formatMoney(amount);
+  const isActionBelow = hasLargeText || amountText.length > MAX_AMOUNT_LENGTH_BESIDE_ACTION;
   return (
     <Animated.View entering={FadeIn.duration(DURATIONS_MS.card)}>
       <Card>
-        <View style={[styles.header, hasLargeText && styles.wrapping]}>
-          <Figure accessibilityLabel={`${label}, ${formatMoney(amount)}`} onPress={onPressAmount}>
+        <View style={[styles.header, isActionBelow && styles.wrapping]}>
+          <Figure
+            accessibilityLabel={`${label}, ${amountText}`}
+            onPress={onPressAmount}
+            style={styles.figure}
+          >
             <View style={styles.labelLine}>
-              <View style={styles.label}>
-                <Text variant="label" color="textMuted" style={styles.labelText}>
-                  {label}
-                </Text>
+              <Text variant="label" color="textMuted" style={styles.label}>
+                {label}
                 {onPressAmount && (
-                  <Icon name="information-circle-outline" size={14} color="textMuted" />
+                  <>
+                    &nbsp;
+                    <Icon name={amountIcon} size={13} color="textMuted" />
+                  </>
                 )}
-              </View>
+              </Text>
               {labelAccessory}
             </View>
             <ShrinkToFit>
@@ -115,38 +75,28 @@ export function SummaryCard({
             </ShrinkToFit>
           </Figure>
           {action ? (
-            <View style={hasLargeText ? styles.ownLine : styles.action}>{action}</View>
+            <View style={isActionBelow ? styles.ownLine : styles.action}>{action}</View>
           ) : null}
         </View>
         {children}
         {statistics && <Separator />}
-        {statistics && <StatisticsRow statistics={statistics} />}
+        {statistics && <Statistics statistics={statistics} />}
       </Card>
     </Animated.View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  figure: { flex: 1, justifyContent: 'space-between', gap: 2 },
-  pressableFigure: { minHeight: SIZES.touchTarget },
+  figure: { flex: 1, gap: 2 },
   labelLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  label: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  labelText: { flexShrink: 1 },
+  label: { flexShrink: 1 },
   action: { maxWidth: '50%' },
   wrapping: { flexWrap: 'wrap' },
   ownLine: { width: '100%', flexDirection: 'row' },
-  statistics: { flexDirection: 'row', gap: SPACING.sm },
-  statistic: { flex: 1, flexDirection: 'row' },
-  dividedStatistic: {
-    paddingLeft: SPACING.md,
-    borderLeftWidth: SIZES.border,
-    borderColor: colors.border,
-  },
-  statisticValue: { fontVariant: ['tabular-nums'] },
-}));
+});

@@ -8,9 +8,9 @@ import { getMonth } from '@/lib/domain/dates/months';
 import { Icon, type IconName } from '../text/Icon';
 import { Text } from '../text/Text';
 
-type IconTileProps = { icon: IconName; tone?: Tone; isRound?: boolean; isLarge?: boolean };
+type IconTileProps = { icon: IconName; tone?: Tone; isLarge?: boolean };
 
-export function IconTile({ icon, tone, isRound, isLarge }: IconTileProps) {
+export function IconTile({ icon, tone, isLarge }: IconTileProps) {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -18,11 +18,26 @@ export function IconTile({ icon, tone, isRound, isLarge }: IconTileProps) {
       style={[
         styles.tile,
         isLarge && styles.large,
-        isRound && styles.round,
         tone && { backgroundColor: colors[`${tone}Tint`] },
       ]}
     >
       <Icon name={icon} color={tone} size={isLarge ? 30 : SIZES.icon} />
+    </View>
+  );
+}
+
+/** Decorative, like an icon, so `symbol` does not grow with the system text size. */
+export function SymbolTile({ symbol }: { symbol: string }) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.tile}>
+      <Text
+        variant={symbol.length > 2 ? 'badge' : 'row'}
+        color="textSecondary"
+        allowFontScaling={false}
+      >
+        {symbol}
+      </Text>
     </View>
   );
 }
@@ -50,6 +65,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.controlOnCard,
   },
   large: { width: 64, height: 64, borderRadius: RADII.dialog },
-  round: { borderRadius: RADII.round },
   month: { marginBottom: -3 },
 }));

@@ -73,7 +73,7 @@ export function ConfirmDialog({
         <Text role="heading" variant="button" align="center">
           {title}
         </Text>
-        <Text color="textSecondary" align="center">
+        <Text variant="message" color="textSecondary" align="center">
           {message}
         </Text>
       </View>
@@ -102,7 +102,7 @@ const useStyles = createThemedStyles((colors) => ({
   card: {
     flexGrow: 0,
     width: '100%',
-    maxWidth: 358,
+    maxWidth: 342,
     borderRadius: RADII.dialog,
     borderWidth: SIZES.border,
     borderColor: colors.border,

@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '@/constants/layout';
+import { SIZES, SPACING } from '@/constants/layout';
 import { DURATIONS_MS } from '@/constants/motion';
 import { useCanShowModal } from '@/hooks/appLock/useAppLock';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
@@ -65,5 +65,11 @@ export function ModalOverlay(props: ModalProps) {
 const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
   scrim: { backgroundColor: colors.scrim },
-  toasts: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
+  // Covers the title of a full-height sheet, and leaves its close button free.
+  toasts: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg + SIZES.touchTarget + SPACING.sm,
+    marginTop: SPACING.lg,
+  },
 }));

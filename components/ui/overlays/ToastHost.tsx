@@ -27,13 +27,13 @@ function ToastCard({ toast }: { toast: Toast }) {
 
   return (
     <Animated.View role="alert" entering={FadeIn.duration(DURATIONS_MS.fade)} style={styles.toast}>
-      {isError && <Icon name="alert-circle" color="negative" />}
-      <Text variant="chip" style={styles.message}>
+      {isError && <Icon name="alert-circle" color="negativeOnToast" />}
+      <Text variant="chip" color="onToast" style={styles.message}>
         {message}
       </Text>
       {action && (
         <ScalePressable aria-label={action.label} onPress={runAction} style={styles.action}>
-          <Text variant="row" color="positive">
+          <Text variant="row" color="positiveOnToast">
             {action.label}
           </Text>
         </ScalePressable>
@@ -74,7 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.control,
     borderWidth: SIZES.border,
     borderColor: colors.border,
-    backgroundColor: colors.controlOnCard,
+    backgroundColor: colors.toast,
   },
   message: { flex: 1, paddingVertical: SPACING.sm },
   action: {

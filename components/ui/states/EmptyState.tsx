@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xl,
   },
   title: { marginTop: SPACING.sm },
-  actions: { alignSelf: 'stretch', gap: SPACING.sm, marginTop: SPACING.lg },
+  actions: { width: '100%', maxWidth: 256, gap: SPACING.sm, marginTop: SPACING.lg },
 });

@@ -1,4 +1,4 @@
-import { createMoneyFormatter } from './moneyFormatter';
+import { createMoneyFormatter, getCurrencySymbol } from './moneyFormatter';
 
 const US_LOCALE = { languageTag: 'en-US', decimalSeparator: '.' };
 
@@ -56,4 +56,12 @@ it.each([
 
 it('keeps a trailing separator in partly typed text', () => {
   expect(createMoneyFormatter('USD', US_LOCALE).formatTypedMoney('1234.')).toBe('$1,234.');
+});
+
+it.each([
+  ['USD', 'en-US', '$'],
+  ['EUR', 'de-DE', '€'],
+  ['CHF', 'en-US', 'CHF'],
+])('gives %s in %s the symbol %s', (currency, languageTag, expectedSymbol) => {
+  expect(getCurrencySymbol(currency, languageTag)).toBe(expectedSymbol);
 });

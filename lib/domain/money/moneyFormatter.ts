@@ -34,6 +34,11 @@ function createIntegerFormat(currency: string, languageTag: string): Intl.Number
   return localeFormat.format(1).includes('1') ? localeFormat : new Intl.NumberFormat('en', options);
 }
 
+/** Returns the currency's code where `languageTag` has no symbol for it. */
+export function getCurrencySymbol(currency: string, languageTag: string): string {
+  return createIntegerFormat(currency, languageTag).format(1).replace('1', '').trim();
+}
+
 /** Takes the symbol and grouping from Intl, and the decimals from digit strings. */
 export function createMoneyFormatter(currency: string, locale: DeviceLocale): MoneyFormatter {
   const minorUnitDigits = getMinorUnitDigits(currency);

@@ -14,7 +14,7 @@ function createChoiceSchema(noMatchMessage: string) {
 
 const categorySchema = createChoiceSchema('Create this category or choose another.');
 const accountSchema = createChoiceSchema('No account has that name.');
-const dateSchema = createChoiceSchema('Enter a date between 1970 and 2100.');
+const dateSchema = createChoiceSchema('Enter a valid date, or use the calendar.');
 
 /** Returns the rules of the fields that `entry` shows. */
 function createFieldsSchema(entry: ResolvedEntry, context: EntryContext) {
