@@ -50,7 +50,7 @@ describe('an expense entered on July 1', () => {
   it('counts in the budget of July', async () => {
     renderOnJulyFifteenth(await saveExpenseOnJulyFirst(), '/budget');
 
-    expect(await screen.findByText('+$45.50')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Spent, $45.50')).toBeOnTheScreen();
   });
 
   it('is exported as July 1', async () => {
