@@ -40,9 +40,13 @@ export function hasEnded({ nextDate, endDate }: PendingSchedule): boolean {
   return nextDate > (endDate ?? MAX_DATE);
 }
 
+function getLastDate({ endDate }: PendingSchedule, maxDate: IsoDate): IsoDate {
+  return endDate !== null && endDate < maxDate ? endDate : maxDate;
+}
+
 /** Counts the occurrences from `nextDate` through the earlier of `maxDate` and `endDate`. */
 export function countOccurrences(rule: PendingSchedule, maxDate: IsoDate): number {
-  const lastDate = rule.endDate !== null && rule.endDate < maxDate ? rule.endDate : maxDate;
+  const lastDate = getLastDate(rule, maxDate);
   if (lastDate < rule.nextDate) return 0;
   return findOccurrenceIndex(rule, addDays(lastDate, 1)) - findOccurrenceIndex(rule, rule.nextDate);
 }
@@ -53,10 +57,15 @@ export function listOccurrences(
   maxDate: IsoDate,
   maxCount = Infinity,
 ): IsoDate[] {
-  const length = Math.min(countOccurrences(rule, maxDate), maxCount);
-  if (length === 0) return [];
-  const firstIndex = findOccurrenceIndex(rule, rule.nextDate);
-  return Array.from({ length }, (_, offset) => getOccurrenceDate(rule, firstIndex + offset));
+  const lastDate = getLastDate(rule, maxDate);
+  if (lastDate < rule.nextDate) return [];
+  const dates: IsoDate[] = [];
+  for (let index = findOccurrenceIndex(rule, rule.nextDate); dates.length < maxCount; index += 1) {
+    const date = getOccurrenceDate(rule, index);
+    if (date > lastDate) break;
+    dates.push(date);
+  }
+  return dates;
 }
 
 /** Items of one date keep their order. */
