@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { getCategoryDisplay } from '@/components/ledger/categoryDisplay';
-import { FREQUENCY_LABELS } from '@/components/recurring/frequencyDisplay';
+import { FREQUENCY_LABELS } from '@/components/ledger/frequencyDisplay';
 import { openRuleSheet } from '@/components/recurring/ruleDisplay';
 import { Chip } from '@/components/ui/controls/Chip';
 import { RowGroup } from '@/components/ui/layout/Card';

@@ -1,6 +1,5 @@
 import { useRef } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
-import { ProgressDialog } from '@/components/import/ProgressDialog';
 import { Button } from '@/components/ui/controls/Button';
 import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { RowGroup } from '@/components/ui/layout/Card';
@@ -10,6 +9,7 @@ import { Row } from '@/components/ui/layout/Row';
 import { StackScreen } from '@/components/ui/layout/StackScreen';
 import { IconTile } from '@/components/ui/layout/Tiles';
 import { ConfirmDialog } from '@/components/ui/overlays/Dialog';
+import { ProgressDialog } from '@/components/ui/overlays/ProgressDialog';
 import { Headline } from '@/components/ui/text/Headline';
 import { Text } from '@/components/ui/text/Text';
 import { SPACING } from '@/constants/layout';

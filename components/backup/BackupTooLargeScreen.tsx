@@ -1,7 +1,7 @@
-import { ProgressDialog } from '@/components/import/ProgressDialog';
 import { Button } from '@/components/ui/controls/Button';
 import { ContentScrollView } from '@/components/ui/layout/ContentScrollView';
 import { StackScreen } from '@/components/ui/layout/StackScreen';
+import { ProgressDialog } from '@/components/ui/overlays/ProgressDialog';
 import { EmptyState } from '@/components/ui/states/EmptyState';
 import { useExport } from '@/hooks/settings/useExport';
 import { closeScreen } from '@/hooks/ui/navigation';

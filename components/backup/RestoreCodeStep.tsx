@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { ProgressDialog } from '@/components/import/ProgressDialog';
 import { Button } from '@/components/ui/controls/Button';
 import { FormTextField } from '@/components/ui/fields/FormFields';
 import { RowGroup } from '@/components/ui/layout/Card';
@@ -9,6 +8,7 @@ import { ContentScrollView } from '@/components/ui/layout/ContentScrollView';
 import { Row } from '@/components/ui/layout/Row';
 import { StackScreen } from '@/components/ui/layout/StackScreen';
 import { IconTile } from '@/components/ui/layout/Tiles';
+import { ProgressDialog } from '@/components/ui/overlays/ProgressDialog';
 import { useDecryptBackup } from '@/hooks/backup/useRestoreSteps';
 import type { OpenedBackup } from '@/lib/domain/backup/backupContents';
 import { recoveryCodeSchema } from '@/lib/domain/backup/recoveryCode';

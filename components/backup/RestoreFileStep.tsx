@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { ProgressDialog } from '@/components/import/ProgressDialog';
 import { Button } from '@/components/ui/controls/Button';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { ContentScrollView } from '@/components/ui/layout/ContentScrollView';
 import { Row } from '@/components/ui/layout/Row';
 import { StackScreen } from '@/components/ui/layout/StackScreen';
 import { IconTile } from '@/components/ui/layout/Tiles';
+import { ProgressDialog } from '@/components/ui/overlays/ProgressDialog';
 import { EmptyState } from '@/components/ui/states/EmptyState';
 import { Headline } from '@/components/ui/text/Headline';
 import { Text } from '@/components/ui/text/Text';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { ProgressDialog } from '@/components/import/ProgressDialog';
 import { Button } from '@/components/ui/controls/Button';
 import { ContentScrollView } from '@/components/ui/layout/ContentScrollView';
 import { StackScreen } from '@/components/ui/layout/StackScreen';
 import { ConfirmDialog } from '@/components/ui/overlays/Dialog';
+import { ProgressDialog } from '@/components/ui/overlays/ProgressDialog';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useRestoreBackup } from '@/hooks/backup/useRestoreSteps';
 import { useTransactionCount } from '@/hooks/settings/useTransactionCount';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FREQUENCY_LABELS } from '@/components/recurring/frequencyDisplay';
+import { FREQUENCY_LABELS } from '@/components/ledger/frequencyDisplay';
 import { Button } from '@/components/ui/controls/Button';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Row';

@@ -5,9 +5,9 @@ import { IconButton } from '@/components/ui/controls/IconButton';
 import { StackScreen } from '@/components/ui/layout/StackScreen';
 import { StepDots } from '@/components/ui/layout/StepDots';
 import { ConfirmDialog } from '@/components/ui/overlays/Dialog';
+import { ProgressDialog } from '@/components/ui/overlays/ProgressDialog';
 import type { ImportFlow } from '@/hooks/import/useImportFlow';
 import { closeScreen, useAndroidBack } from '@/hooks/ui/navigation';
-import { ProgressDialog } from './ProgressDialog';
 
 type Props = {
   flow: ImportFlow;

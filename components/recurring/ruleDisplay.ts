@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { getCategoryDisplay } from '@/components/ledger/categoryDisplay';
+import { FREQUENCY_LABELS } from '@/components/ledger/frequencyDisplay';
 import type { IconName } from '@/components/ui/text/Icon';
 import { toCategoryChoice } from '@/lib/domain/ledger/categoryChoice';
 import type { RecurringOverview } from '@/lib/domain/recurring/overview';
 import type { RuleTemplate } from '@/lib/domain/recurring/ruleDraft';
-import { FREQUENCY_LABELS } from './frequencyDisplay';
 
 type RuleDisplay = { icon: IconName; title: string; subtitle: string };
 

@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
-import { describeMonthChange } from '@/components/budget/monthChangeText';
 import { getCategoryDisplay } from '@/components/ledger/categoryDisplay';
+import { describeMonthChange } from '@/components/ledger/monthChangeText';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { ProgressBar } from '@/components/ui/layout/ProgressBar';
 import { Section } from '@/components/ui/layout/SectionHeading';

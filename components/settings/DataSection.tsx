@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { getLastBackupDisplay } from '@/components/backup/lastBackupDisplay';
-import { ProgressDialog } from '@/components/import/ProgressDialog';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { Section } from '@/components/ui/layout/SectionHeading';
+import { ProgressDialog } from '@/components/ui/overlays/ProgressDialog';
 import { Icon } from '@/components/ui/text/Icon';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useFormatters } from '@/hooks/app/useFormatters';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import { useCancellableService } from '@/hooks/app/useCancellableService';
 import { useDependencies } from '@/hooks/app/useDependencies';
 import { useServiceMutation } from '@/hooks/app/useServiceMutation';
-import { useCancellableService } from '@/hooks/import/useCancellableService';
 import { playHaptic } from '@/hooks/ui/haptics';
 import { closeScreen } from '@/hooks/ui/navigation';
 import { showToast } from '@/hooks/ui/toastStore';

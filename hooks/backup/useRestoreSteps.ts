@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useCancellableService } from '@/hooks/import/useCancellableService';
-import { clearLedgerUiState } from '@/hooks/settings/clearLedgerUiState';
+import { useCancellableService } from '@/hooks/app/useCancellableService';
+import { clearLedgerUiState } from '@/hooks/ledger/clearLedgerUiState';
 import { playHaptic } from '@/hooks/ui/haptics';
 import { showToast } from '@/hooks/ui/toastStore';
 import { formatCount } from '@/lib/domain/formatCount';

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCancellableService } from '@/hooks/app/useCancellableService';
 import { requestPremium } from '@/hooks/premium/requestPremium';
 import { playHaptic } from '@/hooks/ui/haptics';
 import { showToast } from '@/hooks/ui/toastStore';
@@ -10,7 +11,6 @@ import type { ImportReview } from '@/lib/domain/import/review';
 import { confirmImport } from '@/lib/services/import/confirmImport';
 import { pickStatement, redetectMapping } from '@/lib/services/import/openStatement';
 import { prepareReview } from '@/lib/services/import/prepareReview';
-import { useCancellableService } from './useCancellableService';
 
 export type ImportStep =
   | { name: 'file'; error?: CsvFileError }

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useServiceMutation } from '@/hooks/app/useServiceMutation';
+import { clearLedgerUiState } from '@/hooks/ledger/clearLedgerUiState';
 import { playHaptic } from '@/hooks/ui/haptics';
 import { showToast } from '@/hooks/ui/toastStore';
 import type { CurrencyChangeEffect } from '@/lib/domain/settings/currencyChange';
 import { changeCurrency, previewCurrencyChange } from '@/lib/services/settings/changeCurrency';
-import { clearLedgerUiState } from './clearLedgerUiState';
 
 export function useCurrencyChange() {
   const { settings } = useAppEnvironment();

@@ -1,7 +1,7 @@
 import { useServiceMutation } from '@/hooks/app/useServiceMutation';
+import { clearLedgerUiState } from '@/hooks/ledger/clearLedgerUiState';
 import { playHaptic } from '@/hooks/ui/haptics';
 import { eraseAllData } from '@/lib/services/settings/eraseAllData';
-import { clearLedgerUiState } from './clearLedgerUiState';
 
 /** Onboarding opens by itself once the settings refetch. */
 export function useEraseAllData() {

@@ -1,4 +1,4 @@
-import { useCancellableService } from '@/hooks/import/useCancellableService';
+import { useCancellableService } from '@/hooks/app/useCancellableService';
 import { exportAllData } from '@/lib/services/export/exportAllData';
 import { exportTransactions } from '@/lib/services/export/exportTransactions';
 

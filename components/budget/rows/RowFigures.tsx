@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { describeMonthChange } from '@/components/ledger/monthChangeText';
 import { MoneyText } from '@/components/ui/text/MoneyText';
 import { Text } from '@/components/ui/text/Text';
 import { SPACING } from '@/constants/layout';
@@ -7,7 +8,6 @@ import type { BudgetFigures } from '@/lib/domain/budget/budgetMonth';
 import { isOverspent } from '@/lib/domain/budget/categoryStatus';
 import { calculateMonthChange } from '@/lib/domain/budget/monthChange';
 import type { IsoMonth } from '@/lib/domain/dates/months';
-import { describeMonthChange } from '../monthChangeText';
 
 type ActivityProps = { figures: Pick<BudgetFigures, 'activity' | 'previousActivity'> };
 

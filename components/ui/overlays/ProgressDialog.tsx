@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button } from '@/components/ui/controls/Button';
-import { ProgressBar } from '@/components/ui/layout/ProgressBar';
-import { Dialog } from '@/components/ui/overlays/Dialog';
-import { Text } from '@/components/ui/text/Text';
 import { SPACING } from '@/constants/layout';
-import type { TaskProgress } from '@/hooks/import/useCancellableService';
+import type { TaskProgress } from '@/hooks/app/useCancellableService';
+import { Button } from '../controls/Button';
+import { ProgressBar } from '../layout/ProgressBar';
+import { Text } from '../text/Text';
+import { Dialog } from './Dialog';
 
 type Props = { title: string; progress: TaskProgress; onCancel: () => void };
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { createFormatters, type Formatters } from '@/lib/domain/appEnvironment';
+import { useAppEnvironment } from './useAppEnvironment';
 
 /** Returns formatters for a currency other than the ledger's. */
 export function useCurrencyFormatters(currency: string): Formatters {

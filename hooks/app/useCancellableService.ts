@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
-import { useServiceMutation } from '@/hooks/app/useServiceMutation';
 import type { Dependencies } from '@/lib/services/dependencies';
 import type { TaskControl } from '@/lib/services/import/scheduler';
+import { useServiceMutation } from './useServiceMutation';
 
 /** A ratio from 0 to 1. It is in a store so that a report renders the dialog, and not the screen. */
 export type TaskProgress = StoreApi<{ ratio: number }>;
