@@ -1,7 +1,7 @@
 import { RoundedRect } from '@shopify/react-native-skia';
 import type { ColorName } from '@/constants/colors';
 import { useFormatters } from '@/hooks/app/useFormatters';
-import { useLayoutWidth } from '@/hooks/charts/useLayoutWidth';
+import { useLayoutWidth } from '@/hooks/ui/useLayoutWidth';
 import { useColors } from '@/hooks/ui/useTheme';
 import type { IsoMonth } from '@/lib/domain/dates/months';
 import type { MinorUnits } from '@/lib/domain/money/money';

@@ -2,7 +2,7 @@ import { Circle, Path } from '@shopify/react-native-skia';
 import { scaleLinear } from 'd3-scale';
 import { Fragment } from 'react';
 import type { ColorName } from '@/constants/colors';
-import { useLayoutWidth } from '@/hooks/charts/useLayoutWidth';
+import { useLayoutWidth } from '@/hooks/ui/useLayoutWidth';
 import { useColors } from '@/hooks/ui/useTheme';
 import type { MinorUnits } from '@/lib/domain/money/money';
 import { ChartFrame } from './ChartFrame';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { RADII, SIZES } from '@/constants/layout';
-import { useLayoutWidth } from '@/hooks/charts/useLayoutWidth';
 import { useScrubSelection } from '@/hooks/charts/useScrubSelection';
+import { useLayoutWidth } from '@/hooks/ui/useLayoutWidth';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { ChartTooltip } from './ChartTooltip';
 import type { ChartPoint, TooltipContent } from './chartTypes';

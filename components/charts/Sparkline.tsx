@@ -1,7 +1,7 @@
 import { Canvas } from '@shopify/react-native-skia';
 import { scaleLinear } from 'd3-scale';
 import { StyleSheet, View } from 'react-native';
-import { useLayoutWidth } from '@/hooks/charts/useLayoutWidth';
+import { useLayoutWidth } from '@/hooks/ui/useLayoutWidth';
 import { useColors } from '@/hooks/ui/useTheme';
 import { PLOT_INSET } from './chartGeometry';
 import { SeriesPath } from './SeriesPath';

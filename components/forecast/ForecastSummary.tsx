@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Chip } from '@/components/ui/controls/Chip';
 import { OptionSheet } from '@/components/ui/fields/Select';
 import { SummaryCard } from '@/components/ui/layout/SummaryCard';
+import { preventWrapping } from '@/components/ui/text/preventWrapping';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { addDays } from '@/lib/domain/dates/dates';
 import { getMonth, getMonthEnd } from '@/lib/domain/dates/months';
@@ -19,7 +20,6 @@ import type { MinorUnits } from '@/lib/domain/money/money';
 import { ChartCaption } from './chart/ChartCaption';
 import { ForecastChart } from './chart/ForecastChart';
 import { getBalanceColor } from './itemDisplay';
-import { preventWrapping } from './preventWrapping';
 import { SafeToSpendSheet } from './SafeToSpendSheet';
 
 type Props = {

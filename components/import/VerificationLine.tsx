@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/text/Icon';
+import { preventWrapping } from '@/components/ui/text/preventWrapping';
 import { Text } from '@/components/ui/text/Text';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import type { Formatters } from '@/lib/domain/appEnvironment';
@@ -8,8 +9,7 @@ import type { Verification } from '@/lib/domain/import/reviewSummary';
 type Props = { verification: Verification };
 
 function describeVerification(verification: Verification, { formatDate, formatMoney }: Formatters) {
-  // No-break spaces keep the day beside its month.
-  const dateText = formatDate(verification.date).replaceAll(' ', '\u00a0');
+  const dateText = preventWrapping(formatDate(verification.date));
   if (verification.status === 'matches') return `Matches your bank through ${dateText}`;
   const { difference } = verification;
   const comparison = `${formatMoney(Math.abs(difference))} ${difference > 0 ? 'more' : 'less'}`;

@@ -1,10 +1,10 @@
 import type { ComponentProps } from 'react';
 import { Notice } from '@/components/ui/layout/Notice';
+import { preventWrapping } from '@/components/ui/text/preventWrapping';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import type { Formatters } from '@/lib/domain/appEnvironment';
 import type { Affordability } from '@/lib/domain/forecast/affordability';
 import type { Account } from '@/lib/domain/ledger/account';
-import { preventWrapping } from '../preventWrapping';
 import { describeBalance } from '../shortfallText';
 
 type Props = { affordability: Affordability; account: Account };

@@ -1,5 +1,6 @@
 import { ScrollView, View } from 'react-native';
 import { RowGroup } from '@/components/ui/layout/Card';
+import { NO_BREAK_SPACE } from '@/components/ui/text/preventWrapping';
 import { Text } from '@/components/ui/text/Text';
 import type { ColorName } from '@/constants/colors';
 import { SIZES } from '@/constants/layout';
@@ -12,8 +13,6 @@ import { COLUMN_LABELS, type ColumnField } from './mappingOptions';
 type Props = { mapping: CsvMapping; records: readonly CsvRecord[] };
 
 const MAX_COLUMN_WIDTH = 170;
-/** Gives an empty cell the height of a line. */
-const NO_BREAK_SPACE = '\u00a0';
 
 function findColumnLabel(mapping: CsvMapping, columnIndex: number): string | undefined {
   const fields = Object.keys(COLUMN_LABELS) as ColumnField[];
@@ -21,6 +20,7 @@ function findColumnLabel(mapping: CsvMapping, columnIndex: number): string | und
   return mappedField && COLUMN_LABELS[mappedField];
 }
 
+/** A no-break space gives an empty cell the height of a line. */
 function Cell({ text, color, isHeader }: { text?: string; color: ColorName; isHeader?: boolean }) {
   const styles = useStyles();
   return (

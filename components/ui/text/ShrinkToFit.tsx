@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayoutWidth } from '@/hooks/ui/useLayoutWidth';
 
 type Props = { children: ReactNode; isCentered?: boolean };
 
@@ -10,19 +11,16 @@ const UNCONSTRAINED_WIDTH = 2000;
  * take its width from its content.
  */
 export function ShrinkToFit({ children, isCentered = false }: Props) {
-  const [availableWidth, setAvailableWidth] = useState(0);
-  const [contentWidth, setContentWidth] = useState(0);
+  const { width: availableWidth, onLayout: onFrameLayout } = useLayoutWidth();
+  const { width: contentWidth, onLayout: onContentLayout } = useLayoutWidth();
   const scale =
     availableWidth > 0 && contentWidth > availableWidth ? availableWidth / contentWidth : 1;
   return (
-    <View
-      style={styles.frame}
-      onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width)}
-    >
+    <View style={styles.frame} onLayout={onFrameLayout}>
       <View style={[styles.track, isCentered && styles.centeredTrack]}>
         <View
           style={{ transform: [{ scale }], transformOrigin: isCentered ? 'center' : 'left' }}
-          onLayout={({ nativeEvent }) => setContentWidth(nativeEvent.layout.width)}
+          onLayout={onContentLayout}
         >
           {children}
         </View>

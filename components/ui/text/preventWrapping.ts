@@ -1,6 +1,6 @@
 import { MINUS_SIGN } from '@/lib/domain/money/moneyFormatter';
 
-const NO_BREAK_SPACE = '\u00A0';
+export const NO_BREAK_SPACE = '\u00A0';
 const WORD_JOINER = '\u2060';
 
 /** Keeps a date, or an amount and its sign, on one line of a sentence. */
