@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { Button } from '@/components/ui/controls/Button';
+import { NoAccountState } from '@/components/ledger/NoAccountState';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { ContentScrollView } from '@/components/ui/layout/ContentScrollView';
 import { Row } from '@/components/ui/layout/Row';
 import { TabScreen } from '@/components/ui/layout/TabScreen';
-import { EmptyState } from '@/components/ui/states/EmptyState';
 import { QueryBoundary } from '@/components/ui/states/QueryBoundary';
 import { useForecast } from '@/hooks/forecast/useForecast';
 import { ALL_ACCOUNTS_ID, scopeForecast, type Forecast } from '@/lib/domain/forecast/forecast';
@@ -21,18 +20,6 @@ import { UpcomingList } from './UpcomingList';
 type Props = { accountId: string | undefined };
 
 type ContentProps = Props & { forecast: Forecast; onTryPurchase: () => void };
-
-function NoAccountsState() {
-  return (
-    <EmptyState
-      icon="trending-up-outline"
-      title="See what’s ahead"
-      message="Add an account to project its balance over the next 12 months."
-    >
-      <Button label="Add an account" onPress={() => router.navigate('/account')} />
-    </EmptyState>
-  );
-}
 
 function ForecastContent({ forecast, accountId, onTryPurchase }: ContentProps) {
   const [monthCount, setMonthCount] = useState(FORECAST_MONTH_COUNT);
@@ -106,7 +93,11 @@ export function ForecastScreen({ accountId }: Props) {
                 onTryPurchase={openSheet}
               />
             ) : (
-              <NoAccountsState />
+              <NoAccountState
+                icon="trending-up-outline"
+                title="See what’s ahead"
+                message="Add an account to project its balance over the next 12 months."
+              />
             )}
           </ContentScrollView>
         )}

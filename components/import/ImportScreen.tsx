@@ -1,7 +1,5 @@
-import { router } from 'expo-router';
-import { Button } from '@/components/ui/controls/Button';
+import { NoAccountState } from '@/components/ledger/NoAccountState';
 import { StackScreen } from '@/components/ui/layout/StackScreen';
-import { EmptyState } from '@/components/ui/states/EmptyState';
 import { QueryBoundary } from '@/components/ui/states/QueryBoundary';
 import { useImportFlow, type ImportRequest } from '@/hooks/import/useImportFlow';
 import { useImportLists, type ImportLists } from '@/hooks/import/useImportLists';
@@ -28,18 +26,6 @@ function ImportSteps({ request, accounts, categories, profiles }: Props & Import
   }
 }
 
-function NoAccountState() {
-  return (
-    <EmptyState
-      icon="wallet-outline"
-      title="Add an account first"
-      message="A statement’s transactions go into one of your accounts."
-    >
-      <Button label="Add an account" onPress={() => router.navigate('/account')} />
-    </EmptyState>
-  );
-}
-
 export function ImportScreen({ request }: Props) {
   const listsQuery = useImportLists();
   const lists = listsQuery.data;
@@ -48,7 +34,11 @@ export function ImportScreen({ request }: Props) {
   }
   return (
     <StackScreen title="Import" onBack={closeScreen}>
-      <QueryBoundary query={listsQuery}>{() => <NoAccountState />}</QueryBoundary>
+      <QueryBoundary query={listsQuery}>
+        {() => (
+          <NoAccountState message="A statement’s transactions go into one of your accounts." />
+        )}
+      </QueryBoundary>
     </StackScreen>
   );
 }

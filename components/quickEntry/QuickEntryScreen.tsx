@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { NoAccountState } from '@/components/ledger/NoAccountState';
 import { Button } from '@/components/ui/controls/Button';
 import { Sheet } from '@/components/ui/overlays/Sheet';
 import { EmptyState } from '@/components/ui/states/EmptyState';
@@ -25,13 +25,7 @@ export function QuickEntryScreen({ accountId, transactionId }: Props) {
     <Sheet title={transactionId ? 'Edit transaction' : 'New transaction'}>
       {data === undefined && <ErrorState onRetry={refetch} />}
       {data?.unavailableReason === 'noAccount' && (
-        <EmptyState
-          icon="wallet-outline"
-          title="Add an account first"
-          message="Every transaction needs one, such as checking, a card or cash."
-        >
-          <Button label="Add an account" onPress={() => router.push('/account')} />
-        </EmptyState>
+        <NoAccountState message="Every transaction needs one, such as checking, a card or cash." />
       )}
       {data?.unavailableReason === 'transactionNotFound' && (
         <EmptyState

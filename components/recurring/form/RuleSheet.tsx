@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { NoAccountState } from '@/components/ledger/NoAccountState';
 import { Button } from '@/components/ui/controls/Button';
 import { Sheet } from '@/components/ui/overlays/Sheet';
 import { EmptyState } from '@/components/ui/states/EmptyState';
@@ -33,13 +33,7 @@ export function RuleSheet({ source }: Props) {
         </EmptyState>
       )}
       {editorData && (
-        <EmptyState
-          icon="wallet-outline"
-          title="Add an account first"
-          message="Every bill and paycheck belongs to one of your accounts."
-        >
-          <Button label="Add an account" onPress={() => router.navigate('/account')} />
-        </EmptyState>
+        <NoAccountState message="Every bill and paycheck belongs to one of your accounts." />
       )}
     </Sheet>
   );
