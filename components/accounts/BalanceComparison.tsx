@@ -1,6 +1,5 @@
 import { RowGroup } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Row';
-import { IconTile } from '@/components/ui/layout/Tiles';
 import { MoneyText } from '@/components/ui/text/MoneyText';
 import { Text } from '@/components/ui/text/Text';
 import { convertStatementSign } from '@/lib/domain/accounts/accountInput';
@@ -19,7 +18,8 @@ function DifferenceRow({ account, bankBalance }: Props) {
   if (bankBalance === account.balance)
     return (
       <Row
-        leading={<IconTile icon="checkmark" tone="positive" />}
+        icon="checkmark"
+        iconTone="positive"
         title="Everything matches"
         subtitle="No adjustment needed"
       />
@@ -27,7 +27,8 @@ function DifferenceRow({ account, bankBalance }: Props) {
   const difference = convertStatementSign(bankBalance - account.balance, account.type);
   return (
     <Row
-      leading={<IconTile icon="calculator-outline" tone="warning" />}
+      icon="calculator-outline"
+      iconTone="warning"
       title="Difference"
       subtitle={difference > 0 ? 'Bank shows more' : 'Bank shows less'}
       trailing={<MoneyText amount={difference} isSigned color="warning" />}

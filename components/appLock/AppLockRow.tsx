@@ -1,12 +1,11 @@
 import { SwitchRow } from '@/components/ui/controls/SwitchRow';
-import { IconTile } from '@/components/ui/layout/Tiles';
 import { useAppLockSetting } from '@/hooks/appLock/useAppLockSetting';
 
 export function AppLockRow() {
   const { isAppLockEnabled, hasPasscode, changeAppLock } = useAppLockSetting();
   return (
     <SwitchRow
-      leading={<IconTile icon="finger-print-outline" />}
+      icon="finger-print-outline"
       title="App lock"
       subtitle={hasPasscode ? 'Face, fingerprint or passcode' : 'Needs a passcode on this phone'}
       value={isAppLockEnabled}

@@ -7,7 +7,6 @@ import { ContentScrollView } from '@/components/ui/layout/ContentScrollView';
 import { Notice } from '@/components/ui/layout/Notice';
 import { Row } from '@/components/ui/layout/Row';
 import { StackScreen } from '@/components/ui/layout/StackScreen';
-import { IconTile } from '@/components/ui/layout/Tiles';
 import { ConfirmDialog } from '@/components/ui/overlays/Dialog';
 import { ProgressDialog } from '@/components/ui/overlays/ProgressDialog';
 import { Headline } from '@/components/ui/text/Headline';
@@ -51,12 +50,13 @@ export function BackupScreen() {
         />
         <RowGroup style={styles.options}>
           <Row
-            leading={<IconTile icon="archive-outline" tone={lastBackup.tone} />}
+            icon="archive-outline"
+            iconTone={lastBackup.tone}
             title={lastBackup.label}
             subtitle="Nothing is backed up automatically"
           />
           <SwitchRow
-            leading={<IconTile icon="key-outline" />}
+            icon="key-outline"
             title="Lock with a code"
             subtitle={
               flow.isEncrypted

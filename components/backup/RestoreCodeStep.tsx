@@ -7,7 +7,6 @@ import { RowGroup } from '@/components/ui/layout/Card';
 import { ContentScrollView } from '@/components/ui/layout/ContentScrollView';
 import { Row } from '@/components/ui/layout/Row';
 import { StackScreen } from '@/components/ui/layout/StackScreen';
-import { IconTile } from '@/components/ui/layout/Tiles';
 import { ProgressDialog } from '@/components/ui/overlays/ProgressDialog';
 import { useDecryptBackup } from '@/hooks/backup/useRestoreSteps';
 import type { OpenedBackup } from '@/lib/domain/backup/backupContents';
@@ -45,11 +44,7 @@ export function RestoreCodeStep({ fileName, payload, onOpened, onBack }: Props) 
     >
       <ContentScrollView>
         <RowGroup>
-          <Row
-            leading={<IconTile icon="lock-closed-outline" />}
-            title="This backup is locked"
-            subtitle={fileName}
-          />
+          <Row icon="lock-closed-outline" title="This backup is locked" subtitle={fileName} />
         </RowGroup>
         <FormTextField
           control={form.control}

@@ -4,7 +4,6 @@ import { RowGroup } from '@/components/ui/layout/Card';
 import { ContentScrollView } from '@/components/ui/layout/ContentScrollView';
 import { Row } from '@/components/ui/layout/Row';
 import { StackScreen } from '@/components/ui/layout/StackScreen';
-import { IconTile } from '@/components/ui/layout/Tiles';
 import { ProgressDialog } from '@/components/ui/overlays/ProgressDialog';
 import { EmptyState } from '@/components/ui/states/EmptyState';
 import { Headline } from '@/components/ui/text/Headline';
@@ -99,7 +98,7 @@ export function RestoreFileStep({ problem, onOpened }: Props) {
             />
             <RowGroup>
               {INSTRUCTIONS.map(({ icon, ...texts }) => (
-                <Row key={icon} leading={<IconTile icon={icon} tone="positive" />} {...texts} />
+                <Row key={icon} icon={icon} iconTone="positive" {...texts} />
               ))}
             </RowGroup>
           </View>

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { ContentScrollView } from '@/components/ui/layout/ContentScrollView';
 import { Row } from '@/components/ui/layout/Row';
-import { IconTile } from '@/components/ui/layout/Tiles';
 import { EmptyState } from '@/components/ui/states/EmptyState';
 import { Headline } from '@/components/ui/text/Headline';
 import { SPACING } from '@/constants/layout';
@@ -62,7 +61,7 @@ function Introduction({ profiles }: Pick<Props, 'profiles'>) {
       {profiles.length === 0 ? (
         <RowGroup>
           {INSTRUCTIONS.map(({ icon, ...texts }) => (
-            <Row key={icon} leading={<IconTile icon={icon} tone="positive" />} {...texts} />
+            <Row key={icon} icon={icon} iconTone="positive" {...texts} />
           ))}
         </RowGroup>
       ) : (

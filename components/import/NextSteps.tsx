@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Row';
 import { Section } from '@/components/ui/layout/SectionHeading';
-import { IconTile } from '@/components/ui/layout/Tiles';
 import { useSuggestions } from '@/hooks/recurring/useRecurringQueries';
 import { useTransactionTotals } from '@/hooks/transactionList/useTransactionTotals';
 import { formatCount } from '@/lib/domain/formatCount';
@@ -21,7 +20,8 @@ export function NextSteps({ accountId }: Props) {
       <RowGroup>
         {uncategorizedCount > 0 && (
           <Row
-            leading={<IconTile icon="help-outline" tone="warning" />}
+            icon="help-outline"
+            iconTone="warning"
             title={`Categorize ${formatCount(uncategorizedCount, 'transaction')}`}
             subtitle="Each payee is remembered"
             hasChevron
@@ -30,7 +30,8 @@ export function NextSteps({ accountId }: Props) {
         )}
         {hasSuggestion && (
           <Row
-            leading={<IconTile icon="sparkles-outline" tone="positive" />}
+            icon="sparkles-outline"
+            iconTone="positive"
             title={`Review ${formatCount(suggestions.length, 'suggestion')}`}
             subtitle="Bills and pay for your forecast"
             hasChevron

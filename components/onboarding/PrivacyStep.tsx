@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { ContentScrollView } from '@/components/ui/layout/ContentScrollView';
 import { Row } from '@/components/ui/layout/Row';
-import { IconTile } from '@/components/ui/layout/Tiles';
 import { Headline } from '@/components/ui/text/Headline';
 import { Logo } from '@/components/ui/text/Logo';
 import { Text } from '@/components/ui/text/Text';
@@ -43,12 +42,7 @@ export function PrivacyStep() {
         />
         <RowGroup style={styles.facts}>
           {PRIVACY_FACTS.map(({ icon, title, subtitle }) => (
-            <Row
-              key={title}
-              leading={<IconTile icon={icon} tone="positive" />}
-              title={title}
-              subtitle={subtitle}
-            />
+            <Row key={title} icon={icon} iconTone="positive" title={title} subtitle={subtitle} />
           ))}
         </RowGroup>
       </View>

@@ -1,6 +1,5 @@
 import { RowGroup } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Row';
-import { IconTile } from '@/components/ui/layout/Tiles';
 import { Icon } from '@/components/ui/text/Icon';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 
@@ -15,7 +14,8 @@ export function PremiumBenefits() {
       {benefits.map(({ icon, title, freeLimit }) => (
         <Row
           key={title}
-          leading={<IconTile icon={icon} tone="positive" />}
+          icon={icon}
+          iconTone="positive"
           title={title}
           subtitle={premium ? 'Unlocked' : `Free includes ${freeLimit}`}
           trailing={premium && <Icon name="checkmark-circle" color="positiveFill" />}

@@ -4,7 +4,6 @@ import { Chip } from '@/components/ui/controls/Chip';
 import { ChipGroup } from '@/components/ui/controls/ChipRow';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Row';
-import { IconTile } from '@/components/ui/layout/Tiles';
 import { Icon } from '@/components/ui/text/Icon';
 import { SIZES, SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/app/useFormatters';
@@ -60,7 +59,8 @@ export function SuggestionList({ suggestions, overview }: Props) {
   return (
     <RowGroup>
       <Row
-        leading={<IconTile icon="sparkles-outline" tone="positive" />}
+        icon="sparkles-outline"
+        iconTone="positive"
         title={formatCount(suggestions.length, 'suggestion')}
         subtitle="Found in your transactions"
         trailing={

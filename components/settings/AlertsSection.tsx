@@ -2,7 +2,6 @@ import { openSettings } from 'expo-linking';
 import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { Section } from '@/components/ui/layout/SectionHeading';
-import { IconTile } from '@/components/ui/layout/Tiles';
 import { useAlertSetting } from '@/hooks/settings/useAlertSetting';
 import { showToast } from '@/hooks/ui/toastStore';
 import { SettingsRow } from './SettingsRow';
@@ -19,7 +18,7 @@ export function AlertsSection() {
     <Section title="Alerts">
       <RowGroup>
         <SwitchRow
-          leading={<IconTile icon="notifications-outline" />}
+          icon="notifications-outline"
           title="Low balance alerts"
           subtitle="When an account is below its minimum, or heading there"
           value={alertsEnabled}
@@ -36,7 +35,7 @@ export function AlertsSection() {
         {alertsEnabled && permission === 'denied' && (
           <SettingsRow
             icon="notifications-off-outline"
-            tone="warning"
+            iconTone="warning"
             title="Notifications are blocked"
             titleColor="warning"
             subtitle="Allow them in your phone’s settings"

@@ -18,7 +18,7 @@ export function DataSection() {
       <RowGroup>
         <SettingsRow
           icon="archive-outline"
-          tone={lastBackup.tone}
+          iconTone={lastBackup.tone}
           title="Back up"
           subtitle={lastBackup.label}
           onPress={() => router.navigate('/backup')}

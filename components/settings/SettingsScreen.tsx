@@ -28,7 +28,7 @@ export function SettingsScreen() {
         <RowGroup>
           <SettingsRow
             icon="sparkles-outline"
-            tone="positive"
+            iconTone="positive"
             title="Tallyfern Premium"
             subtitle={premium ? 'Unlocked. Thank you!' : 'Unlimited categories and banks'}
             onPress={() => router.navigate('/premium')}
@@ -84,7 +84,7 @@ export function SettingsScreen() {
             />
             <SettingsRow
               icon="trash-outline"
-              tone="negative"
+              iconTone="negative"
               title="Erase all data"
               titleColor="negative"
               subtitle="Delete everything and start over"

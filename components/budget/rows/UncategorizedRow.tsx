@@ -1,7 +1,6 @@
 import { openActivity } from '@/components/reports/openActivity';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Row';
-import { IconTile } from '@/components/ui/layout/Tiles';
 import { Text } from '@/components/ui/text/Text';
 import type { BudgetMonth } from '@/lib/domain/budget/budgetMonth';
 import { getMonthRange } from '@/lib/domain/dates/months';
@@ -21,7 +20,8 @@ export function UncategorizedRow({ budget: { month, uncategorized } }: Props) {
             {formatCount(uncategorized.transactionCount, 'transaction')}
           </Text>
         }
-        leading={<IconTile icon="help-outline" tone="warning" />}
+        icon="help-outline"
+        iconTone="warning"
         trailing={
           <>
             <SpentFigure figures={uncategorized} />

@@ -7,7 +7,6 @@ import { normalizeSearchText } from '@/lib/domain/searchText';
 import { SelectionMark } from '../controls/SelectionMark';
 import { RowGroup, RowGroupItem } from '../layout/Card';
 import { Row } from '../layout/Row';
-import { IconTile } from '../layout/Tiles';
 import { EmptyState } from '../states/EmptyState';
 import type { IconName } from '../text/Icon';
 import { SearchField } from './SearchField';
@@ -117,7 +116,8 @@ export function SearchableOptionList<Value>({
             <View style={matchingOptions.length > 0 && styles.footer}>
               <RowGroup>
                 <Row
-                  leading={<IconTile icon="add" tone="positive" />}
+                  icon="add"
+                  iconTone="positive"
                   title={`Create “${newName}”`}
                   onPress={() => onCreate(newName)}
                 />

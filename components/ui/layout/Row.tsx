@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
-import type { ColorName } from '@/constants/colors';
+import type { ColorName, Tone } from '@/constants/colors';
 import { SIZES, SPACING } from '@/constants/layout';
 import { useHasLargeText } from '@/hooks/ui/useHasLargeText';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
@@ -14,6 +14,7 @@ export type RowProps = Omit<PressableProps, 'style' | 'children'> & {
   /** A string is shown as a muted label. */
   subtitle?: ReactNode;
   icon?: IconName;
+  iconTone?: Tone;
   /** Shown instead of an icon tile. */
   leading?: ReactNode;
   /** Stacked and aligned right. Moves below the title when both do not fit. */
@@ -28,6 +29,7 @@ export function Row({
   titleColor,
   subtitle,
   icon,
+  iconTone,
   leading,
   trailing,
   footer,
@@ -38,7 +40,7 @@ export function Row({
   const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {icon ? <IconTile icon={icon} /> : leading}
+      {icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
       <View style={styles.columns}>
         <View style={[styles.textColumn, hasLargeText && styles.wideTextColumn]}>
           <Text variant="row" color={titleColor} numberOfLines={2}>
