@@ -3,6 +3,7 @@ import { ACCOUNT_TYPE_DISPLAY } from '@/components/ledger/accountDisplay';
 import { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
 import { DateField } from '@/components/ui/fields/DatePicker';
 import { FormAmountField, FormTextField } from '@/components/ui/fields/FormFields';
+import { NEXT_KEY_PROPS } from '@/constants/keyboard';
 import type { AccountFormValues, AccountInput } from '@/lib/domain/accounts/accountInput';
 import { MAX_NAME_LENGTH } from '@/lib/domain/fieldSchemas';
 import { ACCOUNT_TYPES, type AccountType } from '@/lib/domain/ledger/account';
@@ -62,9 +63,7 @@ export function AccountFields({ form, isNewAccount }: Props) {
         maxLength={MAX_NAME_LENGTH}
         autoFocus={isNewAccount}
         autoCapitalize="words"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        blurOnSubmit={false}
+        {...NEXT_KEY_PROPS}
         onSubmitEditing={() => setFocus('openingBalance')}
       />
       <FormAmountField

@@ -1,6 +1,5 @@
 import { useServiceMutation } from '@/hooks/app/useServiceMutation';
-import { playHaptic } from '@/hooks/ui/haptics';
-import { showToast } from '@/hooks/ui/toastStore';
+import { showToast, showUndoToast } from '@/hooks/ui/toastStore';
 import type { AssignmentResult } from '@/lib/domain/budget/assignment';
 import { assignAmounts, moveMoney } from '@/lib/services/budget/assignAmounts';
 import { startBudgetingFrom } from '@/lib/services/budget/startBudgeting';
@@ -30,10 +29,6 @@ export function useAssignmentToast() {
       showToast({ message: 'That’s too much to assign, so nothing changed.', isError: true });
       return;
     }
-    const undoChange = () => {
-      playHaptic('undo');
-      restoreAssignments(result.previousAssignments);
-    };
-    showToast({ message, action: { label: 'Undo', onPress: undoChange } });
+    showUndoToast(message, () => restoreAssignments(result.previousAssignments));
   };
 }

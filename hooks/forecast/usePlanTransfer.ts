@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useServiceMutation } from '@/hooks/app/useServiceMutation';
 import { playHaptic } from '@/hooks/ui/haptics';
-import { showToast } from '@/hooks/ui/toastStore';
+import { showUndoToast } from '@/hooks/ui/toastStore';
 import type { Shortfall } from '@/lib/domain/forecast/shortfalls';
 import { deleteTransactions } from '@/lib/services/transactions/deleteTransactions';
 import { saveTransaction } from '@/lib/services/transactions/saveTransaction';
@@ -37,15 +37,9 @@ export function usePlanTransfer(): (
     if (transactionId === undefined) return;
 
     playHaptic('save');
-    showToast({
-      message: `Transfer planned for ${formatDate(deadline)}. Remember to make it at your bank.`,
-      action: {
-        label: 'Undo',
-        onPress: () => {
-          playHaptic('undo');
-          deleteRows([transactionId]);
-        },
-      },
-    });
+    showUndoToast(
+      `Transfer planned for ${formatDate(deadline)}. Remember to make it at your bank.`,
+      () => deleteRows([transactionId]),
+    );
   };
 }

@@ -1,9 +1,5 @@
 import { useServiceQuery } from '@/hooks/app/useServiceQuery';
-import {
-  listAccounts,
-  listCategories,
-  listCategoryGroups,
-} from '@/lib/services/ledger/ledgerLists';
+import { listAccounts, listCategories } from '@/lib/services/ledger/ledgerLists';
 
 /** Includes archived accounts. */
 export function useAccounts() {
@@ -13,8 +9,4 @@ export function useAccounts() {
 /** Includes archived categories. */
 export function useCategories() {
   return useServiceQuery(['categories'], listCategories);
-}
-
-export function useCategoryGroups() {
-  return useServiceQuery(['categoryGroups'], listCategoryGroups);
 }

@@ -1,6 +1,6 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { subscribeToForeground } from '@/hooks/app/subscribeToForeground';
 import { useDependencies } from '@/hooks/app/useDependencies';
 import {
   saveEntitlement,
@@ -23,14 +23,12 @@ export function usePremiumVerification(): void {
     const verifyPurchase = () =>
       void refreshIfChanged(queryClient, verifyKnownPurchase(dependencies));
     verifyPurchase();
-    const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') verifyPurchase();
-    });
+    const unsubscribeFromForeground = subscribeToForeground(verifyPurchase);
     const unsubscribeFromStore = dependencies.billing.subscribeToEntitlement((entitlement) => {
       void refreshIfChanged(queryClient, saveEntitlement(dependencies, entitlement));
     });
     return () => {
-      appStateSubscription.remove();
+      unsubscribeFromForeground();
       unsubscribeFromStore();
     };
   }, [dependencies, queryClient]);

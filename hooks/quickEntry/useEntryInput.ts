@@ -1,6 +1,7 @@
 import { useEffect, useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import type { TextInput, TextInputProps } from 'react-native';
+import { NEXT_KEY_PROPS } from '@/constants/keyboard';
 import type { EntryFieldName } from '@/lib/domain/quickEntry/entryFields';
 import type { EntryForm } from './useEntryForm';
 
@@ -19,10 +20,8 @@ export function useEntryInput(entry: EntryForm, name: EntryFieldName) {
   }, [focusRequest, name]);
 
   const keyboardProps = {
+    ...NEXT_KEY_PROPS,
     autoFocus: isActive,
-    enterKeyHint: 'next',
-    submitBehavior: 'submit',
-    blurOnSubmit: false,
     onFocus: () => entry.activateField(name),
     onSubmitEditing: () => entry.completeField(name),
   } satisfies TextInputProps;

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { subscribeToForeground } from '@/hooks/app/subscribeToForeground';
 import { useDependencies } from '@/hooks/app/useDependencies';
 import { useServiceMutation } from '@/hooks/app/useServiceMutation';
 import { createDueTransactions } from '@/lib/services/recurring/createDueTransactions';
@@ -32,12 +32,10 @@ export function useCatchUp(isEnabled: boolean): boolean {
     const intervalId = setInterval(() => {
       if (clock.getToday() !== lastRunDate) runCatchUp();
     }, DATE_POLL_INTERVAL_MS);
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') runCatchUp();
-    });
+    const unsubscribeFromForeground = subscribeToForeground(runCatchUp);
     return () => {
       clearInterval(intervalId);
-      subscription.remove();
+      unsubscribeFromForeground();
     };
   }, [clock, isEnabled, mutate]);
 

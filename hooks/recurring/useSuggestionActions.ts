@@ -1,7 +1,7 @@
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useServiceMutation } from '@/hooks/app/useServiceMutation';
 import { playHaptic } from '@/hooks/ui/haptics';
-import { showToast } from '@/hooks/ui/toastStore';
+import { showToast, showUndoToast } from '@/hooks/ui/toastStore';
 import type { RuleSuggestion } from '@/lib/domain/recurring/suggestions';
 import {
   acceptSuggestion,
@@ -25,17 +25,9 @@ export function useDismissSuggestion(): (suggestion: RuleSuggestion) => void {
   const dismissMutation = useServiceMutation(dismissSuggestion);
   const restoreMutation = useServiceMutation(restoreSuggestion);
 
-  function undoDismissal(suggestion: RuleSuggestion) {
-    playHaptic('undo');
-    restoreMutation.mutate(suggestion);
-  }
-
   return (suggestion) =>
     dismissMutation.mutate(suggestion, {
       onSuccess: () =>
-        showToast({
-          message: 'Suggestion dismissed',
-          action: { label: 'Undo', onPress: () => undoDismissal(suggestion) },
-        }),
+        showUndoToast('Suggestion dismissed', () => restoreMutation.mutate(suggestion)),
     });
 }

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useServiceMutation } from '@/hooks/app/useServiceMutation';
 import { playHaptic } from '@/hooks/ui/haptics';
-import { showToast } from '@/hooks/ui/toastStore';
+import { showUndoToast } from '@/hooks/ui/toastStore';
 import {
   deleteTransactions,
   type DeletedRows,
@@ -32,16 +32,7 @@ export function useDeleteTransactions(): (transactionIds: readonly string[]) => 
       const deletedRows = await deleteRows(transactionIds).catch(() => undefined);
       if (!deletedRows || deletedRows.transactions.length === 0) return;
       playHaptic('delete');
-      showToast({
-        message: describeDeletion(deletedRows),
-        action: {
-          label: 'Undo',
-          onPress: () => {
-            playHaptic('undo');
-            restoreRows(deletedRows);
-          },
-        },
-      });
+      showUndoToast(describeDeletion(deletedRows), () => restoreRows(deletedRows));
     },
     [deleteRows, restoreRows],
   );

@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
+import { playHaptic } from './haptics';
 
 const DEFAULT_DURATION_MS = 5000;
 
@@ -34,6 +35,15 @@ export function showToast(content: ToastContent): void {
   }));
   AccessibilityInfo.announceForAccessibility(content.message);
   setTimeout(() => dismissToast(id), content.durationMs ?? DEFAULT_DURATION_MS);
+}
+
+export function showUndoToast(message: string, onUndo: () => void): void {
+  function undoChange() {
+    playHaptic('undo');
+    onUndo();
+  }
+
+  showToast({ message, action: { label: 'Undo', onPress: undoChange } });
 }
 
 export function clearToasts(): void {

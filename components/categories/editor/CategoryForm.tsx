@@ -5,6 +5,7 @@ import { FormAmountField, FormTextField } from '@/components/ui/fields/FormField
 import { Select } from '@/components/ui/fields/Select';
 import { Notice } from '@/components/ui/layout/Notice';
 import { Sheet } from '@/components/ui/overlays/Sheet';
+import { NEXT_KEY_PROPS } from '@/constants/keyboard';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import type { CategoryLists } from '@/hooks/categories/useCategoryQueries';
@@ -84,9 +85,7 @@ export function CategoryForm({ category, categories, groups }: Props) {
         placeholder="Pets, Gifts, New laptop"
         maxLength={MAX_NAME_LENGTH}
         autoFocus={!category}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        blurOnSubmit={false}
+        {...NEXT_KEY_PROPS}
         onSubmitEditing={() => setFocus('targetAmount')}
       />
       <FormAmountField

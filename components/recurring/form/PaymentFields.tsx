@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
 import { FormAmountField, FormTextField } from '@/components/ui/fields/FormFields';
+import { NEXT_KEY_PROPS } from '@/constants/keyboard';
 import type { RuleForm } from '@/hooks/recurring/useRuleForm';
 import type { RuleFormValues } from '@/lib/domain/recurring/ruleForm';
 
@@ -43,9 +44,7 @@ export function PaymentFields({ form }: Props) {
         name="payee"
         {...PAYEE_PROMPTS[typeField.value]}
         autoCapitalize="words"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        blurOnSubmit={false}
+        {...NEXT_KEY_PROPS}
         onSubmitEditing={() => form.setFocus('amount')}
       />
       <FormAmountField control={control} name="amount" label="Amount" enterKeyHint="done" />

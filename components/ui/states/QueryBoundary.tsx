@@ -4,14 +4,12 @@ import { LoadingState } from './LoadingState';
 
 type Props<Data> = {
   query: { data: Data | undefined; isError: boolean; refetch: () => unknown };
-  /** Keeps the children mounted when a refetch fails, so that a form keeps its input. */
-  hasForm?: boolean;
   children: (data: Data) => ReactNode;
 };
 
 /** Shows the loading or error state until `query` has current data. */
-export function QueryBoundary<Data>({ query, hasForm = false, children }: Props<Data>) {
+export function QueryBoundary<Data>({ query, children }: Props<Data>) {
   const { data, isError, refetch } = query;
-  if (isError && (data === undefined || !hasForm)) return <ErrorState onRetry={refetch} />;
+  if (isError) return <ErrorState onRetry={refetch} />;
   return data === undefined ? <LoadingState /> : children(data);
 }
