@@ -25,10 +25,10 @@ const WRONG_KEY_MESSAGE = 'That code belongs to a different backup. Each backup 
 
 export function RestoreCodeStep({ fileName, payload, onOpened, onBack }: Props) {
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { code: '' } });
-  const decryption = useDecryptBackup();
+  const decryptTask = useDecryptBackup();
 
   const submitCode = form.handleSubmit(({ code: key }) =>
-    decryption.start({ payload, key }, (result) => {
+    decryptTask.startTask({ payload, key }, (result) => {
       if (result.status === 'wrongKey') form.setError('code', { message: WRONG_KEY_MESSAGE });
       else onOpened(result);
     }),
@@ -39,7 +39,7 @@ export function RestoreCodeStep({ fileName, payload, onOpened, onBack }: Props) 
       title="Restore"
       onBack={onBack}
       footer={
-        <Button label="Unlock backup" isLoading={decryption.isRunning} onPress={submitCode} />
+        <Button label="Unlock backup" isLoading={decryptTask.isRunning} onPress={submitCode} />
       }
     >
       <ContentScrollView>
@@ -61,11 +61,11 @@ export function RestoreCodeStep({ fileName, payload, onOpened, onBack }: Props) 
           onSubmitEditing={() => submitCode()}
         />
       </ContentScrollView>
-      {decryption.progress !== undefined && (
+      {decryptTask.progress !== undefined && (
         <ProgressDialog
           title="Checking your backup"
-          progress={decryption.progress}
-          onCancel={decryption.cancel}
+          progress={decryptTask.progress}
+          onCancel={decryptTask.cancelTask}
         />
       )}
     </StackScreen>

@@ -59,10 +59,10 @@ const INSTRUCTIONS = [
 ] as const;
 
 export function RestoreFileStep({ problem, onOpened }: Props) {
-  const opening = useOpenBackup();
+  const openTask = useOpenBackup();
 
   function chooseFile() {
-    opening.start(undefined, (result) => {
+    openTask.startTask(undefined, (result) => {
       if (result.status !== 'cancelled') onOpened(result);
     });
   }
@@ -75,7 +75,7 @@ export function RestoreFileStep({ problem, onOpened }: Props) {
       footer={
         <Button
           label={problem ? 'Choose another file' : 'Choose a backup file'}
-          isLoading={opening.isRunning}
+          isLoading={openTask.isRunning}
           onPress={chooseFile}
         />
       }
@@ -104,11 +104,11 @@ export function RestoreFileStep({ problem, onOpened }: Props) {
           </View>
         </ContentScrollView>
       )}
-      {opening.progress !== undefined && (
+      {openTask.progress !== undefined && (
         <ProgressDialog
           title="Checking your backup"
-          progress={opening.progress}
-          onCancel={opening.cancel}
+          progress={openTask.progress}
+          onCancel={openTask.cancelTask}
         />
       )}
     </StackScreen>

@@ -37,7 +37,7 @@ export function StepScreen({ flow, title, buttonLabel, onPressButton, children }
 
   function showPreviousStep() {
     if (isFirstStep) closeScreen();
-    else if (runningTask) runningTask.cancel();
+    else if (runningTask) runningTask.cancelTask();
     else if (step.name === 'review') showStep({ ...step, name: 'mapping' });
     else requestExit(() => showStep({ name: 'file' }));
   }
@@ -68,7 +68,7 @@ export function StepScreen({ flow, title, buttonLabel, onPressButton, children }
         <ProgressDialog
           title={isSaving ? 'Importing' : 'Reading your file'}
           progress={runningTask.progress}
-          onCancel={runningTask.cancel}
+          onCancel={runningTask.cancelTask}
         />
       )}
       {pendingExit && (

@@ -21,7 +21,7 @@ export function OnboardingScreen() {
     hasStarterCategories: true,
   });
   const [stepIndex, setStepIndex] = useState(0);
-  const completeOnboarding = useCompleteOnboarding();
+  const onboardingMutation = useCompleteOnboarding();
   const step = STEPS[stepIndex];
   const showPreviousStep = stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined;
   useAndroidBack(showPreviousStep);
@@ -40,8 +40,8 @@ export function OnboardingScreen() {
           {step === 'method' ? (
             <Button
               label="Start budgeting"
-              isLoading={completeOnboarding.isPending}
-              onPress={() => completeOnboarding.mutate(choices)}
+              isLoading={onboardingMutation.isPending}
+              onPress={() => onboardingMutation.mutate(choices)}
             />
           ) : (
             <Button

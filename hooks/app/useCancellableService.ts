@@ -7,12 +7,12 @@ import { useServiceMutation } from './useServiceMutation';
 /** A ratio from 0 to 1. It is in a store so that a report renders the dialog, and not the screen. */
 export type TaskProgress = StoreApi<{ ratio: number }>;
 
-/** Most files finish sooner, so their progress does not flash. */
+/** Most tasks finish sooner, so their progress does not flash. */
 const PROGRESS_DELAY_MS = 250;
 
 /** Runs a long service, one call at a time. Unmounting cancels the call. */
 export function useCancellableService<Input, Result>(
-  service: (dependencies: Dependencies, input: Input, control: TaskControl) => Promise<Result>,
+  runService: (dependencies: Dependencies, input: Input, control: TaskControl) => Promise<Result>,
   errorMessage?: string,
 ) {
   const [progress, setProgress] = useState<TaskProgress>();
@@ -29,7 +29,7 @@ export function useCancellableService<Input, Result>(
         if (performance.now() - firstReportTime >= PROGRESS_DELAY_MS) setProgress(progressStore);
       }
       try {
-        return await service(dependencies, input, {
+        return await runService(dependencies, input, {
           signal,
           onProgress: reportProgress,
           onBeforeShare: () => setProgress(undefined),
@@ -42,7 +42,7 @@ export function useCancellableService<Input, Result>(
     errorMessage,
   );
 
-  function start(input: Input, onSuccess: (result: Result) => void) {
+  function startTask(input: Input, onSuccess: (result: Result) => void) {
     if (controllerRef.current) return;
     controllerRef.current = new AbortController();
     mutation.mutate(
@@ -58,8 +58,8 @@ export function useCancellableService<Input, Result>(
   }
 
   return {
-    start,
-    cancel: () => controllerRef.current?.abort(),
+    startTask,
+    cancelTask: () => controllerRef.current?.abort(),
     isRunning: mutation.isPending,
     /** Undefined unless the call is taking long enough to show it. */
     progress,

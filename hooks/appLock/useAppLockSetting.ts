@@ -12,7 +12,7 @@ export function useAppLockSetting() {
   const { data: hasPasscode = true } = useServiceQuery(['hasPasscode'], () =>
     deviceAuthentication.isAvailable(),
   );
-  const saveSetting = useServiceMutation(setAppLockEnabled);
+  const settingMutation = useServiceMutation(setAppLockEnabled);
 
   async function changeAppLock(isEnabled: boolean) {
     const result = await unlockApp(
@@ -24,7 +24,7 @@ export function useAppLockSetting() {
       showToast({ message: 'Set a passcode in your phone’s settings first.' });
       return;
     }
-    saveSetting.mutate(isEnabled);
+    settingMutation.mutate(isEnabled);
   }
 
   return { isAppLockEnabled, hasPasscode, changeAppLock };

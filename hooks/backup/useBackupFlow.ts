@@ -14,12 +14,15 @@ export function useBackupFlow() {
   const [key] = useState(() => crypto.createRandomBytes(KEY_BYTE_COUNT));
   const [isEncrypted, setIsEncrypted] = useState(false);
   const [outcome, setOutcome] = useState<'offered' | 'tooLarge'>();
-  const sharing = useCancellableService(shareBackup, 'The backup couldn’t be created. Try again.');
-  const recording = useServiceMutation(recordBackupDate);
+  const shareTask = useCancellableService(
+    shareBackup,
+    'The backup couldn’t be created. Try again.',
+  );
+  const recordMutation = useServiceMutation(recordBackupDate);
 
   function confirmSaved() {
     setOutcome(undefined);
-    recording.mutate(undefined, {
+    recordMutation.mutate(undefined, {
       onSuccess: () => {
         playHaptic('save');
         closeScreen();
@@ -33,10 +36,10 @@ export function useBackupFlow() {
     isEncrypted,
     setIsEncrypted,
     outcome,
-    isSharing: sharing.isRunning,
-    progress: sharing.progress,
-    startSharing: () => sharing.start(isEncrypted ? key : null, setOutcome),
-    cancelSharing: sharing.cancel,
+    isSharing: shareTask.isRunning,
+    progress: shareTask.progress,
+    startSharing: () => shareTask.startTask(isEncrypted ? key : null, setOutcome),
+    cancelSharing: shareTask.cancelTask,
     confirmSaved,
     dismissOutcome: () => setOutcome(undefined),
   };

@@ -24,7 +24,7 @@ export function useDecryptBackup() {
 /** Opens Accounts after the restore. */
 export function useRestoreBackup() {
   const [isRestored, setIsRestored] = useState(false);
-  const { start, cancel, isRunning, progress } = useCancellableService(
+  const { startTask, cancelTask, isRunning, progress } = useCancellableService(
     restoreBackup,
     'The backup wasn’t restored, so nothing changed. Try again.',
   );
@@ -32,7 +32,7 @@ export function useRestoreBackup() {
 
   function startRestore(contents: Uint8Array) {
     clearLedgerUiState();
-    start(contents, (dueCount) => {
+    startTask(contents, (dueCount) => {
       setIsRestored(true);
       playHaptic('save');
       const dueText = `, with ${formatCount(dueCount, 'recurring transaction')} due since then`;
@@ -40,5 +40,10 @@ export function useRestoreBackup() {
     });
   }
 
-  return { startRestore, cancelRestore: cancel, isRestoring: isRunning || isRestored, progress };
+  return {
+    startRestore,
+    cancelRestore: cancelTask,
+    isRestoring: isRunning || isRestored,
+    progress,
+  };
 }

@@ -46,14 +46,14 @@ export function useImportFlow({ accountId, uri }: ImportRequest) {
   const confirmTask = useCancellableService(confirmImport);
 
   function reviewDraft(draft: ImportDraft) {
-    prepareTask.start(draft, (outcome) => {
+    prepareTask.startTask(draft, (outcome) => {
       if (outcome.status === 'ready') setStep({ name: 'review', draft, review: outcome.review });
       else setStep({ name: 'mapping', draft, skippedRows: outcome.skippedRows });
     });
   }
 
   function openFile(fileUri?: string) {
-    openTask.start({ accountId, uri: fileUri }, (outcome) => {
+    openTask.startTask({ accountId, uri: fileUri }, (outcome) => {
       if (outcome.status === 'rejected') setStep({ name: 'file', error: outcome.error });
       if (outcome.status !== 'opened') return;
       const { draft } = outcome;
@@ -69,7 +69,7 @@ export function useImportFlow({ accountId, uri }: ImportRequest) {
   }
 
   function redetectDraft(draft: ImportDraft) {
-    detectTask.start(draft, (outcome) => {
+    detectTask.startTask(draft, (outcome) => {
       if (outcome.status === 'opened') editDraft(outcome.draft);
       else showToast({ message: ENCODING_ERROR_MESSAGE, isError: true });
     });
@@ -83,7 +83,7 @@ export function useImportFlow({ accountId, uri }: ImportRequest) {
   }, []);
 
   function confirmReview(review: ImportReview) {
-    confirmTask.start(review, async (outcome) => {
+    confirmTask.startTask(review, async (outcome) => {
       if (outcome.status === 'imported') {
         playHaptic('save');
         setStep({ name: 'result', result: outcome.result });

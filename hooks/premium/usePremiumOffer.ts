@@ -10,12 +10,12 @@ const SAVE_ERROR_MESSAGE =
 
 export function usePremiumOffer() {
   const { data: price } = useServiceQuery(['premiumPrice'], ({ billing }) => billing.getPrice());
-  const purchase = useServiceMutation<RestoreResult>(purchasePremium, SAVE_ERROR_MESSAGE);
-  const restore = useServiceMutation(restorePremium, SAVE_ERROR_MESSAGE);
+  const purchaseMutation = useServiceMutation<RestoreResult>(purchasePremium, SAVE_ERROR_MESSAGE);
+  const restoreMutation = useServiceMutation(restorePremium, SAVE_ERROR_MESSAGE);
   const [latestResult, setLatestResult] = useState<RestoreResult>();
   const isRequestActiveRef = useRef(false);
 
-  function startRequest(mutation: typeof restore) {
+  function startRequest(mutation: typeof restoreMutation) {
     if (isRequestActiveRef.current) return; // A double tap arrives before the buttons disable.
     isRequestActiveRef.current = true;
     mutation.mutate(undefined, {
@@ -31,9 +31,9 @@ export function usePremiumOffer() {
   return {
     localizedPrice: price && 'localizedPrice' in price ? price.localizedPrice : undefined,
     result: latestResult ?? priceError,
-    isPurchasing: purchase.isPending,
-    isRestoring: restore.isPending,
-    startPurchase: () => startRequest(purchase),
-    startRestore: () => startRequest(restore),
+    isPurchasing: purchaseMutation.isPending,
+    isRestoring: restoreMutation.isPending,
+    startPurchase: () => startRequest(purchaseMutation),
+    startRestore: () => startRequest(restoreMutation),
   };
 }

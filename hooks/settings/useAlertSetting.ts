@@ -9,12 +9,12 @@ export function useAlertSetting() {
   const { data: permission } = useServiceQuery(['notificationPermission'], ({ notifications }) =>
     notifications.getPermission(),
   );
-  const saveSetting = useServiceMutation(setAlertsEnabled);
-  const permissionRequest = useServiceMutation(requestAlertPermission);
-  const requestPermission = () => permissionRequest.mutate();
+  const settingMutation = useServiceMutation(setAlertsEnabled);
+  const permissionMutation = useServiceMutation(requestAlertPermission);
+  const requestPermission = () => permissionMutation.mutate();
 
   function changeAlerts(isEnabled: boolean) {
-    saveSetting.mutate(isEnabled, { onSuccess: isEnabled ? requestPermission : undefined });
+    settingMutation.mutate(isEnabled, { onSuccess: isEnabled ? requestPermission : undefined });
   }
 
   return { alertsEnabled, permission, changeAlerts, requestPermission };

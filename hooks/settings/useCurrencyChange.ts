@@ -10,17 +10,17 @@ import { changeCurrency, previewCurrencyChange } from '@/lib/services/settings/c
 export function useCurrencyChange() {
   const { settings } = useAppEnvironment();
   const [proposal, setProposal] = useState<{ currency: string; effect: CurrencyChangeEffect }>();
-  const preview = useServiceMutation(previewCurrencyChange);
-  const change = useServiceMutation(changeCurrency);
+  const previewMutation = useServiceMutation(previewCurrencyChange);
+  const changeMutation = useServiceMutation(changeCurrency);
 
   function proposeCurrency(currency: string) {
     if (currency === settings.currency) return;
-    preview.mutate(currency, { onSuccess: (effect) => setProposal({ currency, effect }) });
+    previewMutation.mutate(currency, { onSuccess: (effect) => setProposal({ currency, effect }) });
   }
 
   function confirmCurrency(currency: string) {
     clearLedgerUiState();
-    change.mutate(currency, {
+    changeMutation.mutate(currency, {
       onSuccess: (result) => {
         if (result.status === 'tooLarge') return setProposal({ currency, effect: result });
         setProposal(undefined);
@@ -32,8 +32,8 @@ export function useCurrencyChange() {
 
   return {
     proposal,
-    isPreviewing: preview.isPending,
-    isSaving: change.isPending,
+    isPreviewing: previewMutation.isPending,
+    isSaving: changeMutation.isPending,
     proposeCurrency,
     confirmCurrency,
     dismissProposal: () => setProposal(undefined),

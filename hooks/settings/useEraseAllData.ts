@@ -5,7 +5,7 @@ import { eraseAllData } from '@/lib/services/settings/eraseAllData';
 
 /** Onboarding opens by itself once the settings refetch. */
 export function useEraseAllData() {
-  const erasure = useServiceMutation(
+  const eraseMutation = useServiceMutation(
     eraseAllData,
     'Erasing didn’t finish. Try again, or delete the app.',
   );
@@ -13,8 +13,8 @@ export function useEraseAllData() {
   function startErasure(onErased: () => void) {
     clearLedgerUiState();
     playHaptic('delete');
-    erasure.mutate(undefined, { onSuccess: onErased });
+    eraseMutation.mutate(undefined, { onSuccess: onErased });
   }
 
-  return { startErasure, isErasing: erasure.isPending };
+  return { startErasure, isErasing: eraseMutation.isPending };
 }

@@ -7,11 +7,11 @@ const EXPORT_SERVICES = { transactions: exportTransactions, allData: exportAllDa
 type ExportKind = keyof typeof EXPORT_SERVICES;
 
 export function useExport() {
-  const { start, cancel, progress } = useCancellableService(
+  const { startTask, cancelTask, progress } = useCancellableService(
     (dependencies, kind: ExportKind, control) => EXPORT_SERVICES[kind](dependencies, control),
     'The file couldn’t be created. Try again.',
   );
   // Nothing confirms an export, because the share sheet resolves the same way when it is cancelled.
-  const startExport = (kind: ExportKind) => start(kind, () => undefined);
-  return { startExport, cancelExport: cancel, progress };
+  const startExport = (kind: ExportKind) => startTask(kind, () => undefined);
+  return { startExport, cancelExport: cancelTask, progress };
 }
