@@ -19,7 +19,7 @@ import { formatCount } from '@/lib/domain/formatCount';
 import type { MinorUnits } from '@/lib/domain/money/money';
 import { ChartCaption } from './chart/ChartCaption';
 import { ForecastChart } from './chart/ForecastChart';
-import { getBalanceColor } from './itemDisplay';
+import { getLowBalanceColor } from './itemDisplay';
 import { SafeToSpendSheet } from './SafeToSpendSheet';
 
 type Props = {
@@ -55,7 +55,7 @@ export function ForecastSummary({ forecast, accounts, monthCount, onChangeMonthC
     : { label: `Projected for ${formatDate(monthEnd.date)}`, amount: monthEnd.balance };
 
   function buildStatistic(label: string, balance: MinorUnits) {
-    return { label, value: formatMoney(balance), color: getBalanceColor(balance, minimum) };
+    return { label, value: formatMoney(balance), color: getLowBalanceColor(balance, minimum) };
   }
 
   return (

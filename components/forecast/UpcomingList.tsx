@@ -9,7 +9,7 @@ import { MoneyText } from '@/components/ui/text/MoneyText';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import type { AccountForecast, ScopedForecast } from '@/lib/domain/forecast/forecast';
 import { listUpcomingItems, type UpcomingItem } from '@/lib/domain/forecast/upcomingItems';
-import { findAccountName, getBalanceColor, getItemTitle, openItem } from './itemDisplay';
+import { findAccountName, getLowBalanceColor, getItemTitle, openItem } from './itemDisplay';
 
 type Props = { forecast: ScopedForecast; accounts: readonly AccountForecast[] };
 
@@ -20,7 +20,7 @@ function UpcomingRow({ item, forecast, accounts }: Props & { item: UpcomingItem 
   const { formatDate, formatMoney, formatSignedMoney } = useFormatters();
   const { accountId, date, amount, balanceAfter, source } = item;
   const title = getItemTitle(item, accounts);
-  const balanceColor = getBalanceColor(balanceAfter, forecast.minimum);
+  const balanceColor = getLowBalanceColor(balanceAfter, forecast.minimum);
   const details = [
     source.kind === 'rule' ? FREQUENCY_LABELS[source.frequency] : 'Planned',
     forecast.account ? undefined : findAccountName(accounts, accountId),

@@ -30,6 +30,9 @@ export function openItem({ source }: ForecastItem): void {
     router.navigate({ pathname: '/quick-entry', params: { transactionId: source.transactionId } });
 }
 
-export function getBalanceColor(balance: MinorUnits, minimum: MinorUnits | null): Tone | undefined {
+export function getLowBalanceColor(
+  balance: MinorUnits,
+  minimum: MinorUnits | null,
+): Tone | undefined {
   return minimum !== null && balance < minimum ? 'negative' : undefined;
 }

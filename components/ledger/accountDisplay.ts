@@ -9,16 +9,20 @@ export const ACCOUNT_TYPE_DISPLAY: Record<AccountType, { label: string; icon: Ic
   cash: { label: 'Cash', icon: 'cash-outline' },
 };
 
+/** The other side of a transfer with an account that is not in the ledger. */
+export const UNTRACKED_ACCOUNT_DISPLAY = {
+  label: 'Outside Tallyfern',
+  icon: 'exit-outline',
+} as const;
+
+export function toAccountOption({ id, name, type }: Account): Option<string> {
+  return { value: id, label: name, icon: ACCOUNT_TYPE_DISPLAY[type].icon };
+}
+
 /** Omits archived accounts, except the one that is already selected. */
 export function listAccountOptions(
   accounts: readonly Account[],
   selectedId?: string | null,
 ): Option<string>[] {
-  return accounts
-    .filter(({ id, archived }) => !archived || id === selectedId)
-    .map(({ id, name, type }) => ({
-      value: id,
-      label: name,
-      icon: ACCOUNT_TYPE_DISPLAY[type].icon,
-    }));
+  return accounts.filter(({ id, archived }) => !archived || id === selectedId).map(toAccountOption);
 }

@@ -1,4 +1,4 @@
-import { BUDGET_METHOD_OPTIONS } from '@/components/ledger/settingsOptions';
+import { BUDGET_METHOD_OPTIONS } from '@/components/ledger/budgetMethodOptions';
 import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { OptionList } from '@/components/ui/fields/OptionList';
 import { RowGroup } from '@/components/ui/layout/Card';

@@ -1,4 +1,4 @@
-import { ACCOUNT_TYPE_DISPLAY } from '@/components/ledger/accountDisplay';
+import { toAccountOption, UNTRACKED_ACCOUNT_DISPLAY } from '@/components/ledger/accountDisplay';
 import { getCategoryDisplay } from '@/components/ledger/categoryDisplay';
 import type { Option } from '@/components/ui/fields/OptionList';
 import type { EntryData, EntryOptions } from '@/lib/domain/quickEntry/entryContext';
@@ -20,18 +20,14 @@ export function listEntryOptions({
     .filter(({ id, archived }) => !archived || editedRows.some((row) => row.categoryId === id))
     .map(({ id }) => id);
   const toCategoryOption = (value: string) => ({ value, ...getCategoryDisplay(value, categories) });
-  const accountOptions = accounts.map(({ id, name, type }) => ({
-    value: id,
-    label: name,
-    icon: ACCOUNT_TYPE_DISPLAY[type].icon,
-  }));
+  const accountOptions = accounts.map(toAccountOption);
   return {
     category: [...categoryIds, ...BUILT_IN_CHOICES, 'uncategorized'].map(toCategoryOption),
     partCategory: [...categoryIds, 'uncategorized'].map(toCategoryOption),
     account: accountOptions,
     transferAccount: [
       ...accountOptions,
-      { value: UNTRACKED_ACCOUNT, label: 'Outside Tallyfern', icon: 'exit-outline' },
+      { value: UNTRACKED_ACCOUNT, ...UNTRACKED_ACCOUNT_DISPLAY },
     ],
   };
 }

@@ -4,6 +4,7 @@ import { MonthPickerButton } from '@/components/ledger/MonthPickerButton';
 import { TabScreen } from '@/components/ui/layout/TabScreen';
 import { QueryBoundary } from '@/components/ui/states/QueryBoundary';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
+import { setSelectedMonth } from '@/hooks/budget/budgetStore';
 import { useRecurringOverview, useSuggestions } from '@/hooks/recurring/useRecurringQueries';
 import { getMonth, type IsoMonth } from '@/lib/domain/dates/months';
 import { RecurringContent } from './RecurringContent';
@@ -12,14 +13,14 @@ export function RecurringScreen() {
   const { today } = useAppEnvironment();
   const currentMonth = getMonth(today);
   // Null follows `today` into a new month.
-  const [otherMonth, setOtherMonth] = useState<IsoMonth | null>(null);
-  const month = otherMonth ?? currentMonth;
+  const [selectedMonth, setSelectedMonth] = useState<IsoMonth | null>(null);
+  const month = selectedMonth ?? currentMonth;
   const overviewQuery = useRecurringOverview(month);
   const suggestionsQuery = useSuggestions();
   const hasMonthControls = overviewQuery.data?.rules.length !== 0;
 
   function selectMonth(nextMonth: IsoMonth) {
-    setOtherMonth(nextMonth === currentMonth ? null : nextMonth);
+    setSelectedMonth(nextMonth === currentMonth ? null : nextMonth);
   }
 
   return (

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppLockRow } from '@/components/appLock/AppLockRow';
-import { BUDGET_METHOD_OPTIONS } from '@/components/ledger/settingsOptions';
+import { BUDGET_METHOD_OPTIONS } from '@/components/ledger/budgetMethodOptions';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { ContentScrollView } from '@/components/ui/layout/ContentScrollView';
 import { Section } from '@/components/ui/layout/SectionHeading';

@@ -32,11 +32,11 @@ export function CategoryForm({ category, categories, groups }: Props) {
   const otherActiveCategories = categories.filter(
     ({ id, archived }) => !archived && id !== category?.id,
   );
-  const takenNames = otherActiveCategories
+  const existingNames = otherActiveCategories
     .map(({ name }) => name)
     .filter((name) => name !== category?.name);
   const { control, formState, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(createCategoryFormSchema(amountNotation, takenNames)),
+    resolver: zodResolver(createCategoryFormSchema(amountNotation, existingNames)),
     defaultValues: {
       name: category?.name ?? '',
       icon: category?.icon ?? 'pricetag',

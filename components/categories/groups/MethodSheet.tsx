@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { BUDGET_METHOD_OPTIONS } from '@/components/ledger/settingsOptions';
+import { BUDGET_METHOD_OPTIONS } from '@/components/ledger/budgetMethodOptions';
 import { Button } from '@/components/ui/controls/Button';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { OptionList } from '@/components/ui/fields/OptionList';

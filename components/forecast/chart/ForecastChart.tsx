@@ -21,7 +21,7 @@ import {
   listWeekLabels,
   toChartPoint,
 } from './forecastSeries';
-import { getBalanceColor } from '../itemDisplay';
+import { getLowBalanceColor } from '../itemDisplay';
 
 type Props = {
   forecast: ScopedForecast;
@@ -58,7 +58,8 @@ export function ForecastChart({ forecast, accounts, monthCount, baseline }: Prop
   const listBalances = (source: Projection) =>
     isMonthly ? listMonthlyBalances(source) : listStepBalances(source, range);
   const balances = listBalances(projection);
-  const addEveryday = (day: DatedBalance) => addEverydaySpending(day, everydayAmount, today);
+  const applyEverydaySpending = (day: DatedBalance) =>
+    addEverydaySpending(day, everydayAmount, today);
 
   function buildComparison(label: string, comparedBalances: DatedBalance[]): LineSeries {
     const points = comparedBalances.map(toChartPoint);
@@ -78,13 +79,13 @@ export function ForecastChart({ forecast, accounts, monthCount, baseline }: Prop
   ];
   if (hasEverydayLine) {
     const label = `${EVERYDAY_LABEL}, ${formatters.formatCompactMoney(-everydayAmount)} a month`;
-    series.push(buildComparison(label, balances.map(addEveryday)));
+    series.push(buildComparison(label, balances.map(applyEverydaySpending)));
   }
   if (baseline) series.push(buildComparison('Without the purchase', listBalances(baseline)));
 
   function buildBalanceLine(label: string, { balance }: DatedBalance): TooltipLine {
     const value = formatters.formatMoney(balance);
-    return { label, value, color: getBalanceColor(balance, minimum) };
+    return { label, value, color: getLowBalanceColor(balance, minimum) };
   }
 
   function getTooltip(dayIndex: number): TooltipContent {
@@ -93,7 +94,7 @@ export function ForecastChart({ forecast, accounts, monthCount, baseline }: Prop
       ...listItemLines(day.items, accounts, formatters),
       buildBalanceLine('Balance', day),
     ];
-    if (hasEverydayLine) lines.push(buildBalanceLine(EVERYDAY_LABEL, addEveryday(day)));
+    if (hasEverydayLine) lines.push(buildBalanceLine(EVERYDAY_LABEL, applyEverydaySpending(day)));
     return { title: formatters.formatRelativeDate(day.date), lines };
   }
 

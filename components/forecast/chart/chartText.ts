@@ -20,8 +20,8 @@ export function listItemLines(
     .map((item) => ({ label: getItemTitle(item, accounts), amount: item.amount }))
     .sort((first, second) => Math.abs(second.amount) - Math.abs(first.amount));
   if (lines.length > MAX_ITEM_LINE_COUNT) {
-    const restAmounts = lines.splice(MAX_ITEM_LINE_COUNT - 1).map(({ amount }) => amount);
-    lines.push({ label: `${restAmounts.length} more`, amount: sumAmounts(restAmounts) });
+    const remainingAmounts = lines.splice(MAX_ITEM_LINE_COUNT - 1).map(({ amount }) => amount);
+    lines.push({ label: `${remainingAmounts.length} more`, amount: sumAmounts(remainingAmounts) });
   }
   return lines.map(({ label, amount }) => ({
     label,

@@ -37,7 +37,7 @@ function describeReading(kind: CsvQuestion['kind'], row: CsvRow, formatters: For
   }
 }
 
-function hasChanges(mapping: CsvMapping, changes: Partial<CsvMapping>): boolean {
+function includesChanges(mapping: CsvMapping, changes: Partial<CsvMapping>): boolean {
   const fields = Object.keys(changes) as (keyof CsvMapping)[];
   return fields.every((field) => mapping[field] === changes[field]);
 }
@@ -51,7 +51,7 @@ export function QuestionNotice({ question, mapping, onChange }: Props) {
       title={describeQuestion(question)}
       message="This file can be read more than one way. Your answer is remembered for this bank."
       actions={question.readings.map(({ row, changes }, index) => {
-        const isSelected = hasChanges(mapping, changes);
+        const isSelected = includesChanges(mapping, changes);
         return (
           <Chip
             key={index}

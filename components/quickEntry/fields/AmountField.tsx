@@ -6,7 +6,7 @@ import { SIZES, SPACING } from '@/constants/layout';
 import { getAmountBinding } from '@/hooks/quickEntry/amountBinding';
 import type { EntryForm } from '@/hooks/quickEntry/useEntryForm';
 import { useEntryInput } from '@/hooks/quickEntry/useEntryInput';
-import { useHasSpareHeight } from '@/hooks/quickEntry/useHasSpareHeight';
+import { useHasTallLayout } from '@/hooks/quickEntry/useHasTallLayout';
 import { FieldFrame } from './FieldFrame';
 
 type Props = {
@@ -17,9 +17,9 @@ type Props = {
 
 export function AmountField({ entry, children }: Props) {
   const { inputProps, isActive, error } = useEntryInput(entry, 'amountText');
-  const hasSpareHeight = useHasSpareHeight();
+  const hasTallLayout = useHasTallLayout();
   return (
-    <FieldFrame isActive={isActive} style={hasSpareHeight && styles.tallFrame}>
+    <FieldFrame isActive={isActive} style={hasTallLayout && styles.tallFrame}>
       <TypedAmountField
         {...inputProps}
         {...getAmountBinding(entry, 'amountText')}

@@ -4,7 +4,7 @@ import { FieldError } from '@/components/ui/fields/Field';
 import { FocusedFieldContext } from '@/components/ui/layout/ContentScrollView';
 import { Text } from '@/components/ui/text/Text';
 import { SIZES, SPACING } from '@/constants/layout';
-import { useHasSpareHeight } from '@/hooks/quickEntry/useHasSpareHeight';
+import { useHasTallLayout } from '@/hooks/quickEntry/useHasTallLayout';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 /** Stays scrolled into view while it is active, also when an error makes it taller. */
@@ -36,10 +36,10 @@ type FieldRowProps = {
 /** One line of the card of fields. */
 export function FieldRow({ label, onPressLabel, isActive, error, children }: FieldRowProps) {
   const styles = useStyles();
-  const hasSpareHeight = useHasSpareHeight();
+  const hasTallLayout = useHasTallLayout();
   return (
     <FieldFrame isActive={isActive} style={isActive && styles.activeRow}>
-      <View style={[styles.line, hasSpareHeight && styles.tallLine]}>
+      <View style={[styles.line, hasTallLayout && styles.tallLine]}>
         {label !== undefined && (
           <Pressable aria-hidden tabIndex={-1} onPress={onPressLabel} style={styles.label}>
             <Text variant="chip" color={isActive ? 'text' : 'textMuted'}>

@@ -11,10 +11,10 @@ import { useFormSubmit } from '@/hooks/ui/useFormSubmit';
 import { formatCount } from '@/lib/domain/formatCount';
 import { countOccurrences } from '@/lib/domain/recurring/occurrences';
 import type { RuleEditorData, RuleSource } from '@/lib/domain/recurring/ruleDraft';
-import { AccountFields } from './AccountFields';
 import { BackfillPreview } from './BackfillPreview';
 import { DeleteRuleButton } from './DeleteRuleButton';
 import { PaymentFields } from './PaymentFields';
+import { RuleAccountFields } from './RuleAccountFields';
 import { RuleActions } from './RuleActions';
 import { ScheduleFields } from './ScheduleFields';
 import { UpcomingDates } from './UpcomingDates';
@@ -50,7 +50,7 @@ export function RuleEditor({ source, editorData }: Props) {
     >
       {storedRule && <RuleActions rule={storedRule} accounts={accounts} />}
       <PaymentFields form={form} />
-      <AccountFields form={form} editorData={editorData} />
+      <RuleAccountFields form={form} editorData={editorData} />
       <ScheduleFields form={form} />
       <UpcomingDates schedule={schedule} />
       {dueCount > 0 && (

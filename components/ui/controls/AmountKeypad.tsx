@@ -30,7 +30,7 @@ type KeyProps = {
   onPress: () => void;
 };
 
-const SHORT_WINDOW_HEIGHT = 700;
+const MIN_TALL_KEY_WINDOW_HEIGHT = 700;
 const KEY_TEXT_COLORS = {
   standard: 'text',
   inverted: 'textInverted',
@@ -44,12 +44,12 @@ const KeyButton = memo(function KeyButton({
   onPress,
 }: KeyProps) {
   const styles = useStyles();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const hasShortKeys = useWindowDimensions().height < MIN_TALL_KEY_WINDOW_HEIGHT;
   return (
     <ScalePressable
       aria-label={label}
       onPress={() => onPress()}
-      style={[styles.key, styles[variant], isShortWindow && styles.shortKey]}
+      style={[styles.key, styles[variant], hasShortKeys && styles.shortKey]}
     >
       {text === undefined ? (
         <Icon name="backspace-outline" size={24} color="text" />

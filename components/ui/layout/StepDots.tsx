@@ -18,7 +18,7 @@ export function StepDots({ stepIndex, stepCount }: Props) {
           key={index}
           style={[
             styles.dot,
-            index <= stepIndex && styles.reachedDot,
+            index <= stepIndex && styles.activeDot,
             index === stepIndex && styles.currentDot,
           ]}
         />
@@ -30,6 +30,6 @@ export function StepDots({ stepIndex, stepCount }: Props) {
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', gap: 5 },
   dot: { width: 6, height: 6, borderRadius: RADII.round, backgroundColor: colors.switchTrack },
-  reachedDot: { backgroundColor: colors.positiveFill },
+  activeDot: { backgroundColor: colors.positiveFill },
   currentDot: { width: 20 },
 }));

@@ -1,5 +1,5 @@
 import { useController, useWatch } from 'react-hook-form';
-import { listAccountOptions } from '@/components/ledger/accountDisplay';
+import { listAccountOptions, UNTRACKED_ACCOUNT_DISPLAY } from '@/components/ledger/accountDisplay';
 import { listCategoryOptions } from '@/components/ledger/categoryDisplay';
 import type { Option } from '@/components/ui/fields/OptionList';
 import { Select } from '@/components/ui/fields/Select';
@@ -11,15 +11,14 @@ type Props = { form: RuleForm; editorData: RuleEditorData };
 
 const UNTRACKED_ACCOUNT_OPTION: Option<string | null> = {
   value: null,
-  label: 'Outside Tallyfern',
-  icon: 'exit-outline',
+  ...UNTRACKED_ACCOUNT_DISPLAY,
 };
 
 const SPLIT_HINT = 'A recurring transaction has one category, so this is the split’s largest.';
 
 function TransferFields({ form: { control, setValue, trigger }, editorData: { accounts } }: Props) {
   const source = useController({ control, name: 'fromAccountId' });
-  const target = useController({ control, name: 'toAccountId' });
+  const destination = useController({ control, name: 'toAccountId' });
 
   function changeAccount(fieldName: 'fromAccountId' | 'toAccountId', accountId: string | null) {
     setValue(fieldName, accountId, { shouldDirty: true });
@@ -36,9 +35,12 @@ function TransferFields({ form: { control, setValue, trigger }, editorData: { ac
       />
       <Select
         label="To"
-        options={[...listAccountOptions(accounts, target.field.value), UNTRACKED_ACCOUNT_OPTION]}
-        value={target.field.value}
-        error={target.fieldState.error?.message}
+        options={[
+          ...listAccountOptions(accounts, destination.field.value),
+          UNTRACKED_ACCOUNT_OPTION,
+        ]}
+        value={destination.field.value}
+        error={destination.fieldState.error?.message}
         onChange={(accountId) => changeAccount('toAccountId', accountId)}
       />
     </>
@@ -71,7 +73,7 @@ function CategoryFields({ form: { control }, editorData: { accounts, categories,
 }
 
 /** Two accounts for a transfer, or one account and a category. */
-export function AccountFields(props: Props) {
+export function RuleAccountFields(props: Props) {
   const type = useWatch({ control: props.form.control, name: 'type' });
   return type === 'transfer' ? <TransferFields {...props} /> : <CategoryFields {...props} />;
 }
