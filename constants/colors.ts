@@ -71,4 +71,6 @@ const lightColors: Colors = {
   warningFill: '#B58403',
 };
 
+export const OPACITIES = { pressed: 0.7, disabled: 0.4 } as const;
+
 export const THEMES = { dark: darkColors, light: lightColors };

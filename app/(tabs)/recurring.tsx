@@ -1,3 +1,1 @@
-import { RecurringScreen } from '@/components/recurring/RecurringScreen';
-
-export default RecurringScreen;
+export { RecurringScreen as default } from '@/components/recurring/RecurringScreen';

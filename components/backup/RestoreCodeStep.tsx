@@ -57,7 +57,7 @@ export function RestoreCodeStep({ fileName, payload, onOpened, onBack }: Props) 
           autoCorrect={false}
           multiline
           submitBehavior="blurAndSubmit"
-          returnKeyType="done"
+          enterKeyHint="done"
           onSubmitEditing={() => submitCode()}
         />
       </ContentScrollView>

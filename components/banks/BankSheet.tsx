@@ -67,7 +67,7 @@ function BankForm({ profile, accounts }: FormProps) {
         label="Bank name"
         maxLength={MAX_NAME_LENGTH}
         autoCapitalize="words"
-        returnKeyType="done"
+        enterKeyHint="done"
       />
       <Select
         label="Usual account"

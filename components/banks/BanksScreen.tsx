@@ -16,7 +16,7 @@ function BankList({ profiles, accounts }: ImportLists) {
   const { settings } = useAppEnvironment();
 
   function describeAccount({ accountId }: BankProfile) {
-    const account = accounts?.find(({ id }) => id === accountId);
+    const account = accounts.find(({ id }) => id === accountId);
     return account ? `Imports into ${account.name}` : 'Works with any account';
   }
 

@@ -58,7 +58,7 @@ export function EraseDialog({ onClose }: Props) {
           label={`Type “${CONFIRMATION_TEXT}” to confirm`}
           autoCapitalize="characters"
           autoCorrect={false}
-          returnKeyType="done"
+          enterKeyHint="done"
           value={typedText}
           onChangeText={setTypedText}
         />

@@ -55,7 +55,7 @@ export function AffordabilitySheet({ forecast, initialAccountId, onClose }: Prop
             control={control}
             name="amount"
             label="Amount"
-            returnKeyType="done"
+            enterKeyHint="done"
             autoFocus
           />
         </View>

@@ -110,7 +110,7 @@ export function MappingStep({ flow, step, accounts, profiles }: Props) {
             error={nameError}
             maxLength={MAX_NAME_LENGTH}
             autoCapitalize="words"
-            returnKeyType="done"
+            enterKeyHint="done"
             selectTextOnFocus
             value={profileName}
             onChangeText={(newProfileName) => flow.editDraft({ ...draft, newProfileName })}

@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/layout/Row';
 import { Icon } from '@/components/ui/text/Icon';
 import { MoneyText } from '@/components/ui/text/MoneyText';
 import { Text } from '@/components/ui/text/Text';
+import { OPACITIES } from '@/constants/colors';
 import { SIZES, SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import type { ImportFlow } from '@/hooks/import/useImportFlow';
@@ -175,7 +176,7 @@ const styles = StyleSheet.create({
     paddingLeft: SIZES.rowPaddingHorizontal,
   },
   checkboxSpace: { width: MARK_SIZE },
-  pressed: { opacity: 0.7 },
+  pressed: { opacity: OPACITIES.pressed },
   suggestion: {
     flexDirection: 'row',
     marginTop: -SPACING.sm,

@@ -10,9 +10,9 @@ export function RemainderChip({ entry, partIndex }: Props) {
   const { formatTypedMoney, amountNotation } = useFormatters();
   const { amount, partAmounts, remainder } = entry.resolved;
   const balancingAmount = partAmounts[partIndex] + remainder;
-  const blankStates = entry.values.parts.map(({ amountText }) => amountText === '');
-  const isBlank = blankStates[partIndex];
-  if (!isBlank && blankStates.includes(true)) return null; // The rest belongs to a blank part.
+  const hasBlankPart = entry.values.parts.some(({ amountText }) => amountText === '');
+  const isBlank = entry.values.parts[partIndex].amountText === '';
+  if (!isBlank && hasBlankPart) return null; // The remainder belongs to a blank part.
   if (amount === 0 || remainder === 0 || balancingAmount === 0) return null;
   const amountText = formatTypedMoney(toTypedAmount(Math.abs(balancingAmount), amountNotation));
   return (

@@ -6,6 +6,7 @@ import Animated, {
   useSharedValue,
   withSpring,
 } from 'react-native-reanimated';
+import { OPACITIES } from '@/constants/colors';
 import { PRESS_SPRING, PRESSED_SCALE } from '@/constants/motion';
 
 type Props = Omit<PressableProps, 'style' | 'children' | 'onPressIn' | 'onPressOut'> & {
@@ -21,7 +22,7 @@ export function ScalePressable({ role = 'button', disabled, style, ...pressableP
   const pressProgress = useSharedValue(0);
   const isFaded = disabled && !pressableProps['aria-busy']; // A busy button must stay readable.
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: isFaded ? 0.4 : interpolate(pressProgress.get(), [0, 1], [1, 0.75]),
+    opacity: isFaded ? OPACITIES.disabled : interpolate(pressProgress.get(), [0, 1], [1, 0.75]),
     transform: [{ scale: interpolate(pressProgress.get(), [0, 1], [1, PRESSED_SCALE]) }],
   }));
   return (

@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { OPACITIES } from '@/constants/colors';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { playHaptic } from '@/hooks/ui/haptics';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
@@ -60,7 +61,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.control,
   },
   touchTarget: { flexGrow: 1, minHeight: SIZES.touchTarget, paddingVertical: SPACING.xs },
-  pressed: { opacity: 0.7 },
+  pressed: { opacity: OPACITIES.pressed },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

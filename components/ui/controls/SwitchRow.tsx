@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { OPACITIES } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
 import { PRESS_SPRING } from '@/constants/motion';
 import { playHaptic } from '@/hooks/ui/haptics';
@@ -56,7 +57,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.switchTrack,
   },
   activeTrack: { backgroundColor: colors.positiveFill },
-  disabledTrack: { opacity: 0.4 },
+  disabledTrack: { opacity: OPACITIES.disabled },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,

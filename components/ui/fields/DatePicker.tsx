@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '@/constants/layout';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useFormatters } from '@/hooks/app/useFormatters';
-import { isValidDate, type IsoDate } from '@/lib/domain/dates/dates';
+import { getDateParts, isValidDate, type IsoDate } from '@/lib/domain/dates/dates';
 import { getMonth, getMonthStart, shiftMonth } from '@/lib/domain/dates/months';
 import { Button } from '../controls/Button';
 import { Chip } from '../controls/Chip';
@@ -31,7 +31,7 @@ export function DatePicker({
   const { today } = useAppEnvironment();
   const { formatMonth } = useFormatters();
   const [month, setMonth] = useState(getMonth(value ?? today));
-  const year = Number(month.slice(0, 4));
+  const { year } = getDateParts(getMonthStart(month));
 
   function getStepProps(monthCount: number) {
     const nextMonth = shiftMonth(month, monthCount);
