@@ -1,10 +1,8 @@
 // Prints what the Import screen reads from a CSV file. See docs/csv-formats.md.
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-
 import { normalizeEncoding } from '@exodus/bytes/encoding.js';
-
-import { completeTask } from '@/lib/domain/csv/chunkedTask';
+import { completeTask } from '@/lib/domain/chunkedTask';
 import { CSV_ENCODINGS } from '@/lib/domain/csv/csvEncodings';
 import { detectMapping } from '@/lib/domain/csv/detection/detectMapping';
 import { parseCsvFile } from '@/lib/domain/csv/parsing/parseCsvFile';

@@ -1,4 +1,4 @@
-import { completeTask } from '@/lib/domain/csv/chunkedTask';
+import { completeTask } from '@/lib/domain/chunkedTask';
 import type { CsvFile } from '@/lib/domain/csv/csvFile';
 import type { DetectionContext } from '@/lib/domain/csv/detection/detectionContext';
 import { detectMapping } from '@/lib/domain/csv/detection/detectMapping';

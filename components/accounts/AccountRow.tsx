@@ -6,9 +6,9 @@ import { MoneyText } from '@/components/ui/text/MoneyText';
 import { Text } from '@/components/ui/text/Text';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useFormatters } from '@/hooks/app/useFormatters';
-import { isOverdrawn } from '@/lib/domain/accounts/accountDetails';
 import { getMonth, getMonthEnd } from '@/lib/domain/dates/months';
 import type { ProjectedAccount } from '@/lib/domain/forecast/projectedAccount';
+import { isOverdrawn } from '@/lib/domain/ledger/account';
 
 type Props = { account: ProjectedAccount };
 

@@ -4,9 +4,9 @@ import { Chip } from '@/components/ui/controls/Chip';
 import { ChipRow } from '@/components/ui/controls/ChipRow';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/app/useFormatters';
-import { isOverdrawn } from '@/lib/domain/accounts/accountDetails';
 import type { AccountSummary } from '@/lib/domain/accounts/accountSummary';
 import { HISTORY_DAY_COUNT } from '@/lib/domain/accounts/balanceHistory';
+import { isOverdrawn } from '@/lib/domain/ledger/account';
 import { BalanceCard } from './BalanceCard';
 import { NextItemsSection } from './NextItemsSection';
 

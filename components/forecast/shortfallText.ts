@@ -1,9 +1,9 @@
 import { preventWrapping } from '@/components/ui/text/preventWrapping';
 import type { Formatters } from '@/lib/domain/appEnvironment';
 import type { AccountForecast } from '@/lib/domain/forecast/forecast';
-import type { DatedBalance } from '@/lib/domain/forecast/projection';
 import type { Shortfall } from '@/lib/domain/forecast/shortfalls';
 import type { Account } from '@/lib/domain/ledger/account';
+import type { DatedBalance } from '@/lib/domain/ledger/datedBalance';
 import { getItemTitle } from './itemDisplay';
 
 /** Returns "$140.00 on Apr 1". */

@@ -14,8 +14,12 @@ import {
   isOverspent,
 } from '@/lib/domain/budget/categoryStatus';
 import { calculateMonthChange, formatMonthChange } from '@/lib/domain/budget/monthChange';
-import { getElapsedRatio } from '@/lib/domain/budget/viewableMonths';
-import { getMonthRange, shiftMonth, type IsoMonth } from '@/lib/domain/dates/months';
+import {
+  getElapsedRatio,
+  getMonthRange,
+  shiftMonth,
+  type IsoMonth,
+} from '@/lib/domain/dates/months';
 import { negateAmount } from '@/lib/domain/money/money';
 import { getDailyAllowance, type CategoryReport } from '@/lib/domain/reports/categoryReport';
 import { openActivity } from './openActivity';

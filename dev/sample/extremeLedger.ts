@@ -3,7 +3,7 @@ import type { SampleLedger } from './household';
 
 const AMOUNT_FACTOR = 54_321;
 
-function lengthenName(name: string): string {
+function toExtremeName(name: string): string {
   return `${name} for the Whole Extended Household Together`.slice(0, MAX_NAME_LENGTH - 1) + 'W';
 }
 
@@ -11,29 +11,33 @@ function scaleOptionalAmount(amount: number | null): number | null {
   return amount === null ? null : amount * AMOUNT_FACTOR;
 }
 
-function enlargePayment<Payment extends { payee: string; amount: number }>(
+function toExtremePayment<Payment extends { payee: string; amount: number }>(
   payment: Payment,
 ): Payment {
-  return { ...payment, payee: lengthenName(payment.payee), amount: payment.amount * AMOUNT_FACTOR };
+  return {
+    ...payment,
+    payee: toExtremeName(payment.payee),
+    amount: payment.amount * AMOUNT_FACTOR,
+  };
 }
 
 /** Returns `ledger` with 40-character names and nine-digit amounts, for checking layouts. */
 export function toExtremeLedger(ledger: SampleLedger): SampleLedger {
   return {
-    groups: ledger.groups.map((group) => ({ ...group, name: lengthenName(group.name) })),
+    groups: ledger.groups.map((group) => ({ ...group, name: toExtremeName(group.name) })),
     categories: ledger.categories.map((category) => ({
       ...category,
-      name: lengthenName(category.name),
+      name: toExtremeName(category.name),
       targetAmount: scaleOptionalAmount(category.targetAmount),
     })),
     accounts: ledger.accounts.map((account) => ({
       ...account,
-      name: lengthenName(account.name),
+      name: toExtremeName(account.name),
       openingBalance: account.openingBalance * AMOUNT_FACTOR,
       minThreshold: scaleOptionalAmount(account.minThreshold),
     })),
-    rules: ledger.rules.map(enlargePayment),
-    transactions: ledger.transactions.map(enlargePayment),
+    rules: ledger.rules.map(toExtremePayment),
+    transactions: ledger.transactions.map(toExtremePayment),
     splitParts: ledger.splitParts.map((part) => ({ ...part, amount: part.amount * AMOUNT_FACTOR })),
     budgetEntries: ledger.budgetEntries.map((entry) => ({
       ...entry,

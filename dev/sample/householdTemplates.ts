@@ -6,7 +6,7 @@ export type AccountKey = 'checking' | 'savings' | 'wallet' | 'card';
 
 type AccountTemplate = Pick<Account, 'name' | 'type' | 'openingBalance' | 'minThreshold'>;
 
-export type RuleTemplate = {
+export type SampleRuleTemplate = {
   payee: string;
   amount: MinorUnits;
   account: AccountKey;
@@ -34,7 +34,7 @@ export const ACCOUNT_TEMPLATES: Record<AccountKey, AccountTemplate> = {
 };
 
 // prettier-ignore
-export const RULE_TEMPLATES: RuleTemplate[] = [
+export const RULE_TEMPLATES: SampleRuleTemplate[] = [
   { payee: 'Acme Payroll', amount: 1900_00, account: 'checking', frequency: 'biweekly', day: 3 },
   { payee: 'Rent', amount: -1450_00, account: 'checking', frequency: 'monthly', day: 1, category: 'Housing' },
   { payee: 'City Power', amount: -128_00, account: 'checking', frequency: 'monthly', day: 14, category: 'Utilities' },
@@ -48,7 +48,7 @@ export const RULE_TEMPLATES: RuleTemplate[] = [
 
 /** Regular payments that have no rule, so that Recurring suggests them. */
 // prettier-ignore
-export const UNSCHEDULED_TEMPLATES: RuleTemplate[] = [
+export const UNSCHEDULED_TEMPLATES: SampleRuleTemplate[] = [
   { payee: 'Summit Fitness', amount: -35_00, account: 'card', frequency: 'monthly', day: 8, category: 'Health' },
   { payee: 'Orbit Mobile', amount: -42_00, account: 'checking', frequency: 'monthly', day: 25, category: 'Utilities' },
 ];

@@ -1,12 +1,9 @@
 import { addDays, type IsoDate } from '@/lib/domain/dates/dates';
 import type { RecurringRule } from '@/lib/domain/ledger/recurringRule';
-import {
-  buildTransaction,
-  buildTransferPair,
-  type Transaction,
-} from '@/lib/domain/ledger/transaction';
-import { findOccurrenceOnOrAfter, listOccurrences } from '@/lib/domain/recurring/occurrences';
-import { UNSCHEDULED_TEMPLATES, type RuleTemplate } from './householdTemplates';
+import { buildTransaction, type Transaction } from '@/lib/domain/ledger/transaction';
+import { findOccurrenceAfter, listOccurrences } from '@/lib/domain/recurring/occurrences';
+import { buildOccurrenceTransactions } from '@/lib/domain/recurring/ruleTransactions';
+import { UNSCHEDULED_TEMPLATES, type SampleRuleTemplate } from './householdTemplates';
 
 export type SampleContext = {
   startDate: IsoDate;
@@ -16,6 +13,10 @@ export type SampleContext = {
   categoryIds: Record<string, string>;
 };
 
+function toNoonTimestamp(date: IsoDate): string {
+  return `${date}T12:00:00.000Z`;
+}
+
 export function buildRow(
   { createId }: SampleContext,
   fields: Pick<Transaction, 'accountId' | 'date' | 'amount'> & Partial<Transaction>,
@@ -23,17 +24,17 @@ export function buildRow(
   return buildTransaction({
     id: createId(),
     source: 'manual',
-    createdAt: `${fields.date}T12:00:00.000Z`,
+    createdAt: toNoonTimestamp(fields.date),
     ...fields,
   });
 }
 
-function getRuleKind({ category, transferAccount }: RuleTemplate): RecurringRule['kind'] {
+function getRuleKind({ category, transferAccount }: SampleRuleTemplate): RecurringRule['kind'] {
   if (transferAccount) return 'transfer';
   return category ? 'standard' : 'income';
 }
 
-export function buildRule(context: SampleContext, template: RuleTemplate): RecurringRule {
+export function buildRule(context: SampleContext, template: SampleRuleTemplate): RecurringRule {
   const { payee, amount, frequency, account, category, transferAccount, day } = template;
   const startDate = addDays(context.startDate, day - 1);
   return {
@@ -48,28 +49,18 @@ export function buildRule(context: SampleContext, template: RuleTemplate): Recur
     frequency,
     startDate,
     endDate: null,
-    nextDate: findOccurrenceOnOrAfter({ frequency, startDate }, addDays(context.today, 1)),
+    nextDate: findOccurrenceAfter({ frequency, startDate }, context.today),
     active: true,
   };
 }
 
-export function buildRuleHistory(context: SampleContext, rule: RecurringRule): Transaction[] {
-  const { accountId, amount, payee, kind, categoryId, transferAccountId } = rule;
-  return listOccurrences({ ...rule, nextDate: rule.startDate }, context.today).flatMap((date) => {
-    const row = buildRow(context, {
-      accountId,
-      date,
-      amount,
-      payee,
-      kind,
-      categoryId,
-      source: 'recurring',
-      recurringRuleId: rule.id,
-    });
-    return transferAccountId
-      ? buildTransferPair(row, { id: context.createId(), accountId: transferAccountId })
-      : [row];
-  });
+export function buildRuleHistory(
+  { today, createId }: SampleContext,
+  rule: RecurringRule,
+): Transaction[] {
+  return listOccurrences({ ...rule, nextDate: rule.startDate }, today).flatMap((date) =>
+    buildOccurrenceTransactions({ rule, date }, { createId, createdAt: toNoonTimestamp(date) }),
+  );
 }
 
 export function buildUnscheduledHistory(context: SampleContext): Transaction[] {

@@ -1,5 +1,6 @@
 import { addDays, type IsoDate } from '@/lib/domain/dates/dates';
-import { sumAmounts, toDecimalText } from '@/lib/domain/money/money';
+import { sortByDate } from '@/lib/domain/dates/sortByDate';
+import { sumField, toDecimalText } from '@/lib/domain/money/money';
 import type { FileReadResult } from '@/lib/services/ports/files';
 import { buildHousehold } from './household';
 
@@ -28,7 +29,7 @@ export function buildSampleStatement(today: IsoDate, createId: () => string): Fi
     createId,
   );
   const [checking] = household.accounts;
-  const rows = [
+  const rows = sortByDate([
     ...household.transactions
       .filter(({ accountId }) => accountId === checking.id)
       .map(({ date, payee, amount }) => ({
@@ -40,12 +41,11 @@ export function buildSampleStatement(today: IsoDate, createId: () => string): Fi
       ...purchase,
       date: addDays(today, purchase.dayOffset),
     })),
-  ].sort((left, right) => Date.parse(left.date) - Date.parse(right.date));
+  ]);
 
   const lines = rows.flatMap(({ date, payee, amount }, index) => {
     if (date < addDays(today, -STATEMENT_DAY_COUNT)) return [];
-    const balance =
-      checking.openingBalance + sumAmounts(rows.slice(0, index + 1).map((row) => row.amount));
+    const balance = checking.openingBalance + sumField(rows.slice(0, index + 1), 'amount');
     return [formatUsDate(date), payee, toDecimalText(amount, 2), toDecimalText(balance, 2)].join(
       ',',
     );

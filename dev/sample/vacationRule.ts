@@ -1,10 +1,12 @@
 import { addDays, listDates, type IsoDate } from '@/lib/domain/dates/dates';
 import type { RecurringRule } from '@/lib/domain/ledger/recurringRule';
-import { sumAmounts } from '@/lib/domain/money/money';
+import { sumField } from '@/lib/domain/money/money';
 import { listScheduledItems } from '@/lib/domain/recurring/scheduledItems';
 import type { SampleLedger } from './household';
 
 const LOWEST_BALANCE = 140_00;
+const MIN_DAYS_AHEAD = 45;
+const MAX_DAYS_AHEAD = 210;
 
 /** Returns a bill that takes the first account below its minimum in the coming months, on any date. */
 export function buildVacationRule(
@@ -12,14 +14,14 @@ export function buildVacationRule(
   today: IsoDate,
   fields: Pick<RecurringRule, 'id' | 'categoryId'>,
 ): RecurringRule {
-  const endDate = addDays(today, 210);
+  const endDate = addDays(today, MAX_DAYS_AHEAD);
   const items = [...transactions, ...listScheduledItems(rules, endDate)].filter(
     ({ accountId }) => accountId === account.id,
   );
-  const [lowestDay] = listDates(addDays(today, 45), endDate)
+  const [lowestDay] = listDates(addDays(today, MIN_DAYS_AHEAD), endDate)
     .map((date) => {
-      const amounts = items.filter((item) => item.date <= date).map(({ amount }) => amount);
-      return { date, balance: account.openingBalance + sumAmounts(amounts) };
+      const itemsToDate = items.filter((item) => item.date <= date);
+      return { date, balance: account.openingBalance + sumField(itemsToDate, 'amount') };
     })
     .sort((left, right) => left.balance - right.balance);
   return {

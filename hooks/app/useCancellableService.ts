@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import type { Dependencies } from '@/lib/services/dependencies';
-import type { TaskControl } from '@/lib/services/import/scheduler';
+import type { TaskControl } from '@/lib/services/tasks/scheduler';
 import { useServiceMutation } from './useServiceMutation';
 
 /** A ratio from 0 to 1. It is in a store so that a report renders the dialog, and not the screen. */

@@ -6,7 +6,8 @@ import { playHaptic } from '@/hooks/ui/haptics';
 import { closeScreen } from '@/hooks/ui/navigation';
 import { showToast } from '@/hooks/ui/toastStore';
 import { formatRecoveryCode, KEY_BYTE_COUNT } from '@/lib/domain/backup/recoveryCode';
-import { recordBackupDate, shareBackup } from '@/lib/services/backup/shareBackup';
+import { recordBackupDate } from '@/lib/services/backup/recordBackupDate';
+import { shareBackup } from '@/lib/services/backup/shareBackup';
 
 export function useBackupFlow() {
   const { crypto } = useDependencies();

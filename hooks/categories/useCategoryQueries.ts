@@ -1,7 +1,7 @@
 import { useId } from 'react';
 import { useServiceQuery } from '@/hooks/app/useServiceQuery';
 import type { Category, CategoryGroup } from '@/lib/domain/ledger/category';
-import { getCategoryUsage } from '@/lib/services/categories/deleteCategory';
+import { getCategoryUsage } from '@/lib/services/categories/getCategoryUsage';
 import { listCategories, listCategoryGroups } from '@/lib/services/ledger/ledgerLists';
 
 export type CategoryLists = { groups: CategoryGroup[]; categories: Category[] };

@@ -2,7 +2,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useDependencies } from '@/hooks/app/useDependencies';
 import { useServiceQuery } from '@/hooks/app/useServiceQuery';
 import type { KnownPayee } from '@/lib/domain/quickEntry/knownPayee';
-import { getAccountBalance, getEntryData } from '@/lib/services/quickEntry/getEntryData';
+import { getAccountBalance } from '@/lib/services/accounts/getAccountBalance';
+import { getEntryData } from '@/lib/services/quickEntry/getEntryData';
 import { suggestPayees } from '@/lib/services/quickEntry/suggestPayees';
 
 export function useEntryData(transactionId: string | undefined) {

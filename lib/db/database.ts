@@ -1,6 +1,6 @@
-import { executeTransaction } from './executeTransaction';
 import { applyMigrations, assertSupportedVersion } from './migrations/migrations';
 import type { SqlConnection } from './sqlConnection';
+import { executeTransaction } from './sqlTransactions';
 
 type Task<Result> = (connection: SqlConnection) => Promise<Result>;
 

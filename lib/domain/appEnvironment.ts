@@ -2,9 +2,8 @@ import { createDateFormatter, type DateFormatter } from './dates/dateFormatter';
 import type { IsoDate } from './dates/dates';
 import type { DeviceLocale } from './deviceLocale';
 import type { Settings } from './ledger/settings';
-import { getMinorUnitDigits } from './money/currencies';
 import { createMoneyFormatter, type MoneyFormatter } from './money/moneyFormatter';
-import type { AmountNotation } from './money/typedAmount';
+import { getAmountNotation, type AmountNotation } from './money/typedAmount';
 
 /** The values that every screen reads. */
 export type AppEnvironment = { settings: Settings; today: IsoDate; locale: DeviceLocale };
@@ -25,9 +24,6 @@ export function createFormatters({ settings, today, locale }: AppEnvironment): F
     ...createMoneyFormatter(settings.currency, locale),
     ...(settings.areAmountsHidden ? HIDDEN_MONEY_FORMATTER : {}),
     ...createDateFormatter(locale.languageTag, today),
-    amountNotation: {
-      minorUnitDigits: getMinorUnitDigits(settings.currency),
-      decimalSeparator: locale.decimalSeparator,
-    },
+    amountNotation: getAmountNotation(settings.currency, locale.decimalSeparator),
   };
 }

@@ -1,12 +1,13 @@
-import { setImmediate as waitForDelivery } from 'node:timers/promises';
-import { selectAccount, updateAccount } from '@/lib/db/repositories/ledger/accounts';
-import { updateSettings } from '@/lib/db/repositories/ledger/settings';
+import { updateAccountFields } from '@/lib/db/repositories/ledger/accounts';
 import type { Account } from '@/lib/domain/ledger/account';
+import { injectWriteFailure } from '@/test/database/faults';
 import { readBalance } from '@/test/database/ledgerState';
 import { seedAccount, seedRecurringRule, seedTransaction } from '@/test/database/seeds';
 import { createTestLedger, type TestDependencies } from '@/test/testDependencies';
+import { waitForAlertDelivery } from '@/test/waitForAlertDelivery';
 import { commitChange } from './commitChange';
 import { createDueTransactions } from './recurring/createDueTransactions';
+import { setAlertsEnabled } from './settings/alertSettings';
 import { saveTransaction } from './transactions/saveTransaction';
 
 let dependencies: TestDependencies;
@@ -24,25 +25,25 @@ afterEach(() => jest.restoreAllMocks());
 async function addAmount(amount: number, date = dependencies.clock.getToday()) {
   const fields = { payee: 'Megamart', memo: '', categoryChoice: 'uncategorized' };
   await saveTransaction(dependencies, { ...fields, accountId, date, amount });
-  await waitForDelivery();
+  await waitForAlertDelivery();
 }
 
 async function editAccount(changes: Partial<Account>) {
-  await commitChange(dependencies, async (connection) =>
-    updateAccount(connection, { ...(await selectAccount(connection, accountId)), ...changes }),
+  await commitChange(dependencies, (connection) =>
+    updateAccountFields(connection, accountId, changes),
   );
-  await waitForDelivery();
+  await waitForAlertDelivery();
 }
 
-async function setAlertsEnabled(alertsEnabled: boolean) {
-  await commitChange(dependencies, (connection) => updateSettings(connection, { alertsEnabled }));
-  await waitForDelivery();
+async function saveAlertSetting(alertsEnabled: boolean) {
+  await setAlertsEnabled(dependencies, alertsEnabled);
+  await waitForAlertDelivery();
 }
 
 async function advanceClock(date: string) {
   dependencies.clock.setToday(date);
   await createDueTransactions(dependencies);
-  await waitForDelivery();
+  await waitForAlertDelivery();
 }
 
 const listSentKinds = () => notifications.sentNotifications.map(({ id }) => id.split(':')[0]);
@@ -195,7 +196,7 @@ describe('the reminder', () => {
 
 describe('with alerts off', () => {
   it('sends nothing', async () => {
-    await setAlertsEnabled(false);
+    await saveAlertSetting(false);
 
     await addAmount(-100_00);
 
@@ -205,16 +206,16 @@ describe('with alerts off', () => {
   it('cancels the reminder', async () => {
     await addAmount(-100_00, '2027-06-03');
 
-    await setAlertsEnabled(false);
+    await saveAlertSetting(false);
 
     expect(listReminderDates()).toEqual([]);
   });
 
   it('notifies a projected shortfall once alerts are on again', async () => {
-    await setAlertsEnabled(false);
+    await saveAlertSetting(false);
     await addAmount(-100_00, '2027-06-03');
 
-    await setAlertsEnabled(true);
+    await saveAlertSetting(true);
 
     expect(listSentKinds()).toEqual(['projected']);
   });
@@ -279,12 +280,10 @@ it('resolves and still schedules the reminder when sending fails', async () => {
 });
 
 it('rolls the write back and sends nothing when storing the alert state fails', async () => {
-  await dependencies.connection.execAsync(
-    `CREATE TRIGGER reject_update BEFORE UPDATE ON accounts BEGIN SELECT RAISE(ABORT, 'rejected'); END`,
-  );
+  await injectWriteFailure(dependencies.connection, 'UPDATE', 'accounts');
 
-  await expect(addAmount(-100_00)).rejects.toThrow('rejected');
-  await waitForDelivery();
+  await expect(addAmount(-100_00)).rejects.toThrow('injected failure');
+  await waitForAlertDelivery();
 
   expect(await readBalance(dependencies, accountId)).toBe(250_00);
   expect(listSentKinds()).toEqual([]);

@@ -58,6 +58,14 @@ it('hides the ledger in the app switcher', async () => {
   await emitAppStates('inactive');
 
   expect(queryAccountsHeading()).toBeNull();
+});
+
+it('blocks the app switcher’s screenshot while the lock is on', async () => {
+  const dependencies = await createLockedLedger();
+
+  renderApp(dependencies);
+  await findAccountsHeading();
+
   expect(dependencies.deviceAuthentication.isAppSwitcherProtected).toBe(true);
 });
 

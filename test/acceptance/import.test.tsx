@@ -16,17 +16,17 @@ const TWENTY_ROW_CSV = buildCsv(
 );
 const SECOND_BANK_CSV = 'Posted;Payee;Amount\n2027-05-02;SHOE BARN;-90.00';
 
-let ledger: TestDependencies;
+let dependencies: TestDependencies;
 let accountId: string;
 
 beforeEach(async () => {
-  ledger = await createTestLedger({ today: '2027-08-15' });
-  accountId = await seedAccount(ledger, { openingBalance: 1000_00 });
+  dependencies = await createTestLedger({ today: '2027-08-15' });
+  accountId = await seedAccount(dependencies, { openingBalance: 1000_00 });
 });
 
 async function pickFile(content: string | Uint8Array) {
-  ledger.files.setNextFile('statement.csv', content);
-  renderApp(ledger, '/import');
+  dependencies.files.setNextFile('statement.csv', content);
+  renderApp(dependencies, '/import');
   await pressButton('Choose a CSV file');
 }
 
@@ -54,7 +54,7 @@ it('leads from the result to the rows that need a category', async () => {
 });
 
 it('check 5: the same file again is flagged as duplicates, and imports nothing', async () => {
-  await importCsv(ledger, accountId, TWENTY_ROW_CSV);
+  await importCsv(dependencies, accountId, TWENTY_ROW_CSV);
 
   await pickFile(TWENTY_ROW_CSV);
 
@@ -67,18 +67,18 @@ it('check 5: the same file again is flagged as duplicates, and imports nothing',
 });
 
 it('check 7: saving a second bank on the free tier opens Premium', async () => {
-  await importCsv(ledger, accountId, TWENTY_ROW_CSV);
+  await importCsv(dependencies, accountId, TWENTY_ROW_CSV);
   await pickFile(SECOND_BANK_CSV);
 
   await pressControl('radio', 'Save as a new bank');
   await pressButton('Review 1 row');
 
   expect(await screen.findByRole('button', { name: /^Unlock/ })).toBeOnTheScreen();
-  expect(await listBankProfiles(ledger)).toHaveLength(1);
+  expect(await listBankProfiles(dependencies)).toHaveLength(1);
 });
 
 it('continues with the second bank as it was entered after Premium is bought', async () => {
-  await importCsv(ledger, accountId, TWENTY_ROW_CSV);
+  await importCsv(dependencies, accountId, TWENTY_ROW_CSV);
   await pickFile(SECOND_BANK_CSV);
   await enterText('Bank name', 'Harbor Bank');
   await pressButton('Review 1 row');
@@ -87,7 +87,7 @@ it('continues with the second bank as it was entered after Premium is bought', a
   await pressButton('Import 1 transaction');
   await screen.findByText('1 imported, 0 skipped');
 
-  expect(await listBankProfiles(ledger)).toMatchObject([{}, { name: 'Harbor Bank' }]);
+  expect(await listBankProfiles(dependencies)).toMatchObject([{}, { name: 'Harbor Bank' }]);
 });
 
 it('imports ambiguous dates in the order that the user answers', async () => {
@@ -98,7 +98,7 @@ it('imports ambiguous dates in the order that the user answers', async () => {
   await pressButton('Import 2 transactions');
   await screen.findByText('2 imported, 0 skipped');
 
-  expect(await readTransactions(ledger)).toMatchObject([
+  expect(await readTransactions(dependencies)).toMatchObject([
     { date: '2027-06-05' },
     { date: '2027-06-07' },
   ]);
@@ -124,8 +124,8 @@ it('reads the file again in the encoding that the user picks', async () => {
 });
 
 it('imports into the account that the user picks in review', async () => {
-  const savingsId = await seedAccount(ledger, { name: 'Savings' });
-  await importCsv(ledger, accountId, buildCsv('2027-05-01,METRO,-2.80'));
+  const savingsId = await seedAccount(dependencies, { name: 'Savings' });
+  await importCsv(dependencies, accountId, buildCsv('2027-05-01,METRO,-2.80'));
   await pickFile(buildCsv('2027-05-02,BANK FEE,-1.00'));
 
   await pressButton('Import into, Checking');
@@ -134,7 +134,10 @@ it('imports into the account that the user picks in review', async () => {
   await pressButton('Import 1 transaction');
   await screen.findByText('1 imported, 0 skipped');
 
-  expect(await readTransactions(ledger)).toMatchObject([{ accountId }, { accountId: savingsId }]);
+  expect(await readTransactions(dependencies)).toMatchObject([
+    { accountId },
+    { accountId: savingsId },
+  ]);
 });
 
 it('refuses a file over 5 MB', async () => {
@@ -145,29 +148,29 @@ it('refuses a file over 5 MB', async () => {
 
 it('reads a file from "Open with" once, at its unchanged URI', async () => {
   const uri = 'content://downloads/document/raw%3A%2Fmy%20statement.csv';
-  const readSpy = jest.spyOn(ledger.files, 'readIncomingFile');
-  ledger.files.setNextFile('statement.csv', TWENTY_ROW_CSV);
+  const readSpy = jest.spyOn(dependencies.files, 'readIncomingFile');
+  dependencies.files.setNextFile('statement.csv', TWENTY_ROW_CSV);
 
-  renderApp(ledger, redirectSystemPath({ path: uri }));
+  renderApp(dependencies, redirectSystemPath({ path: uri }));
   await screen.findByRole('heading', { name: 'Check the columns' });
 
   expect(readSpy.mock.calls).toEqual([[uri, MAX_CSV_BYTE_COUNT]]);
 });
 
 it('undoes an import from its history', async () => {
-  await importCsv(ledger, accountId, TWENTY_ROW_CSV);
-  renderApp(ledger, '/import-history');
+  await importCsv(dependencies, accountId, TWENTY_ROW_CSV);
+  renderApp(dependencies, '/import-history');
 
   await pressButton('Undo');
   await pressButton('Undo import');
   await screen.findByText('No imports yet');
 
-  expect(await readTransactions(ledger)).toEqual([]);
+  expect(await readTransactions(dependencies)).toEqual([]);
 });
 
 it('saves the new name and format of a bank', async () => {
-  await importCsv(ledger, accountId, TWENTY_ROW_CSV);
-  renderApp(ledger, '/banks');
+  await importCsv(dependencies, accountId, TWENTY_ROW_CSV);
+  renderApp(dependencies, '/banks');
 
   await pressButton('Checking');
   await enterText('Bank name', 'Harbor Bank');
@@ -176,5 +179,5 @@ it('saves the new name and format of a bank', async () => {
   await pressButton('Save bank');
   await screen.findByRole('button', { name: 'Harbor Bank' });
 
-  expect(await listBankProfiles(ledger)).toMatchObject([{ mapping: { decimalSep: ',' } }]);
+  expect(await listBankProfiles(dependencies)).toMatchObject([{ mapping: { decimalSep: ',' } }]);
 });

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
-import { readBalance } from '@/test/database/ledgerState';
-import { readTransactionDates } from '@/test/database/ruleState';
+import { readBalance, readTransactionDates } from '@/test/database/ledgerState';
 import { seedAccount, seedRecurringRule, seedTransaction } from '@/test/database/seeds';
 import { enterText, pressButton, pressControl, renderApp } from '@/test/renderApp';
 import { createTestLedger } from '@/test/testDependencies';
+import { injectWriteFailure } from '../database/faults';
+import { emitAppStates, installFakeAppState } from '../doubles/fakeAppState';
 
 async function createLedgerWithRent(startDate: string, today: string) {
   const dependencies = await createTestLedger({ today });
@@ -47,21 +47,19 @@ it('catches up and shows the new date at midnight while open', async () => {
 
 it('catches up on returning to the foreground', async () => {
   const dependencies = await createLedgerWithRent('2027-06-01', '2027-05-31');
-  const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
+  installFakeAppState();
   renderApp(dependencies, '/recurring');
   await screen.findByText('Tomorrow');
 
   dependencies.clock.setToday('2027-06-02');
-  await act(async () => addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+  await emitAppStates('background', 'active');
 
   expect(await screen.findByText('Next payment · Thu, Jul 1')).toBeOnTheScreen();
 });
 
 it('opens with an error message when the catch-up fails', async () => {
   const dependencies = await createLedgerWithRent('2027-05-01', '2027-05-15');
-  await dependencies.connection.execAsync(`
-    CREATE TRIGGER fail_insert BEFORE INSERT ON transactions
-    BEGIN SELECT RAISE(ABORT, 'injected failure'); END`);
+  await injectWriteFailure(dependencies.connection, 'INSERT', 'transactions');
 
   renderApp(dependencies, '/recurring');
 

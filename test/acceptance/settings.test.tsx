@@ -7,8 +7,8 @@ import { readBalance } from '@/test/database/ledgerState';
 import { seedAccount, seedTransaction } from '@/test/database/seeds';
 import { emitAppStates, installFakeAppState } from '@/test/doubles/fakeAppState';
 import { enterText, pressButton, pressControl, renderApp } from '@/test/renderApp';
-import { createBackupFile } from '@/test/restoreFile';
 import { createTestDependencies, createTestLedger } from '@/test/testDependencies';
+import { createBackupFile } from '../restoreBackupFile';
 
 async function eraseThroughDialog() {
   await pressButton('Erase all data');

@@ -1,4 +1,5 @@
 import { selectAccountWithBalance } from '@/lib/db/repositories/ledger/accounts';
+import { selectRecurringRules } from '@/lib/db/repositories/ledger/recurringRules';
 import {
   TRANSACTION_COLUMNS,
   toStoredTransaction,
@@ -22,4 +23,13 @@ export async function readTransactions({ database }: Dependencies) {
     ),
   );
   return rows.map(toStoredTransaction);
+}
+
+export function readRules({ database }: Dependencies) {
+  return database.runExclusive(selectRecurringRules);
+}
+
+/** Returns the date of every transaction, oldest first. */
+export async function readTransactionDates(dependencies: Dependencies) {
+  return (await readTransactions(dependencies)).map(({ date }) => date);
 }

@@ -17,7 +17,7 @@ import {
   type SplitPart,
   type Transaction,
 } from '@/lib/domain/ledger/transaction';
-import { sumAmounts } from '@/lib/domain/money/money';
+import { sumField } from '@/lib/domain/money/money';
 import type { Dependencies } from '@/lib/services/dependencies';
 
 // Each function inserts directly, without the services' rules or alerts, and returns the new id.
@@ -121,7 +121,7 @@ export async function seedSplit(
   dependencies: Dependencies,
   { parts, ...fields }: TransactionFields & { parts: Pick<SplitPart, 'categoryId' | 'amount'>[] },
 ) {
-  const amount = sumAmounts(parts.map((part) => part.amount));
+  const amount = sumField(parts, 'amount');
   const transactionId = await seedTransaction(dependencies, { ...fields, kind: 'split', amount });
   await dependencies.database.runTransaction((connection) =>
     insertSplitParts(

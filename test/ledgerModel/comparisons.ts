@@ -5,8 +5,7 @@ import type { StoredTransaction } from '@/lib/domain/ledger/transaction';
 import { getAccountsOverview } from '@/lib/services/accounts/getAccountsOverview';
 import { getBudgetMonth } from '@/lib/services/budget/getBudgetMonth';
 import { getTransactionTotals } from '@/lib/services/transactionList/getTransactionTotals';
-import { readTransactions } from '../database/ledgerState';
-import { readRules } from '../database/ruleState';
+import { readRules, readTransactions } from '../database/ledgerState';
 import { getLastDay, toMonth } from './calendar';
 import { getRowAmount, getRowChoice, sumValues, type Model, type ModelRow } from './model';
 import { calculateAccounts, calculateBudget } from './modelFigures';
@@ -14,7 +13,7 @@ import { getRuleDate } from './modelRules';
 import type { Session } from './session';
 
 function sortById<Item extends { id: string }>(items: Item[]) {
-  return [...items].sort((first, second) => (first.id < second.id ? -1 : 1));
+  return [...items].sort((left, right) => (left.id < right.id ? -1 : 1));
 }
 
 /** The app chooses the id and the position of a new row, which later actions need. */
@@ -27,7 +26,7 @@ function copyRowIdentities(model: Model, transactions: StoredTransaction[]) {
     )?.id;
   }
   const sequencesById = Object.fromEntries(transactions.map(({ id, sequence }) => [id, sequence]));
-  model.rows.sort((first, second) => sequencesById[first.id] - sequencesById[second.id]);
+  model.rows.sort((left, right) => sequencesById[left.id] - sequencesById[right.id]);
 }
 
 // One line of text per row compares many times faster than one object per row.

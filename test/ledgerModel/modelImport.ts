@@ -21,11 +21,12 @@ import { addOccurrence, getRuleDate, isDue } from './modelRules';
 /** Returns the status that review must give each of `bankRows`. */
 export function listExpectedStatuses(model: Model, bankRows: ModelRow[]) {
   return bankRows.map(({ bankKey }, index) => {
-    const countTwins = (rows: { bankKey?: string }[]) =>
+    const countIdenticalRows = (rows: { bankKey?: string }[]) =>
       rows.filter((row) => row.bankKey === bankKey).length;
-    const surplusCount = countTwins(bankRows.slice(0, index + 1)) - countTwins(model.rows);
+    const surplusCount =
+      countIdenticalRows(bankRows.slice(0, index + 1)) - countIdenticalRows(model.rows);
     if (surplusCount <= 0) return 'duplicate';
-    return surplusCount <= countTwins(model.deletedBankRows) ? 'deleted' : 'new';
+    return surplusCount <= countIdenticalRows(model.deletedBankRows) ? 'deleted' : 'new';
   });
 }
 

@@ -59,9 +59,7 @@ export function pickStatementLines(
     .filter((line) => line.accountId === accountId && Number.isInteger(getLineAmount(model, line)))
     .filter(pickBoolean);
   bankLines.push(...newLines);
-  return [...repeatedLines, ...newLines].sort((first, second) =>
-    first.date.localeCompare(second.date),
-  );
+  return [...repeatedLines, ...newLines].sort((left, right) => left.date.localeCompare(right.date));
 }
 
 export function formatStatement(lines: BankLine[], memos: string[]) {

@@ -2,10 +2,10 @@ import { createDateFormatter } from '@/lib/domain/dates/dateFormatter';
 import { getDateParts, listDates } from '@/lib/domain/dates/dates';
 import { deviceClock } from '@/lib/platform/deviceClock';
 import { createDueTransactions } from '@/lib/services/recurring/createDueTransactions';
-import { readTransactionDates } from '@/test/database/ruleState';
 import { seedAccount, seedRecurringRule } from '@/test/database/seeds';
 import { buildCsv, importCsv } from '@/test/importCsv';
 import { createTestLedger } from '@/test/testDependencies';
+import { readTransactionDates } from '../database/ledgerState';
 
 // These run in the zone that TZ names. A whole year includes both of its daylight-saving changes.
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: process.env.TZ }] }));

@@ -9,8 +9,8 @@ import { readAllTables } from '@/test/database/fullLedger';
 import { readTransactions } from '@/test/database/ledgerState';
 import { seedAccount, seedRecurringRule, seedTransaction } from '@/test/database/seeds';
 import { buildCsv, confirmReview, importCsv, listDailyLines, reviewCsv } from '@/test/importCsv';
-import { createBackupFile, openFile } from '@/test/restoreFile';
 import { createTestLedger, type TestDependencies } from '@/test/testDependencies';
+import { createBackupFile, openBackupFile } from '../restoreBackupFile';
 
 const STATEMENT_CSV = buildCsv(...listDailyLines('2026-06-01', 300, 'METRO,-1.20'));
 
@@ -62,7 +62,7 @@ const WRITE_PREPARATIONS = {
   async 'a restore'() {
     const source = await createTestLedger();
     await importCsv(source, await seedAccount(source), STATEMENT_CSV);
-    const { contents } = await openFile(dependencies, await createBackupFile(source));
+    const { contents } = await openBackupFile(dependencies, await createBackupFile(source));
     return () => restoreBackup(dependencies, contents);
   },
 };

@@ -8,12 +8,11 @@ import { deleteTransactions } from '@/lib/services/transactions/deleteTransactio
 import { restoreTransactions } from '@/lib/services/transactions/restoreTransactions';
 import { saveTransaction } from '@/lib/services/transactions/saveTransaction';
 import { interceptStatements } from '@/test/database/faults';
-import { readBalance, readTransactions } from '@/test/database/ledgerState';
-import { readTransactionDates } from '@/test/database/ruleState';
+import { readBalance, readTransactionDates, readTransactions } from '@/test/database/ledgerState';
 import { seedAccount, seedRecurringRule } from '@/test/database/seeds';
 import { buildCsv, importCsv, listDailyLines, reviewCsv } from '@/test/importCsv';
-import { createBackupFile, openFile } from '@/test/restoreFile';
 import { createTestLedger, type TestDependencies } from '@/test/testDependencies';
+import { createBackupFile, openBackupFile } from '../restoreBackupFile';
 
 /** Enough for an import to write in several statements. */
 const ROW_COUNT = 1200;
@@ -81,7 +80,7 @@ describe('a save', () => {
   it('is not rolled back with the validation of a backup', async () => {
     const bytes = await createBackupFile(dependencies);
 
-    await runOverlapping(() => openFile(dependencies, bytes), saveExpense);
+    await runOverlapping(() => openBackupFile(dependencies, bytes), saveExpense);
 
     expect(await readBalance(dependencies, accountId)).toBe(954_50);
   });
@@ -101,7 +100,7 @@ describe('a catch-up', () => {
   const runCatchUp = () => createDueTransactions(dependencies);
 
   async function prepareRestore() {
-    const { contents } = await openFile(dependencies, await createBackupFile(dependencies));
+    const { contents } = await openBackupFile(dependencies, await createBackupFile(dependencies));
     return () => restoreBackup(dependencies, contents);
   }
 
@@ -132,7 +131,7 @@ it('backs up the whole of an import that is being written', async () => {
     () => createBackupFile(dependencies),
   );
 
-  expect(await openFile(dependencies, bytes)).toMatchObject({
+  expect(await openBackupFile(dependencies, bytes)).toMatchObject({
     summary: { transactionCount: ROW_COUNT },
   });
 });

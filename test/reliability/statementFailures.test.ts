@@ -1,10 +1,10 @@
 import { deleteAccount } from '@/lib/services/accounts/deleteAccount';
 import { saveAccount } from '@/lib/services/accounts/saveAccount';
+import { restoreBackup } from '@/lib/services/backup/restoreBackup';
 import { mergeCategory } from '@/lib/services/categories/deleteCategory';
 import { undoImport } from '@/lib/services/import/importHistory';
 import { listAccounts } from '@/lib/services/ledger/ledgerLists';
 import { createDueTransactions } from '@/lib/services/recurring/createDueTransactions';
-import { restoreBackup } from '@/lib/services/backup/restoreBackup';
 import { changeCurrency } from '@/lib/services/settings/changeCurrency';
 import { deleteTransactions } from '@/lib/services/transactions/deleteTransactions';
 import { restoreTransactions } from '@/lib/services/transactions/restoreTransactions';
@@ -14,7 +14,8 @@ import { readAllTables } from '@/test/database/fullLedger';
 import { readTransactions } from '@/test/database/ledgerState';
 import { createHousehold, type Household } from '@/test/household/createHousehold';
 import { buildCsv, confirmReview, importCsv, reviewCsv } from '@/test/importCsv';
-import { createBackupFile, openFile } from '@/test/restoreFile';
+import { createBackupFile, openBackupFile } from '../restoreBackupFile';
+import { waitForAlertDelivery } from '../waitForAlertDelivery';
 
 type RunWrite = () => Promise<unknown>;
 
@@ -87,7 +88,10 @@ const WRITE_PREPARATIONS: Record<string, (household: Household) => Promise<RunWr
   },
   async 'a restore'({ dependencies }) {
     const source = await createHousehold('2027-05-31');
-    const { contents } = await openFile(dependencies, await createBackupFile(source.dependencies));
+    const { contents } = await openBackupFile(
+      dependencies,
+      await createBackupFile(source.dependencies),
+    );
     dependencies.clock.setToday('2027-07-01');
     return () => restoreBackup(dependencies, contents);
   },
@@ -166,7 +170,7 @@ it('notifies only for the retry that succeeds', async () => {
     expect(outcome.status).toBe('rejected');
 
   await saveTransfer();
-  await new Promise(setImmediate); // Delivery follows the commit.
+  await waitForAlertDelivery();
 
   expect(dependencies.notifications.sentNotifications).toHaveLength(1);
 });

@@ -4,8 +4,8 @@ import { seedAccount, seedRecurringRule } from '@/test/database/seeds';
 import { emitAppStates, installFakeAppState } from '@/test/doubles/fakeAppState';
 import { buildCsv, importCsv, listDailyLines } from '@/test/importCsv';
 import { enterText, pressButton, pressControl, renderApp } from '@/test/renderApp';
-import { createBackupFile } from '@/test/restoreFile';
 import { createTestLedger, type TestDependencies } from '@/test/testDependencies';
+import { createBackupFile } from '../restoreBackupFile';
 
 const FULL_DISK_MESSAGE = /storage is full, so nothing changed/;
 

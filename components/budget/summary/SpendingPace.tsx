@@ -1,7 +1,7 @@
 import { SummaryBar } from '@/components/ui/layout/SummaryBar';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { getTotalSpent, type BudgetMonth } from '@/lib/domain/budget/budgetMonth';
-import { getElapsedRatio } from '@/lib/domain/budget/viewableMonths';
+import { getElapsedRatio } from '@/lib/domain/dates/months';
 
 type Props = { budget: BudgetMonth };
 

@@ -10,9 +10,10 @@ import {
   FORECAST_MONTH_COUNT,
   getForecastRange,
   sliceProjection,
-  type DatedBalance,
   type Projection,
 } from '@/lib/domain/forecast/projection';
+import type { DatedBalance } from '@/lib/domain/ledger/datedBalance';
+import { getLowBalanceColor } from '../itemDisplay';
 import { listItemLines, summarizeChart } from './chartText';
 import {
   buildBandEdges,
@@ -21,7 +22,6 @@ import {
   listWeekLabels,
   toChartPoint,
 } from './forecastSeries';
-import { getLowBalanceColor } from '../itemDisplay';
 
 type Props = {
   forecast: ScopedForecast;

@@ -3,11 +3,8 @@ import type { Formatters } from '@/lib/domain/appEnvironment';
 import { addDays, toDayNumber, type DateRange, type IsoDate } from '@/lib/domain/dates/dates';
 import { getMonth, getMonthStart, listMonths } from '@/lib/domain/dates/months';
 import { getBalanceBounds, listMonthlyBalances } from '@/lib/domain/forecast/monthlyBalances';
-import {
-  sliceProjection,
-  type DatedBalance,
-  type Projection,
-} from '@/lib/domain/forecast/projection';
+import { sliceProjection, type Projection } from '@/lib/domain/forecast/projection';
+import type { DatedBalance } from '@/lib/domain/ledger/datedBalance';
 
 const WEEK_OFFSETS = [7, 14, 21, 28];
 const MID_MONTH_OFFSET = 14;

@@ -1,14 +1,14 @@
 import type { IsoDate } from '@/lib/domain/dates/dates';
 import { getMonth, getMonthStart, listMonths, shiftMonth } from '@/lib/domain/dates/months';
+import { sortByDate } from '@/lib/domain/dates/sortByDate';
 import { buildAccount } from '@/lib/domain/ledger/account';
 import type { BudgetEntry, Category } from '@/lib/domain/ledger/category';
 import type { SplitPart, Transaction } from '@/lib/domain/ledger/transaction';
 import { getMinorUnitDigits } from '@/lib/domain/money/currencies';
-import { sumAmounts, type MinorUnits } from '@/lib/domain/money/money';
-import { sortByDate } from '@/lib/domain/recurring/occurrences';
+import { sumField } from '@/lib/domain/money/money';
 import type { Crypto } from '@/lib/services/ports/crypto';
 import type { SampleLedger } from '../household';
-import type { RuleTemplate } from '../householdTemplates';
+import type { SampleRuleTemplate } from '../householdTemplates';
 import {
   buildRow,
   buildRule,
@@ -22,7 +22,7 @@ import {
   LARGE_ACCOUNT_TEMPLATES,
   SPENDING_TEMPLATES_BY_GROUP,
 } from './largeTemplates';
-import type { Purchase, PurchaseGenerator } from './purchaseGenerator';
+import type { PurchaseGenerator, SamplePurchase } from './purchaseGenerator';
 
 type Options = {
   transactionCount: number;
@@ -68,12 +68,12 @@ function buildCategories(createId: () => string): Pick<SampleLedger, 'groups' | 
 }
 
 /** Grows with `transactionCount`, so that income covers spending. */
-function buildSalaryTemplate(transactionCount: number): RuleTemplate {
+function buildSalaryTemplate(transactionCount: number): SampleRuleTemplate {
   const amount = BASE_SALARY + Math.round(transactionCount / MONTH_COUNT) * SALARY_PER_TRANSACTION;
   return { payee: 'Acme Payroll', amount, account: 'checking', frequency: 'monthly', day: 1 };
 }
 
-function buildPurchaseRows(context: SampleContext, purchases: readonly Purchase[]) {
+function buildPurchaseRows(context: SampleContext, purchases: readonly SamplePurchase[]) {
   const splitParts: SplitPart[] = [];
   const purchaseRows = purchases.map(({ accountKey, categoryNames, ...fields }): Transaction => {
     const row = buildRow(context, { ...fields, accountId: context.accountIds[accountKey] });
@@ -97,8 +97,8 @@ function buildPurchaseRows(context: SampleContext, purchases: readonly Purchase[
 function buildBudgetEntries(context: SampleContext, rows: readonly Transaction[]): BudgetEntry[] {
   const months = listMonths(getMonth(context.startDate), getMonth(context.today));
   return Object.values(context.categoryIds).flatMap((categoryId) => {
-    const amounts = rows.filter((row) => row.categoryId === categoryId).map((row) => row.amount);
-    const assigned: MinorUnits = Math.ceil(Math.abs(sumAmounts(amounts)) / MONTH_COUNT);
+    const categoryRows = rows.filter((row) => row.categoryId === categoryId);
+    const assigned = Math.ceil(Math.abs(sumField(categoryRows, 'amount')) / MONTH_COUNT);
     return months.map((month) => ({ id: context.createId(), categoryId, month, assigned }));
   });
 }

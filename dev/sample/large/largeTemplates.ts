@@ -1,6 +1,6 @@
 import type { Account } from '@/lib/domain/ledger/account';
 import type { MinorUnits } from '@/lib/domain/money/money';
-import type { RuleTemplate } from '../householdTemplates';
+import type { SampleRuleTemplate } from '../householdTemplates';
 
 type AccountTemplate = Pick<Account, 'name' | 'type' | 'minThreshold'> & { purchaseWeight: number };
 
@@ -17,7 +17,7 @@ export const LARGE_ACCOUNT_TEMPLATES: Record<string, AccountTemplate> = {
 };
 
 // prettier-ignore
-export const BILL_TEMPLATES: RuleTemplate[] = [
+export const BILL_TEMPLATES: SampleRuleTemplate[] = [
   { payee: 'Rent', amount: -1450_00, account: 'checking', frequency: 'monthly', day: 2, category: 'Housing' },
   { payee: 'Northline Fiber', amount: -59_99, account: 'checking', frequency: 'monthly', day: 5, category: 'Internet' },
   { payee: 'Streamly', amount: -15_99, account: 'checking', frequency: 'monthly', day: 11, category: 'Subscriptions' },

@@ -10,14 +10,14 @@ import {
   SPENDING_TEMPLATES_BY_GROUP,
 } from './largeTemplates';
 
-export type Purchase = Pick<Transaction, 'date' | 'amount' | 'payee' | 'memo'> & {
+export type SamplePurchase = Pick<Transaction, 'date' | 'amount' | 'payee' | 'memo'> & {
   accountKey: string;
   /** Empty for an uncategorized purchase. A split has two. */
   categoryNames: string[];
 };
 
 /** Each call continues one random sequence, over the same payees. */
-export type PurchaseGenerator = (purchaseCount: number, range: DateRange) => Purchase[];
+export type PurchaseGenerator = (purchaseCount: number, range: DateRange) => SamplePurchase[];
 
 /** Gives about 600 payees in all. */
 const PAYEE_COUNT_FACTOR = 9;

@@ -1,6 +1,6 @@
 import { NewerDatabaseError } from '@/lib/domain/newerDatabaseError';
-import { executeTransaction } from '../executeTransaction';
 import type { SqlConnection } from '../sqlConnection';
+import { executeTransaction } from '../sqlTransactions';
 import { BUDGET_TABLES } from './001/budgetTables';
 import { IMPORT_TABLES } from './001/importTables';
 import { LEDGER_TABLES } from './001/ledgerTables';

@@ -7,8 +7,3 @@ export type AccountUsage = {
 };
 
 export type AccountDetails = AccountWithBalance & AccountUsage;
-
-/** A negative balance is normal for a credit account. */
-export function isOverdrawn({ type, balance }: AccountWithBalance): boolean {
-  return type !== 'credit' && balance < 0;
-}

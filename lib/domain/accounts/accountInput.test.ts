@@ -1,3 +1,4 @@
+import { USD_NOTATION } from '@/test/amountNotation';
 import {
   createAccountFormSchema,
   createBankBalanceSchema,
@@ -6,8 +7,6 @@ import {
   type AccountFormValues,
   type AccountInput,
 } from './accountInput';
-
-const USD_NOTATION = { minorUnitDigits: 2, decimalSeparator: '.' } as const;
 
 function parseForm(values: Partial<AccountFormValues>) {
   return createAccountFormSchema(USD_NOTATION).safeParse({

@@ -1,6 +1,6 @@
+import { sortByDate } from '../dates/sortByDate';
 import type { ProjectedAccount } from '../forecast/projectedAccount';
 import type { RecurringRule } from '../ledger/recurringRule';
-import { sortByDate } from '../recurring/occurrences';
 import { listScheduledItems, type ScheduledItem } from '../recurring/scheduledItems';
 import type { BalanceHistory } from './balanceHistory';
 

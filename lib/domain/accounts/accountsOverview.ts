@@ -1,5 +1,5 @@
 import type { ProjectedAccount } from '../forecast/projectedAccount';
-import { sumAmounts, type MinorUnits } from '../money/money';
+import { sumField, type MinorUnits } from '../money/money';
 import type { BalanceHistory } from './balanceHistory';
 
 export type AccountGroup = { accounts: ProjectedAccount[]; balance: MinorUnits };
@@ -16,5 +16,5 @@ export type AccountsOverview = {
 };
 
 export function buildAccountGroup(accounts: ProjectedAccount[]): AccountGroup {
-  return { accounts, balance: sumAmounts(accounts.map(({ balance }) => balance)) };
+  return { accounts, balance: sumField(accounts, 'balance') };
 }

@@ -1,5 +1,5 @@
 import { addDays, listDates, type DateRange, type IsoDate } from '../dates/dates';
-import { sumAmounts, type MinorUnits } from '../money/money';
+import { sumField, type MinorUnits } from '../money/money';
 
 export const HISTORY_DAY_COUNT = 30;
 
@@ -13,7 +13,7 @@ export type BalanceHistory = {
   outflow: MinorUnits;
 };
 
-export function getHistoryRange(today: IsoDate): DateRange {
+export function getBalanceHistoryRange(today: IsoDate): DateRange {
   return { startDate: addDays(today, 1 - HISTORY_DAY_COUNT), endDate: today };
 }
 
@@ -23,8 +23,8 @@ export function buildBalanceHistory(
   cashFlows: readonly DailyCashFlow[],
   { startDate, endDate }: DateRange,
 ): BalanceHistory {
-  const inflow = sumAmounts(cashFlows.map((cashFlow) => cashFlow.inflow));
-  const outflow = sumAmounts(cashFlows.map((cashFlow) => cashFlow.outflow));
+  const inflow = sumField(cashFlows, 'inflow');
+  const outflow = sumField(cashFlows, 'outflow');
   const changeByDate = new Map(
     cashFlows.map((cashFlow) => [cashFlow.date, cashFlow.inflow + cashFlow.outflow]),
   );

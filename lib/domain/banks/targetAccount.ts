@@ -5,7 +5,7 @@ import type { BankProfile } from './bankProfile';
  * Returns the likeliest of `accounts` for a file from a new bank: one of the file's type, and then
  * one that is not the default of a saved bank. `accounts` is not empty.
  */
-export function guessTargetAccount(
+export function inferTargetAccount(
   accounts: readonly Account[],
   profiles: readonly BankProfile[],
   { isCardFile }: { isCardFile: boolean },

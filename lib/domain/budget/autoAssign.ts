@@ -1,6 +1,6 @@
 import { groupItems } from '../collections';
 import type { Category } from '../ledger/category';
-import { divideRounded, negateAmount, sumAmounts, type MinorUnits } from '../money/money';
+import { divideRounded, negateAmount, sumAmounts, sumField, type MinorUnits } from '../money/money';
 import type { Assignment, MonthlyActivity } from './assignment';
 
 export const AVERAGED_MONTH_COUNT = 3;
@@ -45,8 +45,8 @@ export function buildAutoAssignPlans(source: AutoAssignSource): AutoAssignPlans 
   }
 
   function calculateAverageSpent({ id }: Category): MinorUnits {
-    const amounts = (activityByCategoryId.get(id) ?? []).map(({ activity }) => activity);
-    return divideRounded(negateAmount(sumAmounts(amounts)), AVERAGED_MONTH_COUNT);
+    const activity = sumField(activityByCategoryId.get(id) ?? [], 'activity');
+    return divideRounded(negateAmount(activity), AVERAGED_MONTH_COUNT);
   }
 
   return {

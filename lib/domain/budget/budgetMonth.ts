@@ -1,7 +1,7 @@
 import { groupItems } from '../collections';
 import type { IsoMonth } from '../dates/months';
 import type { Category, CategoryGroup } from '../ledger/category';
-import { negateAmount, sumAmounts, type MinorUnits } from '../money/money';
+import { negateAmount, sumField, type MinorUnits } from '../money/money';
 
 /** Activity in the viewed month, in the month before it, and in all months before it. */
 type ActivitySums = {
@@ -75,13 +75,6 @@ type BudgetSource = {
 };
 
 const NO_ACTIVITY: ActivitySums = { activity: 0, previousActivity: 0, earlierActivity: 0 };
-
-function sumField<Field extends string>(
-  records: readonly Record<Field, MinorUnits>[],
-  field: Field,
-): MinorUnits {
-  return sumAmounts(records.map((record) => record[field]));
-}
 
 function sumFigures(categories: readonly BudgetFigures[]): BudgetFigures {
   return {

@@ -1,5 +1,5 @@
 import type { AccountWithBalance } from '../ledger/account';
-import { sumAmounts, type MinorUnits } from '../money/money';
+import { sumField, type MinorUnits } from '../money/money';
 import type { BudgetMonth } from './budgetMonth';
 
 export type AccountWithStartingBalance = Omit<AccountWithBalance, 'balance'>;
@@ -14,7 +14,7 @@ export type BudgetOverview = {
 };
 
 export function sumStartingBalances(accounts: readonly AccountWithStartingBalance[]): MinorUnits {
-  return sumAmounts(accounts.map(({ startingBalance }) => startingBalance));
+  return sumField(accounts, 'startingBalance');
 }
 
 /** True while no starting balance is budgeted and income alone does not fund the budget. */

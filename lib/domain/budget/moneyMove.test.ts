@@ -1,3 +1,4 @@
+import { USD_NOTATION } from '@/test/amountNotation';
 import { createMoneyMoveSchema, suggestCoveringMove, TO_ASSIGN_ID } from './moneyMove';
 
 const FOOD = { id: 'food', groupId: 'needs', available: -30_00 };
@@ -24,7 +25,7 @@ it.each([
   ['0', 'Enter an amount above zero.'],
   ['', 'Enter an amount.'],
 ])('refuses the amount "%s" from a category with 40.00', (amount, expectedMessage) => {
-  const schema = createMoneyMoveSchema(BUDGET, { minorUnitDigits: 2, decimalSeparator: '.' });
+  const schema = createMoneyMoveSchema(BUDGET, USD_NOTATION);
 
   const { error } = schema.safeParse({ sourceId: 'rent', destinationId: 'food', amount });
 

@@ -1,5 +1,5 @@
 import { getDateParts, MAX_DATE, MIN_DATE, type IsoDate } from '../dates/dates';
-import { getMonth, getMonthEnd, type IsoMonth } from '../dates/months';
+import { getMonth, type IsoMonth } from '../dates/months';
 
 const FUTURE_YEAR_COUNT = 10;
 
@@ -7,10 +7,4 @@ const FUTURE_YEAR_COUNT = 10;
 export function isViewableMonth(month: IsoMonth, today: IsoDate): boolean {
   const lastMonth = `${getDateParts(today).year + FUTURE_YEAR_COUNT}-12`;
   return month >= getMonth(MIN_DATE) && month <= getMonth(MAX_DATE) && month <= lastMonth;
-}
-
-/** Returns the elapsed share of `month`, counting `today`, or undefined for any other month. */
-export function getElapsedRatio(month: IsoMonth, today: IsoDate): number | undefined {
-  if (month !== getMonth(today)) return undefined;
-  return getDateParts(today).day / getDateParts(getMonthEnd(month)).day;
 }

@@ -1,6 +1,7 @@
+import { USD_NOTATION } from '@/test/amountNotation';
 import { createCategoryFormSchema } from './categoryInput';
 
-const schema = createCategoryFormSchema({ minorUnitDigits: 2, decimalSeparator: '.' }, ['Café']);
+const schema = createCategoryFormSchema(USD_NOTATION, ['Café']);
 const VALUES = { name: 'Pets', icon: 'paw', groupId: 'needs', targetAmount: '' };
 
 it('refuses a name that differs from a taken one only in case and accents', () => {

@@ -11,12 +11,12 @@ export type CategoryFormValues = Pick<Category, 'name' | 'icon' | 'groupId'> & {
   targetAmount: string;
 };
 
-/** `takenNames` are refused, ignoring case and accents, so that each picker option is distinct. */
+/** `existingNames` are refused, ignoring case and accents, so that each picker option is distinct. */
 export function createCategoryFormSchema(
   amountNotation: AmountNotation,
-  takenNames: readonly string[],
+  existingNames: readonly string[],
 ): z.ZodType<CategoryInput, CategoryFormValues> {
-  const normalizedNames = new Set(takenNames.map(normalizeSearchText));
+  const normalizedNames = new Set(existingNames.map(normalizeSearchText));
   return z.object({
     name: nameSchema.refine(
       (name) => !normalizedNames.has(normalizeSearchText(name)),

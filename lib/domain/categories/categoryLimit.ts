@@ -1,8 +1,9 @@
 import type { Category } from '../ledger/category';
 import type { Settings } from '../ledger/settings';
+import { countItems } from '../statistics';
 
 export function countActiveCategories(categories: readonly Category[]): number {
-  return categories.filter(({ archived }) => !archived).length;
+  return countItems(categories, ({ archived }) => !archived);
 }
 
 export function isCategoryLimitReached(

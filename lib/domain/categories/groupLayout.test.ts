@@ -26,9 +26,9 @@ it('keeps a group with a 50/30/20 name and moves the other categories to Needs',
 });
 
 it('gives a blank draft an unused id after another was removed', () => {
-  const [, keptDraft] = appendBlankDraft(appendBlankDraft([]));
+  const [, remainingDraft] = appendBlankDraft(appendBlankDraft([]));
 
-  const [, newDraft] = appendBlankDraft([keptDraft]);
+  const [, newDraft] = appendBlankDraft([remainingDraft]);
 
-  expect(newDraft.id).not.toBe(keptDraft.id);
+  expect(newDraft.id).not.toBe(remainingDraft.id);
 });

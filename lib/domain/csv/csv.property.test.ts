@@ -1,11 +1,9 @@
 import * as fc from 'fast-check';
-
 import { getFuzzOptions } from '@/test/propertyOptions';
 import { encodeCsvText, readCsvFile, readCsvText } from '@/test/readCsvText';
-
+import { completeTask } from '../chunkedTask';
 import { addDays, isValidDate } from '../dates/dates';
 import { MAX_AMOUNT, toDecimalText } from '../money/money';
-import { completeTask } from './chunkedTask';
 import { CSV_ENCODINGS, type CsvEncoding } from './csvEncodings';
 import { DATE_FORMATS } from './csvMapping';
 import { parseCsvFile } from './parsing/parseCsvFile';

@@ -1,10 +1,11 @@
+import { completeTask } from '../chunkedTask';
+import { OTHER_SEPARATORS } from '../money/typedAmount';
 import { normalizeSearchText } from '../searchText';
-import { completeTask } from './chunkedTask';
+import { getRatio } from '../statistics';
 import { getField, sampleRecords, type CsvFile } from './csvFile';
 import type { CsvMapping } from './csvMapping';
 import { parseCsvFile } from './parsing/parseCsvFile';
 import { getAmountField } from './reading/amountReader';
-import { getRatio } from './statistics';
 import { isWellFormedNumeral, splitAmountText } from './values/amountText';
 import { isDateInAnyOrder, parseDate } from './values/dateText';
 import { getFieldKind } from './values/fieldKind';
@@ -39,7 +40,7 @@ function hasSameFormats(file: CsvFile, mapping: CsvMapping): boolean {
     const dateField = getField(record, mapping.dateCol);
     if (!parseDate(dateField, mapping.dateFormat)) return isDateInAnyOrder(dateField);
     const numeral = splitAmountText(getAmountField(record, mapping))?.numeral ?? '';
-    const otherSeparator = mapping.decimalSep === '.' ? ',' : '.';
+    const otherSeparator = OTHER_SEPARATORS[mapping.decimalSep];
     return (
       !isWellFormedNumeral(numeral, mapping.decimalSep) &&
       isWellFormedNumeral(numeral, otherSeparator)

@@ -1,3 +1,4 @@
+import { createUtcDateFormat } from './createUtcDateFormat';
 import { countDaysBetween, getDateParts, type IsoDate } from './dates';
 import { getMonthStart, type IsoMonth } from './months';
 
@@ -41,12 +42,7 @@ export function createDateFormatter(languageTag: string, today: IsoDate): DateFo
 
   function formatWithOptions(date: IsoDate, options: Intl.DateTimeFormatOptions): string {
     const cacheKey = JSON.stringify(options);
-    const dateTimeFormat =
-      formatCache.get(cacheKey) ??
-      new Intl.DateTimeFormat(`${languageTag}-u-ca-gregory-nu-latn`, {
-        ...options,
-        timeZone: 'UTC',
-      });
+    const dateTimeFormat = formatCache.get(cacheKey) ?? createUtcDateFormat(languageTag, options);
     formatCache.set(cacheKey, dateTimeFormat);
     return dateTimeFormat.format(new Date(date));
   }

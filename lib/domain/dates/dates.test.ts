@@ -1,7 +1,7 @@
 import { createDateFormatter } from './dateFormatter';
 import { getLocaleDateOrder } from './dateOrder';
 import { addDays, addMonths, countDaysBetween, isValidDate } from './dates';
-import { getMonthEnd, listCalendarWeeks, listMonths } from './months';
+import { getElapsedRatio, getMonthEnd, listCalendarWeeks, listMonths } from './months';
 
 it.each(['1970-01-01', '2028-02-29', '2100-12-31'])('accepts %s', (text) => {
   expect(isValidDate(text)).toBe(true);
@@ -56,4 +56,8 @@ it.each([
   ['2026-12-31', 'Thu, Dec 31, 2026'],
 ])('formats %s as "%s" on 2027-01-09', (date, expected) => {
   expect(createDateFormatter('en-US', '2027-01-09').formatRelativeDate(date)).toBe(expected);
+});
+
+it('counts today in the elapsed share of its month', () => {
+  expect(getElapsedRatio('2027-04', '2027-04-15')).toBe(0.5);
 });

@@ -10,6 +10,7 @@ export const MIN_DATE: IsoDate = '1970-01-01';
 export const MAX_DATE: IsoDate = '2100-12-31';
 
 const DAY_MS = 86_400_000;
+const TWO_DIGIT_YEAR_PIVOT = 70;
 
 /** Returns the count of days since 1970-01-01. */
 export function toDayNumber(date: IsoDate): number {
@@ -32,6 +33,11 @@ export function createDate(year: number, month: number, day: number): IsoDate | 
   return date >= MIN_DATE && date <= MAX_DATE ? date : undefined;
 }
 
+/** Returns the year from 1970 to 2069 that ends in `twoDigitYear`. */
+export function expandTwoDigitYear(twoDigitYear: number): number {
+  return twoDigitYear + (twoDigitYear < TWO_DIGIT_YEAR_PIVOT ? 2000 : 1900);
+}
+
 /** `month` counts from 1. */
 export function getDateParts(date: IsoDate): { year: number; month: number; day: number } {
   const [year, month, day] = date.split('-').map(Number);
@@ -50,6 +56,14 @@ export function addDays(date: IsoDate, dayCount: number): IsoDate {
 /** Clamps the day to the length of the resulting month. */
 export function addMonths(date: IsoDate, monthCount: number): IsoDate {
   return toIsoDate(addCalendarMonths(date, monthCount, { in: utc }));
+}
+
+export function getEarlierDate(left: IsoDate, right: IsoDate): IsoDate {
+  return left < right ? left : right;
+}
+
+export function getLaterDate(left: IsoDate, right: IsoDate): IsoDate {
+  return left > right ? left : right;
 }
 
 /** Negative when `endDate` is before `startDate`. */

@@ -48,3 +48,9 @@ export function listCalendarWeeks(month: IsoMonth, firstWeekday: number): (IsoDa
   const cells = Array.from({ length }, (_, index) => dates[index - leadingCellCount] ?? null);
   return splitIntoChunks(cells, 7);
 }
+
+/** Returns the elapsed share of `month`, counting `today`, or undefined for any other month. */
+export function getElapsedRatio(month: IsoMonth, today: IsoDate): number | undefined {
+  if (month !== getMonth(today)) return undefined;
+  return getDateParts(today).day / getDateParts(getMonthEnd(month)).day;
+}

@@ -1,13 +1,9 @@
 import type { IsoDate } from '../dates/dates';
+import type { DatedBalance } from '../ledger/datedBalance';
 import type { MinorUnits } from '../money/money';
 import type { ForecastItem } from './forecastItem';
 import type { AccountProjection } from './projectedAccount';
-import {
-  findLowestBalance,
-  projectBalances,
-  sliceProjectionFrom,
-  type DatedBalance,
-} from './projection';
+import { findLowestBalance, projectBalances, sliceProjectionFrom } from './projection';
 import { findNearTermLowest } from './safeToSpend';
 
 /** `amount` is positive, and `date` is inside the forecast range. */

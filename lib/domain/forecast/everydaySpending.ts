@@ -1,6 +1,6 @@
 import { addDays, countDaysBetween, type DateRange, type IsoDate } from '../dates/dates';
-import { divideRounded, sumAmounts, type MinorUnits } from '../money/money';
-import type { DatedBalance } from './projection';
+import type { DatedBalance } from '../ledger/datedBalance';
+import { divideRounded, sumAmounts, sumField, type MinorUnits } from '../money/money';
 
 const DAYS_PER_MONTH = 30;
 const MAX_SAMPLE_DAY_COUNT = 90;
@@ -47,7 +47,7 @@ export function calculateEverydayAmount(
 
   const typicalGroups =
     sampleSize < MIN_OUTLIER_SAMPLE_SIZE ? groups : groups.filter((group) => !isOutlier(group));
-  return toMonthlyAverage(sumAmounts(typicalGroups.map(({ total }) => total)), sampleRange);
+  return toMonthlyAverage(sumField(typicalGroups, 'total'), sampleRange);
 }
 
 /** Spreads `monthlyAmount` evenly over the days after `today`. */

@@ -1,6 +1,7 @@
-import { countDaysBetween, type IsoDate } from '../dates/dates';
+import type { IsoDate } from '../dates/dates';
+import { sortByDate } from '../dates/sortByDate';
 import type { AccountWithBalance } from '../ledger/account';
-import { sumAmounts, type MinorUnits } from '../money/money';
+import { sumAmounts, sumField, type MinorUnits } from '../money/money';
 import type { AccountProjection } from './projectedAccount';
 import { projectBalances, type Projection } from './projection';
 import { calculateSafeToSpend, type SafeToSpend } from './safeToSpend';
@@ -69,10 +70,8 @@ export function scopeForecast(
     projection:
       selected?.projection ?? projectBalances(currentBalance, listCombinedItems(members), today),
     minimum: selected ? getEffectiveMinimum(selected.account) : null,
-    everydayAmount: sumAmounts(members.map(({ everydayAmount }) => everydayAmount)),
+    everydayAmount: sumField(members, 'everydayAmount'),
     safeToSpend: calculateSafeToSpend(members, today),
-    shortfalls: members
-      .flatMap(listShortfalls)
-      .sort((first, second) => countDaysBetween(second.date, first.date)),
+    shortfalls: sortByDate(members.flatMap(listShortfalls)),
   };
 }

@@ -1,4 +1,4 @@
-import type { DateRange, IsoDate } from '../dates/dates';
+import { getLaterDate, type DateRange, type IsoDate } from '../dates/dates';
 import type { Frequency, RecurringRule } from '../ledger/recurringRule';
 import type { MinorUnits } from '../money/money';
 import { listScheduledItems } from '../recurring/scheduledItems';
@@ -23,7 +23,7 @@ export function listRuleItems(
   { startDate, endDate }: DateRange,
 ): ForecastItem[] {
   return listScheduledItems(rules, endDate).map(({ rule, date: dueDate, accountId, amount }) => {
-    const date = dueDate < startDate ? startDate : dueDate;
+    const date = getLaterDate(dueDate, startDate);
     const otherAccountId = accountId === rule.accountId ? rule.transferAccountId : rule.accountId;
     return {
       accountId,
@@ -34,8 +34,4 @@ export function listRuleItems(
       source: { kind: 'rule', ruleId: rule.id, frequency: rule.frequency },
     };
   });
-}
-
-export function affectsAccount(rule: RecurringRule, accountId: string): boolean {
-  return rule.accountId === accountId || rule.transferAccountId === accountId;
 }

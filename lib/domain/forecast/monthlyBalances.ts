@@ -1,9 +1,9 @@
-import { addDays, addMonths, type IsoDate } from '../dates/dates';
+import { addDays, addMonths, getLaterDate, type IsoDate } from '../dates/dates';
+import type { DatedBalance } from '../ledger/datedBalance';
 import {
   FORECAST_MONTH_COUNT,
   getDailyBalance,
   sliceProjection,
-  type DatedBalance,
   type Projection,
 } from './projection';
 
@@ -26,7 +26,7 @@ export function getBalanceBounds(projection: Projection, date: IsoDate): Balance
   const today = projection[0].date;
   const startDate = addDays(date, -HALF_MONTH_DAY_COUNT);
   const balances = sliceProjection(projection, {
-    startDate: startDate < today ? today : startDate,
+    startDate: getLaterDate(startDate, today),
     endDate: addDays(date, HALF_MONTH_DAY_COUNT),
   }).map(({ balance }) => balance);
   return {

@@ -1,11 +1,10 @@
 import { groupItems } from '../collections';
 import { addMonths, type DateRange, type IsoDate } from '../dates/dates';
+import type { DatedBalance } from '../ledger/datedBalance';
 import type { MinorUnits } from '../money/money';
 import type { ForecastItem } from './forecastItem';
 
 export const FORECAST_MONTH_COUNT = 12;
-
-export type DatedBalance = { date: IsoDate; balance: MinorUnits };
 
 /** A day's closing balance and the items that moved it. */
 export type DailyBalance = DatedBalance & { items: ForecastItem[] };

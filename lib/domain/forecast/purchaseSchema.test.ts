@@ -1,7 +1,8 @@
+import { USD_NOTATION } from '@/test/amountNotation';
 import { createPurchaseSchema } from './purchaseSchema';
 
 const TODAY = '2027-03-15';
-const schema = createPurchaseSchema({ minorUnitDigits: 2, decimalSeparator: '.' }, TODAY);
+const schema = createPurchaseSchema(USD_NOTATION, TODAY);
 
 it('accepts a comma as the decimal separator', () => {
   expect(schema.parse({ amount: '7,85', date: TODAY })).toEqual({ amount: 7_85, date: TODAY });

@@ -1,13 +1,9 @@
 import { addDays, type IsoDate } from '../dates/dates';
 import type { AccountWithBalance } from '../ledger/account';
-import { sumAmounts, type MinorUnits } from '../money/money';
+import type { DatedBalance } from '../ledger/datedBalance';
+import { sumAmounts, sumField, type MinorUnits } from '../money/money';
 import type { AccountProjection } from './projectedAccount';
-import {
-  findLowestBalance,
-  sliceProjection,
-  type DatedBalance,
-  type Projection,
-} from './projection';
+import { findLowestBalance, sliceProjection, type Projection } from './projection';
 
 export const SAFE_TO_SPEND_DAY_COUNT = 31;
 
@@ -58,5 +54,5 @@ export function calculateSafeToSpend(
     .filter(({ account }) => account.type !== 'credit')
     .map((projection) => calculateSurplus(projection, today));
   if (surpluses.length === 0) return undefined;
-  return { amount: Math.max(0, sumAmounts(surpluses.map(({ surplus }) => surplus))), surpluses };
+  return { amount: Math.max(0, sumField(surpluses, 'surplus')), surpluses };
 }

@@ -1,9 +1,11 @@
 import { addDays, addMonths, type IsoDate } from '../dates/dates';
 import type { Account } from '../ledger/account';
+import type { DatedBalance } from '../ledger/datedBalance';
 import type { MinorUnits } from '../money/money';
+import { findMaxItem } from '../statistics';
 import type { ForecastItem } from './forecastItem';
 import type { AccountProjection } from './projectedAccount';
-import { findLowestBalance, type DatedBalance } from './projection';
+import { findLowestBalance } from './projection';
 
 /** The day on which an account's closing balance goes below its minimum. */
 export type Shortfall = DatedBalance & {
@@ -23,8 +25,8 @@ export function getEffectiveMinimum({ type, minThreshold }: Account): MinorUnits
   return minThreshold ?? (type === 'credit' ? null : 0);
 }
 
-function findLargestOutflow(items: readonly ForecastItem[]): ForecastItem {
-  return items.reduce((largest, item) => (item.amount < largest.amount ? item : largest));
+function findLargestOutflow(items: readonly ForecastItem[]): ForecastItem | undefined {
+  return findMaxItem(items, ({ amount }) => -amount);
 }
 
 /** Returns one shortfall for each run of days below the minimum, by date. */

@@ -26,6 +26,6 @@ export function findTransferSource(
       surplus: getSurplus(candidate, shortfall.deadline),
     }))
     .filter(({ surplus }) => surplus >= shortfall.deficit)
-    .sort((first, second) => first.rank - second.rank || second.surplus - first.surplus)
+    .sort((left, right) => left.rank - right.rank || right.surplus - left.surplus)
     .at(0)?.account;
 }

@@ -1,4 +1,4 @@
-import { sumAmounts, type MinorUnits } from '../money/money';
+import { sumField, type MinorUnits } from '../money/money';
 import type { ForecastItem } from './forecastItem';
 import type { Projection } from './projection';
 
@@ -7,9 +7,9 @@ export type UpcomingItem = ForecastItem & { balanceAfter: MinorUnits };
 /** Lists a day's inflows first, so that no row shows a dip that the closing balances do not have. */
 export function listUpcomingItems(projection: Projection): UpcomingItem[] {
   return projection.flatMap(({ balance, items }) => {
-    let balanceAfter = balance - sumAmounts(items.map(({ amount }) => amount));
+    let balanceAfter = balance - sumField(items, 'amount');
     return [...items]
-      .sort((first, second) => second.amount - first.amount)
+      .sort((left, right) => right.amount - left.amount)
       .map((item) => {
         balanceAfter += item.amount;
         return { ...item, balanceAfter };

@@ -1,5 +1,6 @@
-import { completeTask } from '../csv/chunkedTask';
-import { listBankBalances, orderChronologically } from './bankBalances';
+import { completeTask } from '../chunkedTask';
+import { listBankBalances } from './bankBalances';
+import { orderChronologically } from './rowChronology';
 
 type RowFields = [day: number, amount: number, balance: number | null];
 

@@ -1,5 +1,5 @@
 import type { CsvRow } from '../csv/csvRow';
-import { memoizeByText } from '../csv/memoizeByText';
+import { memoizeByText } from '../memoizeByText';
 import { toDecimalText, type MinorUnits } from '../money/money';
 import { toPayeeKey } from '../payeeKey';
 
@@ -13,7 +13,7 @@ type BankRowBuilder = {
   buildBankRow: (row: CsvRow, fingerprint: string) => BankRow;
 };
 
-const MAX_PAYEE_LENGTH = 200;
+const MAX_BANK_PAYEE_LENGTH = 200;
 const TRAILING_ZEROS_PATTERN = /\.?0+$/;
 const WHITE_SPACE_PATTERN = /\s+/g;
 
@@ -33,7 +33,7 @@ function truncateText(text: string, maxLength: number): string {
 }
 
 function toPayeeFields(text: string): Pick<BankRow, 'payee' | 'payeeKey'> {
-  const payee = truncateText(text.replace(WHITE_SPACE_PATTERN, ' '), MAX_PAYEE_LENGTH);
+  const payee = truncateText(text.replace(WHITE_SPACE_PATTERN, ' '), MAX_BANK_PAYEE_LENGTH);
   return { payee, payeeKey: toPayeeKey(payee) };
 }
 

@@ -1,5 +1,5 @@
-import { visitInChunks, type ChunkedTask } from '../csv/chunkedTask';
-import { toDayNumber, type IsoDate } from '../dates/dates';
+import { visitInChunks, type ChunkedTask } from '../chunkedTask';
+import { addDays, toDayNumber, type DateRange, type IsoDate } from '../dates/dates';
 import type { BankRow } from './bankRow';
 
 export const MAX_PAIRING_DAYS = 7;
@@ -29,6 +29,14 @@ export type Pairing<Candidate> = {
 
 /** One row, and the stacks of candidates that share its key, by day number. */
 type Lookup<Candidate> = { row: BankRow; day: number; stacksByDay: Map<number, Candidate[]> };
+
+/** Returns the dates of every row that can pair with a row in `range`. */
+export function getPairingRange(range: DateRange): DateRange {
+  return {
+    startDate: addDays(range.startDate, -MAX_PAIRING_DAYS),
+    endDate: addDays(range.endDate, MAX_PAIRING_DAYS),
+  };
+}
 
 /** Pairs each row and each candidate at most once, in time linear in their counts. */
 export function createPairing<Candidate extends Dated>(): Pairing<Candidate> {

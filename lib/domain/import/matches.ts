@@ -1,4 +1,4 @@
-import type { ChunkedTask } from '../csv/chunkedTask';
+import type { ChunkedTask } from '../chunkedTask';
 import { addDays, type IsoDate } from '../dates/dates';
 import type { RecurringRule } from '../ledger/recurringRule';
 import type { Transaction } from '../ledger/transaction';

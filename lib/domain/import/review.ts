@@ -2,8 +2,8 @@ import type { BankProfile } from '../banks/bankProfile';
 import type { SkippedRow } from '../csv/csvRow';
 import type { DateRange, IsoDate } from '../dates/dates';
 import type { AccountWithBalance } from '../ledger/account';
+import type { DatedBalance } from '../ledger/datedBalance';
 import type { MinorUnits } from '../money/money';
-import type { DayBalance } from './bankBalances';
 import type { BankRow } from './bankRow';
 import type { OpeningInclusion } from './openingBalance';
 import type { ReviewRow } from './reviewRows';
@@ -17,7 +17,7 @@ export type Statement = {
   dateRange: DateRange;
   bankRows: readonly BankRow[];
   /** Empty for a file without balances. */
-  bankBalances: readonly DayBalance[];
+  bankBalances: readonly DatedBalance[];
   skippedRows: readonly SkippedRow[];
 };
 

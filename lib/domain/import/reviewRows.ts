@@ -1,4 +1,4 @@
-import { visitInChunks, type ChunkedTask } from '../csv/chunkedTask';
+import { visitInChunks, type ChunkedTask } from '../chunkedTask';
 import type { AccountType } from '../ledger/account';
 import { toClassification, type CategoryChoice } from '../ledger/categoryChoice';
 import type { BankRow } from './bankRow';

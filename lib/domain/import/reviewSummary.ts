@@ -1,6 +1,6 @@
 import type { IsoDate } from '../dates/dates';
-import { MAX_AMOUNT, type MinorUnits } from '../money/money';
-import { listRunningTotals } from './bankBalances';
+import { exceedsMaxAmount, type MinorUnits } from '../money/money';
+import { listRunningTotals } from './amountsByDate';
 import { CONSISTENT_INCLUSIONS, type OpeningInclusion } from './openingBalance';
 import type { BalanceDifference, ImportReview } from './review';
 import { sumReviewRows, type ReviewTotals } from './reviewTotals';
@@ -59,7 +59,7 @@ function findImpliedOpeningBalance(review: ImportReview, totals: ReviewTotals): 
   if (!review.isFirstImport) return null;
   const difference = getOpeningDifference(review, totals);
   const openingBalance = review.account.openingBalance + difference;
-  return difference === 0 || Math.abs(openingBalance) > MAX_AMOUNT ? null : openingBalance;
+  return difference === 0 || exceedsMaxAmount(openingBalance) ? null : openingBalance;
 }
 
 function hasUnusualInflows({ account }: ImportReview, { inflowCount, rowCounts }: ReviewTotals) {

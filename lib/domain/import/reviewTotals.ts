@@ -1,6 +1,6 @@
 import type { IsoDate } from '../dates/dates';
 import type { MinorUnits } from '../money/money';
-import { addToDate } from './bankBalances';
+import { addAmountOnDate } from './amountsByDate';
 import { findInclusion, type OpeningPeriod } from './openingBalance';
 import { getStoredMatch, type ReviewRow } from './reviewRows';
 
@@ -26,12 +26,12 @@ export type ReviewTotals = {
 
 function addRow(totals: ReviewTotals, row: ReviewRow, openingDate: IsoDate) {
   const { date, amount } = row.bankRow;
-  addToDate(totals.changesByDate, date, amount);
+  addAmountOnDate(totals.changesByDate, date, amount);
 
   const storedMatch = getStoredMatch(row);
   if (storedMatch) {
     totals.rowCounts.matched += 1;
-    addToDate(totals.changesByDate, storedMatch.date, -storedMatch.amount);
+    addAmountOnDate(totals.changesByDate, storedMatch.date, -storedMatch.amount);
     if (storedMatch.isIncludedInOpeningBalance) totals.includedChange -= storedMatch.amount;
   } else {
     totals.rowCounts.imported += 1;

@@ -1,4 +1,4 @@
-import type { ChunkedTask } from '../csv/chunkedTask';
+import type { ChunkedTask } from '../chunkedTask';
 import type { AccountType } from '../ledger/account';
 import type { Transaction } from '../ledger/transaction';
 import type { MinorUnits } from '../money/money';

@@ -39,3 +39,8 @@ export function buildAccount(fields: RequiredFields & Partial<Account>): Account
     ...fields,
   };
 }
+
+/** A negative balance is normal for a credit account. */
+export function isOverdrawn({ type, balance }: AccountWithBalance): boolean {
+  return type !== 'credit' && balance < 0;
+}

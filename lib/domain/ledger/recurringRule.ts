@@ -24,3 +24,15 @@ export type RecurringRule = {
   /** False while paused. */
   active: boolean;
 };
+
+export function affectsAccount(
+  rule: Pick<RecurringRule, 'accountId' | 'transferAccountId'>,
+  accountId: string,
+): boolean {
+  return rule.accountId === accountId || rule.transferAccountId === accountId;
+}
+
+/** Returns the signed amount of one occurrence in `accountId`, which `rule` must affect. */
+export function getAmountInAccount(rule: RecurringRule, accountId: string): MinorUnits {
+  return rule.accountId === accountId ? rule.amount : -rule.amount;
+}

@@ -4,6 +4,10 @@ export type MinorUnits = number;
 /** The largest magnitude of one stored amount. */
 export const MAX_AMOUNT: MinorUnits = 999_999_999_999;
 
+export function exceedsMaxAmount(amount: MinorUnits): boolean {
+  return Math.abs(amount) > MAX_AMOUNT;
+}
+
 /** Negates without producing -0, which formats with a minus sign and fails `Object.is`. */
 export function negateAmount(amount: MinorUnits): MinorUnits {
   return 0 - amount;
@@ -11,6 +15,20 @@ export function negateAmount(amount: MinorUnits): MinorUnits {
 
 export function sumAmounts(amounts: readonly MinorUnits[]): MinorUnits {
   return amounts.reduce((total, amount) => total + amount, 0);
+}
+
+export function sumField<Field extends string>(
+  records: readonly Record<NoInfer<Field>, MinorUnits>[],
+  field: Field,
+): MinorUnits {
+  return records.reduce((total, record) => total + record[field], 0);
+}
+
+/** Returns `items` by descending absolute amount. */
+export function sortByMagnitude<Item extends { amount: MinorUnits }>(
+  items: readonly Item[],
+): Item[] {
+  return [...items].sort((left, right) => Math.abs(right.amount) - Math.abs(left.amount));
 }
 
 /** Divides two integers and rounds half away from zero. */
@@ -44,5 +62,5 @@ export function joinAmountDigits(
   if (Number(fractionDigits.slice(minorUnitDigits)) !== 0) return { error: 'tooManyDecimals' };
   const minorDigits = fractionDigits.slice(0, minorUnitDigits).padEnd(minorUnitDigits, '0');
   const amount = Number(integerDigits + minorDigits);
-  return amount > MAX_AMOUNT ? { error: 'tooLarge' } : { amount };
+  return exceedsMaxAmount(amount) ? { error: 'tooLarge' } : { amount };
 }

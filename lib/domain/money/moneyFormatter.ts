@@ -1,6 +1,7 @@
 import type { DeviceLocale } from '../deviceLocale';
 import { getMinorUnitDigits } from './currencies';
 import { divideRounded, toDecimalText, type MinorUnits } from './money';
+import { OTHER_SEPARATORS } from './typedAmount';
 
 export const MINUS_SIGN = '−';
 
@@ -44,7 +45,7 @@ export function createMoneyFormatter(currency: string, locale: DeviceLocale): Mo
   const minorUnitDigits = getMinorUnitDigits(currency);
   const integerFormat = createIntegerFormat(currency, locale.languageTag);
   // On iOS the region's decimal separator can be the character that languageTag groups with.
-  const alternateGroupSeparator = locale.decimalSeparator === '.' ? ',' : '.';
+  const alternateGroupSeparator = OTHER_SEPARATORS[locale.decimalSeparator];
 
   function formatDecimalText(text: string, suffix = ''): string {
     const [integerDigits, fractionDigits] = text.split(/[.,]/);

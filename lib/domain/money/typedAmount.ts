@@ -1,3 +1,4 @@
+import { getMinorUnitDigits } from './currencies';
 import {
   joinAmountDigits,
   negateAmount,
@@ -11,11 +12,20 @@ export type DecimalSeparator = '.' | ',';
 /** How the user writes amounts: the currency's precision and the device's decimal separator. */
 export type AmountNotation = { minorUnitDigits: number; decimalSeparator: DecimalSeparator };
 
+export const OTHER_SEPARATORS = { '.': ',', ',': '.' } as const;
+
 const UNGROUPED_PATTERN = /^(\d*)(?:[.,](\d*))?$/;
 const GROUPED_PATTERNS: Record<DecimalSeparator, RegExp> = {
   '.': /^([1-9]\d{0,2}(?:,\d{2,3})*,\d{3})(?:\.(\d*))?$/,
   ',': /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
 };
+
+export function getAmountNotation(
+  currency: string,
+  decimalSeparator: DecimalSeparator,
+): AmountNotation {
+  return { minorUnitDigits: getMinorUnitDigits(currency), decimalSeparator };
+}
 
 /**
  * Parses the text of an amount field. Both "." and "," work as the decimal key. "1,234" is digit

@@ -1,3 +1,4 @@
+import { USD_NOTATION } from '@/test/amountNotation';
 import { buildAccount } from '../ledger/account';
 import { buildTransaction } from '../ledger/transaction';
 import type { EntryContext } from './entryContext';
@@ -25,7 +26,7 @@ const CONTEXT: EntryContext = {
   options: { category: [], partCategory: [], account: [], transferAccount: [] },
   today: '2027-05-15',
   dateOrder: 'MDY',
-  amountNotation: { minorUnitDigits: 2, decimalSeparator: '.' },
+  amountNotation: USD_NOTATION,
 };
 
 const BEAN_CART: KnownPayee = {

@@ -1,9 +1,9 @@
-import { groupItems } from '../collections';
 import { toCategoryChoice, type CategoryChoice } from '../ledger/categoryChoice';
 import type { Transaction } from '../ledger/transaction';
 import { toPayeeKey } from '../payeeKey';
 import { getCommonPayeeName } from '../payeeName';
 import { normalizeSearchText } from '../searchText';
+import { findMode, getRatio } from '../statistics';
 
 /** One recent transaction of a payee. An archived category or account is null. */
 export type PayeeHistoryRow = Pick<Transaction, 'payee' | 'amount' | 'kind' | 'categoryId'> & {
@@ -24,11 +24,7 @@ export type KnownPayee = {
 
 /** Ignores nulls. Of equally frequent values, the first wins. */
 function findMostFrequent(values: readonly (string | null)[]): string | null {
-  let largestGroup: (string | null)[] = [];
-  for (const [value, group] of groupItems(values, (item) => item)) {
-    if (value !== null && group.length > largestGroup.length) largestGroup = group;
-  }
-  return largestGroup[0] ?? null;
+  return findMode(values.filter((value) => value !== null)) ?? null;
 }
 
 /** `rows` belong to one payee, newest first. */
@@ -39,7 +35,7 @@ export function summarizePayee(rows: readonly PayeeHistoryRow[]): KnownPayee {
   return {
     payeeKey: rows[0].payeeKey,
     payee: getCommonPayeeName(rows.map((row) => row.payee)),
-    isInflow: rows.filter(({ amount }) => amount > 0).length > rows.length / 2,
+    isInflow: getRatio(rows, ({ amount }) => amount > 0) > 0.5,
     categoryChoice: findMostFrequent(categoryChoices),
     accountId: findMostFrequent(rows.map((row) => row.accountId)),
     transferAccountId: findMostFrequent(rows.map((row) => row.transferAccountId)),

@@ -3,6 +3,7 @@ import {
   addDays,
   addMonths,
   createDate,
+  expandTwoDigitYear,
   getDateParts,
   getWeekday,
   type IsoDate,
@@ -43,8 +44,7 @@ function parseMonth(token: string): number {
 
 function parseYear(token: string): number {
   const year = Number(token);
-  if (token.length !== 2) return year;
-  return year < 70 ? 2000 + year : 1900 + year;
+  return token.length === 2 ? expandTwoDigitYear(year) : year;
 }
 
 /** A month's name overrides `isDayFirst`. */

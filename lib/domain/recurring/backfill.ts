@@ -1,4 +1,4 @@
-import { addDays, type DateRange, type IsoDate } from '../dates/dates';
+import { addDays, getEarlierDate, type DateRange, type IsoDate } from '../dates/dates';
 import type { Account, AccountWithBalance } from '../ledger/account';
 import type { MinorUnits } from '../money/money';
 import { countOccurrences, type PendingSchedule } from './occurrences';
@@ -23,7 +23,7 @@ export function listOpeningBalanceChoices(
   today: IsoDate,
 ): OpeningBalanceChoice[] {
   const countDueOccurrences = (maxDate: IsoDate) =>
-    countOccurrences(schedule, maxDate < today ? maxDate : today);
+    countOccurrences(schedule, getEarlierDate(maxDate, today));
   const previousDate = addDays(openingDate, -1);
   const earlierCount = countDueOccurrences(previousDate);
   const preselections: Omit<OpeningBalanceChoice, 'key' | 'accountId'>[] = [

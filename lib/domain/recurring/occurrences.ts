@@ -1,5 +1,12 @@
-import { groupItems } from '../collections';
-import { addDays, addMonths, countDaysBetween, MAX_DATE, type IsoDate } from '../dates/dates';
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  getEarlierDate,
+  MAX_DATE,
+  type IsoDate,
+} from '../dates/dates';
+import { sortByDate } from '../dates/sortByDate';
 import type { Frequency, RecurringRule } from '../ledger/recurringRule';
 
 export type Schedule = Pick<RecurringRule, 'frequency' | 'startDate'>;
@@ -41,7 +48,7 @@ export function hasEnded({ nextDate, endDate }: PendingSchedule): boolean {
 }
 
 function getLastDate({ endDate }: PendingSchedule, maxDate: IsoDate): IsoDate {
-  return endDate !== null && endDate < maxDate ? endDate : maxDate;
+  return getEarlierDate(endDate ?? maxDate, maxDate);
 }
 
 /** Counts the occurrences from `nextDate` through the earlier of `maxDate` and `endDate`. */
@@ -66,12 +73,6 @@ export function listOccurrences(
     dates.push(date);
   }
   return dates;
-}
-
-/** Items of one date keep their order. */
-export function sortByDate<Item extends { date: IsoDate }>(items: readonly Item[]): Item[] {
-  const itemsByDate = groupItems(items, ({ date }) => date);
-  return [...itemsByDate.keys()].sort().flatMap((date) => itemsByDate.get(date) ?? []);
 }
 
 export type RuleOccurrence = { rule: RecurringRule; date: IsoDate };

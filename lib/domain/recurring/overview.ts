@@ -1,11 +1,12 @@
 import { indexById } from '../collections';
 import { addDays, type IsoDate } from '../dates/dates';
 import { getMonthRange, type IsoMonth } from '../dates/months';
+import { sortByDate } from '../dates/sortByDate';
 import type { Account } from '../ledger/account';
 import type { Category } from '../ledger/category';
 import type { RecurringRule } from '../ledger/recurringRule';
-import { negateAmount, sumAmounts, type MinorUnits } from '../money/money';
-import { hasEnded, listRuleOccurrences, sortByDate } from './occurrences';
+import { negateAmount, sumField, type MinorUnits } from '../money/money';
+import { hasEnded, listRuleOccurrences } from './occurrences';
 
 /** A stored transaction of a rule. A transfer has one, for its outflow. */
 export type RecordedOccurrence = {
@@ -77,13 +78,13 @@ export function listMonthEntries(
 
 /** Transfers and refunds are neither bills nor income. */
 export function summarizeMonth(entries: readonly MonthEntry[]): MonthSummary {
-  const sumEntries = (group: MonthEntry[]) => sumAmounts(group.map(({ amount }) => amount));
   const bills = entries.filter(({ rule }) => isBill(rule));
   const unpaidBills = bills.filter(({ isPaid }) => !isPaid);
+  const incomeEntries = entries.filter(({ rule }) => rule.kind === 'income');
   return {
-    bills: negateAmount(sumEntries(bills)),
-    leftToPay: negateAmount(sumEntries(unpaidBills)),
-    income: sumEntries(entries.filter(({ rule }) => rule.kind === 'income')),
+    bills: negateAmount(sumField(bills, 'amount')),
+    leftToPay: negateAmount(sumField(unpaidBills, 'amount')),
+    income: sumField(incomeEntries, 'amount'),
     billCount: bills.length,
     paidBillCount: bills.length - unpaidBills.length,
   };

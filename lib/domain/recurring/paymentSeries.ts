@@ -2,6 +2,7 @@ import { groupItems } from '../collections';
 import { countDaysBetween, type IsoDate } from '../dates/dates';
 import { FREQUENCIES, type Frequency } from '../ledger/recurringRule';
 import type { MinorUnits } from '../money/money';
+import { countItems } from '../statistics';
 import { getOccurrenceDate } from './occurrences';
 
 type Payment = { date: IsoDate; amount: MinorUnits };
@@ -22,7 +23,7 @@ const INTERVALS: Record<Frequency, { meanDays: number; toleranceDays: number }> 
 };
 
 /** The share of a series whose dates and amounts must be steady. */
-const MIN_STEADY_RATIO = 0.75;
+const MIN_REGULAR_RATIO = 0.75;
 const AMOUNT_TOLERANCE_PERCENT = 25;
 /** Stricter, because every second purchase at a shop can look monthly by chance. */
 const SEMIMONTHLY_TOLERANCE_PERCENT = 5;
@@ -36,17 +37,18 @@ export function isSimilarAmount(
   return Math.abs(amount - referenceAmount) * 100 <= Math.abs(referenceAmount) * tolerancePercent;
 }
 
-function hasSteadyAmount(payments: readonly Payment[]): boolean {
+function hasRegularAmount(payments: readonly Payment[]): boolean {
   const amounts = payments.map(({ amount }) => amount).sort((left, right) => left - right);
   const median = amounts[Math.floor(amounts.length / 2)];
-  const steadyCount = amounts.filter((amount) => isSimilarAmount(amount, median)).length;
+  const similarCount = countItems(amounts, (amount) => isSimilarAmount(amount, median));
   return (
-    isSimilarAmount(payments[0].amount, median) && steadyCount >= amounts.length * MIN_STEADY_RATIO
+    isSimilarAmount(payments[0].amount, median) &&
+    similarCount >= amounts.length * MIN_REGULAR_RATIO
   );
 }
 
 /** The latest payments must be consecutive. Earlier ones may have missed a period. */
-function hasSteadyInterval(payments: readonly Payment[], frequency: Frequency): boolean {
+function hasRegularInterval(payments: readonly Payment[], frequency: Frequency): boolean {
   const { meanDays, toleranceDays } = INTERVALS[frequency];
 
   function findPeriodIndex({ date }: Payment): number | undefined {
@@ -59,12 +61,12 @@ function hasSteadyInterval(payments: readonly Payment[], frequency: Frequency): 
   if (latestPayments.some((payment, index) => findPeriodIndex(payment) !== index)) return false;
   const periodIndexes = new Set(payments.map(findPeriodIndex));
   periodIndexes.delete(undefined);
-  return periodIndexes.size >= payments.length * MIN_STEADY_RATIO;
+  return periodIndexes.size >= payments.length * MIN_REGULAR_RATIO;
 }
 
 function findSeries<Row extends Payment>(payments: Row[]): PaymentSeries<Row> | undefined {
-  if (payments.length < MIN_SERIES_LENGTH || !hasSteadyAmount(payments)) return undefined;
-  const frequency = FREQUENCIES.find((candidate) => hasSteadyInterval(payments, candidate));
+  if (payments.length < MIN_SERIES_LENGTH || !hasRegularAmount(payments)) return undefined;
+  const frequency = FREQUENCIES.find((candidate) => hasRegularInterval(payments, candidate));
   return frequency && { frequency, payments };
 }
 

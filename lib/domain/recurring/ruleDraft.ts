@@ -1,7 +1,7 @@
 import type { IsoDate } from '../dates/dates';
 import type { Account, AccountWithBalance } from '../ledger/account';
 import type { Category } from '../ledger/category';
-import type { RecurringRule } from '../ledger/recurringRule';
+import { affectsAccount, type RecurringRule } from '../ledger/recurringRule';
 
 /** The fields of a rule that the user chooses. */
 export type RuleTemplate = Omit<RecurringRule, 'id' | 'nextDate' | 'active'>;
@@ -27,10 +27,8 @@ export type RuleEditorData = {
 };
 
 export function findArchivedAccount(
-  { accountId, transferAccountId }: RuleTemplate,
+  template: RuleTemplate,
   accounts: readonly Account[],
 ): Account | undefined {
-  return accounts.find(
-    ({ id, archived }) => archived && (id === accountId || id === transferAccountId),
-  );
+  return accounts.find(({ id, archived }) => archived && affectsAccount(template, id));
 }

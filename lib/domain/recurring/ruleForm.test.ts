@@ -1,3 +1,4 @@
+import { USD_NOTATION } from '@/test/amountNotation';
 import {
   createBlankRuleFormValues,
   createRuleFormSchema,
@@ -5,8 +6,7 @@ import {
   type RuleFormValues,
 } from './ruleForm';
 
-const amountNotation = { minorUnitDigits: 2, decimalSeparator: '.' } as const;
-const schema = createRuleFormSchema(amountNotation, null);
+const schema = createRuleFormSchema(USD_NOTATION, null);
 
 function buildValues(fields: Partial<RuleFormValues>): RuleFormValues {
   const blankValues = createBlankRuleFormValues(['checking', 'savings'], '2027-05-15');
@@ -39,7 +39,7 @@ it.each(VALID_CASES)('builds the template of %s', (_title, fields, expectedField
 it.each(VALID_CASES)('leaves %s unchanged when it is saved without edits', (_title, fields) => {
   const { template } = schema.parse(buildValues(fields));
 
-  expect(schema.parse(toRuleFormValues(template, amountNotation)).template).toEqual(template);
+  expect(schema.parse(toRuleFormValues(template, USD_NOTATION)).template).toEqual(template);
 });
 
 it.each<[Partial<RuleFormValues>, string[]]>([

@@ -1,7 +1,7 @@
 import { groupItems } from '../collections';
 import { addDays, type IsoDate } from '../dates/dates';
 import { toCategoryChoice, toClassification } from '../ledger/categoryChoice';
-import type { RecurringRule } from '../ledger/recurringRule';
+import { affectsAccount, getAmountInAccount, type RecurringRule } from '../ledger/recurringRule';
 import { isUncategorized, type Transaction } from '../ledger/transaction';
 import { toPayeeKey } from '../payeeKey';
 import { getCommonPayeeName } from '../payeeName';
@@ -76,8 +76,8 @@ function buildSuggestion(series: PaymentSeries<HistoryRow>, today: IsoDate): Rul
 
 function isCoveredByRule(suggestion: RuleSuggestion, rule: RuleWithHistory): boolean {
   const { accountId, payeeKey, template, previousRecordedDate } = suggestion;
-  if (rule.accountId !== accountId && rule.transferAccountId !== accountId) return false;
-  const ruleAmount = rule.accountId === accountId ? rule.amount : -rule.amount;
+  if (!affectsAccount(rule, accountId)) return false;
+  const ruleAmount = getAmountInAccount(rule, accountId);
   if (!isSimilarAmount(ruleAmount, template.amount)) return false;
 
   // A rule named "Rent" continues the bank's OAK PROPERTY rows, unless the two ran concurrently.

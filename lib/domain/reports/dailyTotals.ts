@@ -1,7 +1,7 @@
 import { groupItems } from '../collections';
 import { listDates, type IsoDate } from '../dates/dates';
 import { getMonth, getMonthRange, type IsoMonth } from '../dates/months';
-import { sumAmounts, type MinorUnits } from '../money/money';
+import { sumField, type MinorUnits } from '../money/money';
 
 /** Signed like a transaction, so spending is negative. */
 export type DailyTotal = { date: IsoDate; total: MinorUnits };
@@ -15,9 +15,7 @@ export function sumByMonth(
   months: readonly IsoMonth[],
 ): MinorUnits[] {
   const totalsByMonth = groupItems(dailyTotals, ({ date }) => getMonth(date));
-  return months.map((month) =>
-    sumAmounts((totalsByMonth.get(month) ?? []).map(({ total }) => total)),
-  );
+  return months.map((month) => sumField(totalsByMonth.get(month) ?? [], 'total'));
 }
 
 /**

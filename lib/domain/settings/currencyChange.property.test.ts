@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { divideRounded, sumAmounts } from '../money/money';
 import { divideSplitParts } from './currencyChange';
 
-const OPTIONS = { seed: 7, numRuns: 1000 };
+const RUN_OPTIONS = { seed: 7, numRuns: 1000 };
 
 const amountsArbitrary = fc
   .array(
@@ -19,7 +19,7 @@ function divideAmounts(amounts: number[]) {
     amount,
   }));
   return divideSplitParts(parts, 100)
-    .sort((first, second) => first.partIndex - second.partIndex)
+    .sort((left, right) => left.partIndex - right.partIndex)
     .map(({ amount }) => amount);
 }
 
@@ -27,7 +27,7 @@ it('keeps the sign of every split part, so none becomes zero', () => {
   const property = fc.property(amountsArbitrary, (amounts) => {
     expect(divideAmounts(amounts).map(Math.sign)).toEqual(amounts.map(Math.sign));
   });
-  fc.assert(property, OPTIONS);
+  fc.assert(property, RUN_OPTIONS);
 });
 
 it('totals the rounded amount, or the smallest total that non-zero parts allow', () => {
@@ -38,5 +38,5 @@ it('totals the rounded amount, or the smallest total that non-zero parts allow',
 
     expect(sumAmounts(divideAmounts(amounts))).toBe(Math.sign(total) * expectedMagnitude);
   });
-  fc.assert(property, OPTIONS);
+  fc.assert(property, RUN_OPTIONS);
 });

@@ -1,5 +1,5 @@
 import type { SplitPart } from '../ledger/transaction';
-import { divideRounded, sumAmounts, type MinorUnits } from '../money/money';
+import { divideRounded, sortByMagnitude, sumAmounts, type MinorUnits } from '../money/money';
 
 export type RoundingCounts = {
   roundedCount: number;
@@ -33,13 +33,11 @@ export function divideSplitParts(parts: readonly SplitPart[], divisor: number): 
   let remainder =
     divideToNonZero(sumAmounts(amounts), divisor) -
     sumAmounts(amounts.map((amount) => divideToNonZero(amount, divisor)));
-  return [...parts]
-    .sort((first, second) => Math.abs(second.amount) - Math.abs(first.amount))
-    .map((part) => {
-      const sign = Math.sign(part.amount);
-      const roundedAmount = divideToNonZero(part.amount, divisor);
-      const amount = sign * Math.max(sign * (roundedAmount + remainder), 1);
-      remainder -= amount - roundedAmount;
-      return { ...part, amount };
-    });
+  return sortByMagnitude(parts).map((part) => {
+    const sign = Math.sign(part.amount);
+    const roundedAmount = divideToNonZero(part.amount, divisor);
+    const amount = sign * Math.max(sign * (roundedAmount + remainder), 1);
+    remainder -= amount - roundedAmount;
+    return { ...part, amount };
+  });
 }

@@ -1,6 +1,6 @@
 import { groupItems } from '../collections';
 import type { IsoDate } from '../dates/dates';
-import { sumAmounts, type MinorUnits } from '../money/money';
+import { sumField, type MinorUnits } from '../money/money';
 import type { ListedTransaction, TransactionPage } from './transactionPage';
 
 export type TransactionListItem = { key: string } & (
@@ -15,7 +15,7 @@ export function buildListItems(pages: readonly TransactionPage[]): TransactionLi
   const lastDayRemainder = pages.at(-1)?.lastDayRemainder ?? 0;
   const items: TransactionListItem[] = [];
   for (const [date, dayTransactions] of groupItems(transactions, (row) => row.date)) {
-    const loadedTotal = sumAmounts(dayTransactions.map(({ matchedAmount }) => matchedAmount));
+    const loadedTotal = sumField(dayTransactions, 'matchedAmount');
     const total = date === lastDate ? loadedTotal + lastDayRemainder : loadedTotal;
     items.push({ type: 'day', key: date, date, total });
     for (const [index, transaction] of dayTransactions.entries()) {

@@ -1,6 +1,5 @@
+import { USD_NOTATION } from '@/test/amountNotation';
 import { parseSearchQuery } from './searchQuery';
-
-const USD_NOTATION = { minorUnitDigits: 2, decimalSeparator: '.' } as const;
 
 it.each([
   ['45', 45_00, 45_99],

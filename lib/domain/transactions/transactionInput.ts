@@ -1,7 +1,7 @@
 import type { AccountType } from '../ledger/account';
 import type { CategoryChoice } from '../ledger/categoryChoice';
 import { getDefaultKind, type SplitPart, type Transaction } from '../ledger/transaction';
-import { sumAmounts, type MinorUnits } from '../money/money';
+import { sumField, type MinorUnits } from '../money/money';
 
 export const MIN_SPLIT_PART_COUNT = 2;
 
@@ -42,7 +42,7 @@ export function assertValidSplit(amount: MinorUnits, parts: readonly SplitPartIn
       `parts must have at least ${MIN_SPLIT_PART_COUNT} items, received ${parts.length}`,
     );
   }
-  const partTotal = sumAmounts(parts.map((part) => part.amount));
+  const partTotal = sumField(parts, 'amount');
   if (partTotal !== amount) {
     throw new RangeError(`parts must total amount ${amount}, received ${partTotal}`);
   }

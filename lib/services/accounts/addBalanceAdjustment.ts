@@ -1,7 +1,7 @@
 import { selectAccountWithBalance } from '@/lib/db/repositories/ledger/accounts';
 import { insertTransactions } from '@/lib/db/repositories/ledger/transactions';
 import { buildTransaction, getDefaultKind } from '@/lib/domain/ledger/transaction';
-import { MAX_AMOUNT, type MinorUnits } from '@/lib/domain/money/money';
+import { exceedsMaxAmount, type MinorUnits } from '@/lib/domain/money/money';
 import { commitChange } from '../commitChange';
 import type { Dependencies } from '../dependencies';
 
@@ -18,7 +18,7 @@ export function addBalanceAdjustment(
     const account = await selectAccountWithBalance(connection, accountId, today);
     const amount = bankBalance - account.balance;
     if (amount === 0) return 'unchanged';
-    if (Math.abs(amount) > MAX_AMOUNT) return 'tooLarge';
+    if (exceedsMaxAmount(amount)) return 'tooLarge';
     await insertTransactions(connection, [
       buildTransaction({
         id: crypto.createId(),

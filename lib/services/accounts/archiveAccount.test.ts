@@ -1,4 +1,4 @@
-import { selectRecurringRules } from '@/lib/db/repositories/ledger/recurringRules';
+import { readRules } from '@/test/database/ledgerState';
 import { seedAccount, seedRecurringRule } from '@/test/database/seeds';
 import { createTestLedger } from '@/test/testDependencies';
 import { archiveAccount, unarchiveAccount } from './archiveAccount';
@@ -21,7 +21,7 @@ it('pauses only the rules that pay from or into the archived account', async () 
 
   await archiveAccount(dependencies, savingsId);
 
-  expect(await dependencies.database.runExclusive(selectRecurringRules)).toMatchObject([
+  expect(await readRules(dependencies)).toMatchObject([
     { payee: 'Fee', active: false },
     { payee: 'Rent', active: true },
     { payee: 'Saving', active: false },

@@ -1,20 +1,18 @@
 import { pauseAccountRules } from '@/lib/db/repositories/accounts/accountWrites';
-import { selectAccount, updateAccount } from '@/lib/db/repositories/ledger/accounts';
+import { updateAccountFields } from '@/lib/db/repositories/ledger/accounts';
 import { commitChange } from '../commitChange';
 import type { Dependencies } from '../dependencies';
 
 export function archiveAccount(dependencies: Dependencies, accountId: string): Promise<void> {
   return commitChange(dependencies, async (connection) => {
-    const account = await selectAccount(connection, accountId);
-    await updateAccount(connection, { ...account, archived: true });
+    await updateAccountFields(connection, accountId, { archived: true });
     await pauseAccountRules(connection, accountId);
   });
 }
 
 /** Leaves the rules paused, because the user may have paused some of them before archiving. */
 export function unarchiveAccount(dependencies: Dependencies, accountId: string): Promise<void> {
-  return commitChange(dependencies, async (connection) => {
-    const account = await selectAccount(connection, accountId);
-    await updateAccount(connection, { ...account, archived: false });
-  });
+  return commitChange(dependencies, (connection) =>
+    updateAccountFields(connection, accountId, { archived: false }),
+  );
 }

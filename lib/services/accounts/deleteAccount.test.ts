@@ -12,6 +12,16 @@ async function createLedgerWithTwoAccounts() {
   return { dependencies, checkingId, savingsId };
 }
 
+async function createLedgerWithSavingsRule() {
+  const { dependencies, savingsId } = await createLedgerWithTwoAccounts();
+  await seedRecurringRule(dependencies, {
+    accountId: savingsId,
+    amount: 700_00,
+    startDate: '2027-05-20',
+  });
+  return { dependencies, savingsId };
+}
+
 it('deletes the transactions of the account', async () => {
   const { dependencies, savingsId } = await createLedgerWithTwoAccounts();
   const part = { categoryId: null, amount: -5_00 };
@@ -39,12 +49,7 @@ it('keeps the other side of a transfer', async () => {
 });
 
 it('creates no further rows from a rule of the account', async () => {
-  const { dependencies, savingsId } = await createLedgerWithTwoAccounts();
-  await seedRecurringRule(dependencies, {
-    accountId: savingsId,
-    amount: 700_00,
-    startDate: '2027-05-20',
-  });
+  const { dependencies, savingsId } = await createLedgerWithSavingsRule();
 
   await deleteAccount(dependencies, savingsId);
   dependencies.clock.setToday('2027-08-01');
@@ -54,12 +59,7 @@ it('creates no further rows from a rule of the account', async () => {
 });
 
 it('takes a rule of the account out of the forecast', async () => {
-  const { dependencies, savingsId } = await createLedgerWithTwoAccounts();
-  await seedRecurringRule(dependencies, {
-    accountId: savingsId,
-    amount: 700_00,
-    startDate: '2027-05-20',
-  });
+  const { dependencies, savingsId } = await createLedgerWithSavingsRule();
 
   await deleteAccount(dependencies, savingsId);
 

@@ -1,15 +1,13 @@
-import { updateSettings } from '@/lib/db/repositories/ledger/settings';
 import type { Dependencies } from '../dependencies';
+import { saveSettings } from '../settings/saveSettings';
 
 export function setAmountsHidden(
-  { database }: Dependencies,
+  dependencies: Dependencies,
   areAmountsHidden: boolean,
 ): Promise<void> {
-  return database.runTransaction((connection) => updateSettings(connection, { areAmountsHidden }));
+  return saveSettings(dependencies, { areAmountsHidden });
 }
 
-export function dismissBackupReminder({ database, clock }: Dependencies): Promise<void> {
-  return database.runTransaction((connection) =>
-    updateSettings(connection, { backupReminderBaseDate: clock.getToday() }),
-  );
+export function dismissBackupReminder(dependencies: Dependencies): Promise<void> {
+  return saveSettings(dependencies, { backupReminderBaseDate: dependencies.clock.getToday() });
 }

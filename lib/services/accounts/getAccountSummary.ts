@@ -1,7 +1,7 @@
 import { selectDailyCashFlows } from '@/lib/db/repositories/accounts/accountReads';
 import { selectRecurringRules } from '@/lib/db/repositories/ledger/recurringRules';
 import { listNextItems, type AccountSummary } from '@/lib/domain/accounts/accountSummary';
-import { buildBalanceHistory, getHistoryRange } from '@/lib/domain/accounts/balanceHistory';
+import { buildBalanceHistory, getBalanceHistoryRange } from '@/lib/domain/accounts/balanceHistory';
 import type { Dependencies } from '../dependencies';
 import { loadProjectedAccounts } from '../forecast/loadProjectedAccounts';
 
@@ -15,7 +15,7 @@ export function getAccountSummary(
     const accounts = await loadProjectedAccounts(connection, today);
     const account = accounts.find(({ id }) => id === accountId);
     if (!account) return null;
-    const historyRange = getHistoryRange(today);
+    const historyRange = getBalanceHistoryRange(today);
     const cashFlows = await selectDailyCashFlows(connection, [accountId], historyRange);
     return {
       account,

@@ -1,7 +1,7 @@
 import { selectDailyCashFlows } from '@/lib/db/repositories/accounts/accountReads';
 import { buildAccountGroup, type AccountsOverview } from '@/lib/domain/accounts/accountsOverview';
-import { buildBalanceHistory, getHistoryRange } from '@/lib/domain/accounts/balanceHistory';
-import { sumAmounts } from '@/lib/domain/money/money';
+import { buildBalanceHistory, getBalanceHistoryRange } from '@/lib/domain/accounts/balanceHistory';
+import { sumField } from '@/lib/domain/money/money';
 import type { Dependencies } from '../dependencies';
 import { loadProjectedAccounts } from '../forecast/loadProjectedAccounts';
 
@@ -11,7 +11,7 @@ export function getAccountsOverview({ database, clock }: Dependencies): Promise<
     const accounts = await loadProjectedAccounts(connection, today);
     const activeAccounts = accounts.filter(({ archived }) => !archived);
     const activeAccountIds = activeAccounts.map(({ id }) => id);
-    const historyRange = getHistoryRange(today);
+    const historyRange = getBalanceHistoryRange(today);
     const cashFlows = await selectDailyCashFlows(connection, activeAccountIds, historyRange);
 
     const cash = buildAccountGroup(activeAccounts.filter(({ type }) => type !== 'credit'));
@@ -22,7 +22,7 @@ export function getAccountsOverview({ database, clock }: Dependencies): Promise<
       credit,
       archived: buildAccountGroup(accounts.filter(({ archived }) => archived)),
       netBalance,
-      monthEndBalance: sumAmounts(activeAccounts.map(({ monthEndBalance }) => monthEndBalance)),
+      monthEndBalance: sumField(activeAccounts, 'monthEndBalance'),
       history: buildBalanceHistory(netBalance, cashFlows, historyRange),
     };
   });

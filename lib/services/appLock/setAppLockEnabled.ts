@@ -1,9 +1,9 @@
-import { updateSettings } from '@/lib/db/repositories/ledger/settings';
 import type { Dependencies } from '../dependencies';
+import { saveSettings } from '../settings/saveSettings';
 
 export function setAppLockEnabled(
-  { database }: Dependencies,
+  dependencies: Dependencies,
   isAppLockEnabled: boolean,
 ): Promise<void> {
-  return database.runTransaction((connection) => updateSettings(connection, { isAppLockEnabled }));
+  return saveSettings(dependencies, { isAppLockEnabled });
 }

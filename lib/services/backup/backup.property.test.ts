@@ -12,7 +12,7 @@ import {
 } from '@/test/database/fullLedger';
 import { seedAccount, seedTransaction, seedTransfer } from '@/test/database/seeds';
 import { getFuzzOptions, SCALED_TEST_TIMEOUT_MS } from '@/test/propertyOptions';
-import { createBackupFile, openFile, restoreFile } from '@/test/restoreFile';
+import { createBackupFile, openBackupFile, restoreBackupFile } from '@/test/restoreBackupFile';
 import { createTestLedger } from '@/test/testDependencies';
 import { commitChange } from '../commitChange';
 
@@ -47,7 +47,7 @@ it('returns an identical ledger after backup and restore', async () => {
       );
       await commitChange(source, (connection) => insertTransactions(connection, transactions));
 
-      await restoreFile(target, await createBackupFile(source, key), key);
+      await restoreBackupFile(target, await createBackupFile(source, key), key);
 
       expect(await readLedgerTables(target)).toEqual(await readLedgerTables(source));
     },
@@ -59,7 +59,7 @@ it('refuses a file with any one byte changed', async () => {
   const dependencies = await createTestLedger();
 
   for (let index = 0; index < FILE.length; index += 1)
-    expect((await openFile(dependencies, invertByte(FILE, index))).status).toBe('refused');
+    expect((await openBackupFile(dependencies, invertByte(FILE, index))).status).toBe('refused');
 });
 
 it('neither throws nor changes data for arbitrary or mutated bytes', async () => {
@@ -79,7 +79,7 @@ it('neither throws nor changes data for arbitrary or mutated bytes', async () =>
       .map(([index, json]) => buildBackupFile(fields.with(index, json).join())),
   );
   const property = fc.asyncProperty(fileArbitrary, async (bytes) => {
-    await openFile(dependencies, bytes);
+    await openBackupFile(dependencies, bytes);
 
     expect(await readAllTables(dependencies)).toEqual(expectedTables);
   });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { TableRow } from '@/lib/db/repositories/backup/tableRows';
+import type { TableRow } from '@/lib/db/repositories/ledger/tableRows';
 import {
   LEDGER_TABLE_DEFINITIONS,
   type ColumnType,

@@ -2,7 +2,7 @@ import { MAX_BACKUP_BYTE_COUNT } from '@/lib/domain/backup/backupFile';
 import { buildBackupFile, HEADER_LENGTH, invertByte } from '@/test/backupFiles';
 import { readAllTables, VERSION_1_LINES } from '@/test/database/fullLedger';
 import { seedAccount, seedTransaction } from '@/test/database/seeds';
-import { createBackupFile, openFile } from '@/test/restoreFile';
+import { createBackupFile, openBackupFile } from '@/test/restoreBackupFile';
 import { createTestLedger } from '@/test/testDependencies';
 
 const FILE = buildBackupFile(VERSION_1_LINES);
@@ -13,14 +13,14 @@ function buildEditedFile(pattern: string | RegExp, replacement: string) {
   return buildBackupFile(VERSION_1_LINES.replace(pattern, replacement));
 }
 
-async function createUsedLedger() {
+async function createNonEmptyLedger() {
   const dependencies = await createTestLedger();
   await seedTransaction(dependencies, { accountId: await seedAccount(dependencies) });
   return dependencies;
 }
 
 it('summarizes a version 1 file', async () => {
-  expect(await openFile(await createUsedLedger(), FILE)).toMatchObject({
+  expect(await openBackupFile(await createNonEmptyLedger(), FILE)).toMatchObject({
     summary: {
       createdDate: '2027-05-15',
       currency: 'USD',
@@ -38,10 +38,10 @@ it('summarizes a version 1 file', async () => {
 });
 
 it('changes nothing when it validates a file', async () => {
-  const dependencies = await createUsedLedger();
+  const dependencies = await createNonEmptyLedger();
   const expectedTables = await readAllTables(dependencies);
 
-  await openFile(dependencies, FILE);
+  await openBackupFile(dependencies, FILE);
 
   expect(await readAllTables(dependencies)).toEqual(expectedTables);
 });
@@ -68,23 +68,25 @@ it.each([
   ['a missing side of a transfer', 'altered', buildEditedFile('[3,"inflow"', '[3,"other"')],
   ['a missing last line', 'altered', buildEditedFile(/.*\n$/, '')],
 ])('refuses %s as %s and changes nothing', async (_description, problem, bytes) => {
-  const dependencies = await createUsedLedger();
+  const dependencies = await createNonEmptyLedger();
   const expectedTables = await readAllTables(dependencies);
 
-  expect(await openFile(dependencies, bytes)).toEqual({ status: 'refused', problem });
+  expect(await openBackupFile(dependencies, bytes)).toEqual({ status: 'refused', problem });
   expect(await readAllTables(dependencies)).toEqual(expectedTables);
 });
 
 it('reports the key of another backup', async () => {
-  const dependencies = await createUsedLedger();
+  const dependencies = await createNonEmptyLedger();
   const file = await createBackupFile(dependencies, KEY);
 
-  expect(await openFile(dependencies, file, invertByte(KEY, 0))).toEqual({ status: 'wrongKey' });
+  expect(await openBackupFile(dependencies, file, invertByte(KEY, 0))).toEqual({
+    status: 'wrongKey',
+  });
 });
 
 it('reports an altered encrypted file as altered, not as a wrong key', async () => {
-  const dependencies = await createUsedLedger();
+  const dependencies = await createNonEmptyLedger();
   const file = invertByte(await createBackupFile(dependencies, KEY), HEADER_LENGTH + 20);
 
-  expect(await openFile(dependencies, file, KEY)).toMatchObject({ problem: 'altered' });
+  expect(await openBackupFile(dependencies, file, KEY)).toMatchObject({ problem: 'altered' });
 });

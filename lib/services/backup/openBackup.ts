@@ -1,15 +1,16 @@
-import { executeDryRun } from '@/lib/db/executeDryRun';
-import { hasForeignKeyViolation, isConstraintError } from '@/lib/db/repositories/backup/tableRows';
-import { selectTransactionSpan } from '@/lib/db/repositories/backup/transactionSpan';
+import { isConstraintError } from '@/lib/db/isConstraintError';
 import { selectAccountsWithBalances } from '@/lib/db/repositories/ledger/accounts';
 import { selectCategories } from '@/lib/db/repositories/ledger/categories';
 import { selectRecurringRules } from '@/lib/db/repositories/ledger/recurringRules';
+import { hasForeignKeyViolation } from '@/lib/db/repositories/ledger/tableRows';
+import { selectTransactionSpan } from '@/lib/db/repositories/ledger/transactionSpan';
 import type { SqlConnection } from '@/lib/db/sqlConnection';
+import { executeDryRun } from '@/lib/db/sqlTransactions';
 import type { BackupSummary, OpenedBackup } from '@/lib/domain/backup/backupContents';
 import { BackupError } from '@/lib/domain/backup/backupError';
 import { decodeBackupFile, MAX_BACKUP_BYTE_COUNT } from '@/lib/domain/backup/backupFile';
 import type { Dependencies } from '../dependencies';
-import type { TaskControl } from '../import/scheduler';
+import type { TaskControl } from '../tasks/scheduler';
 import { replaceLedger } from './replaceLedger';
 
 /** Restores and rolls back, so that the schema's own constraints check every row. */

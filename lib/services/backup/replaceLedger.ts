@@ -1,11 +1,11 @@
-import { deleteLedgerRows, insertTableRows } from '@/lib/db/repositories/backup/tableRows';
+import { deleteLedgerRows, insertTableRows } from '@/lib/db/repositories/ledger/tableRows';
 import type { SqlConnection } from '@/lib/db/sqlConnection';
 import type { BackupManifest } from '@/lib/domain/backup/backupContents';
 import { BackupError } from '@/lib/domain/backup/backupError';
 import { decompressLines } from '@/lib/domain/backup/compressedLines';
-import type { TaskControl } from '../import/scheduler';
+import { createRowProgress } from '../tasks/createRowProgress';
+import type { TaskControl } from '../tasks/scheduler';
 import { parseManifestLine, parsePageLine } from './backupLines';
-import { createRowProgress } from './createRowProgress';
 
 /** Replaces every row except the settings. `contents` is a backup's payload after decryption. */
 export async function replaceLedger(

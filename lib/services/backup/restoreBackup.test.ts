@@ -9,8 +9,9 @@ import {
 } from '@/test/database/fullLedger';
 import { readBalance } from '@/test/database/ledgerState';
 import { seedAccount, seedCategory } from '@/test/database/seeds';
-import { createBackupFile, restoreFile } from '@/test/restoreFile';
+import { createBackupFile, restoreBackupFile } from '@/test/restoreBackupFile';
 import { createTestDependencies, createTestLedger } from '@/test/testDependencies';
+import { waitForAlertDelivery } from '@/test/waitForAlertDelivery';
 import { eraseAllData } from '../settings/eraseAllData';
 import { restoreBackup } from './restoreBackup';
 
@@ -23,7 +24,7 @@ it('returns every field after a backup and an erase', async () => {
   const file = await createBackupFile(dependencies);
   await eraseAllData(dependencies);
 
-  await restoreFile(dependencies, file);
+  await restoreBackupFile(dependencies, file);
 
   expect(await readAllTables(dependencies)).toEqual(expectedTables);
 });
@@ -31,7 +32,7 @@ it('returns every field after a backup and an erase', async () => {
 it('completes onboarding with the settings and the date of the backup', async () => {
   const dependencies = createTestDependencies({ today: '2027-05-20' });
 
-  await restoreFile(dependencies, FILE);
+  await restoreBackupFile(dependencies, FILE);
 
   expect(await selectSettings(dependencies.connection)).toMatchObject({
     onboarded: true,
@@ -44,7 +45,7 @@ it('keeps the purchase and the app lock of this device', async () => {
   const settings = { premium: true, hasAttemptedPurchase: true, isAppLockEnabled: true };
   const dependencies = await createTestLedger({ settings });
 
-  await restoreFile(dependencies, FILE);
+  await restoreBackupFile(dependencies, FILE);
 
   expect(await selectSettings(dependencies.connection)).toMatchObject(settings);
 });
@@ -53,7 +54,7 @@ it('ignores premium in an edited file', async () => {
   const dependencies = createTestDependencies();
   const lines = VERSION_1_LINES.replace('"settings":{', '"settings":{"premium":true,');
 
-  await restoreFile(dependencies, buildBackupFile(lines));
+  await restoreBackupFile(dependencies, buildBackupFile(lines));
 
   expect((await selectSettings(dependencies.connection)).premium).toBe(false);
 });
@@ -64,7 +65,7 @@ it('restores more categories than the free limit', async () => {
     await seedCategory(source, { name: `Category ${index}` });
   const target = createTestDependencies();
 
-  await restoreFile(target, await createBackupFile(source));
+  await restoreBackupFile(target, await createBackupFile(source));
 
   expect((await readLedgerTables(target)).categories).toHaveLength(20);
 });
@@ -72,7 +73,7 @@ it('restores more categories than the free limit', async () => {
 it('creates the occurrences that came due after the backup', async () => {
   const dependencies = createTestDependencies({ today: '2027-07-01' });
 
-  await restoreFile(dependencies, FILE);
+  await restoreBackupFile(dependencies, FILE);
 
   expect(await readBalance(dependencies, 'checking')).toBe(3710_00 - 2 * 1000_00);
 });
@@ -83,8 +84,8 @@ it('cancels the reminders of the replaced ledger', async () => {
   const emptyFile = await createBackupFile(dependencies);
   await seedFullLedger(dependencies);
 
-  await restoreFile(dependencies, emptyFile);
-  await new Promise(setImmediate);
+  await restoreBackupFile(dependencies, emptyFile);
+  await waitForAlertDelivery();
 
   expect(dependencies.notifications.cancelledIds).toHaveLength(1);
 });

@@ -3,8 +3,8 @@ import { selectOptionalSettings, upsertSettings } from '@/lib/db/repositories/le
 import { createDefaultSettings } from '@/lib/domain/ledger/settings';
 import { commitChange } from '../commitChange';
 import type { Dependencies } from '../dependencies';
-import type { TaskControl } from '../import/scheduler';
 import { insertDueOccurrences } from '../recurring/createDueTransactions';
+import type { TaskControl } from '../tasks/scheduler';
 import { replaceLedger } from './replaceLedger';
 
 /**

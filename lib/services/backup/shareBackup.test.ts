@@ -3,7 +3,7 @@ import { selectSettings } from '@/lib/db/repositories/ledger/settings';
 import { HEADER_LENGTH } from '@/test/backupFiles';
 import { seedFullLedger, VERSION_1_LINES } from '@/test/database/fullLedger';
 import { seedAccount, seedTransaction } from '@/test/database/seeds';
-import { createBackupFile } from '@/test/restoreFile';
+import { createBackupFile } from '@/test/restoreBackupFile';
 import { createTestLedger } from '@/test/testDependencies';
 import { shareBackup } from './shareBackup';
 

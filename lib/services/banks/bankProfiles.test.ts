@@ -1,4 +1,3 @@
-import { updateSettings } from '@/lib/db/repositories/ledger/settings';
 import type { ImportDraft } from '@/lib/domain/banks/importDraft';
 import { summarizeReview } from '@/lib/domain/import/reviewSummary';
 import { readTransactions } from '@/test/database/ledgerState';
@@ -7,46 +6,46 @@ import { buildCsv, importCsv, openCsv, reviewCsv } from '@/test/importCsv';
 import { createTestLedger, type TestDependencies } from '@/test/testDependencies';
 import { confirmImport } from '../import/confirmImport';
 import { prepareReview } from '../import/prepareReview';
+import { saveSettings } from '../settings/saveSettings';
 import { deleteBankProfile, listBankProfiles, updateBankProfile } from './bankProfiles';
 
 const FIRST_BANK_CSV = buildCsv('23/04/2027,METRO,-2.80');
 const SECOND_BANK_CSV = 'Buchungstag;Empfänger;Betrag\n24.04.2027;Bäckerei;-3,20';
 
-let ledger: TestDependencies;
+let dependencies: TestDependencies;
 let accountId: string;
 
 beforeEach(async () => {
-  ledger = await createTestLedger();
-  await seedAccount(ledger, { name: 'Wallet', type: 'cash' });
-  accountId = await seedAccount(ledger);
-  await importCsv(ledger, accountId, FIRST_BANK_CSV);
+  dependencies = await createTestLedger();
+  await seedAccount(dependencies, { name: 'Wallet', type: 'cash' });
+  accountId = await seedAccount(dependencies);
+  await importCsv(dependencies, accountId, FIRST_BANK_CSV);
 });
 
-const setPremium = (premium: boolean) =>
-  ledger.database.runTransaction((connection) => updateSettings(connection, { premium }));
+const setPremium = (premium: boolean) => saveSettings(dependencies, { premium });
 
 async function confirmSecondBank(changes: Partial<ImportDraft> = {}) {
-  const draft = await openCsv(ledger, accountId, SECOND_BANK_CSV);
-  const outcome = await prepareReview(ledger, { ...draft, ...changes });
+  const draft = await openCsv(dependencies, accountId, SECOND_BANK_CSV);
+  const outcome = await prepareReview(dependencies, { ...draft, ...changes });
   return outcome.status === 'ready'
-    ? (await confirmImport(ledger, outcome.review)).status
+    ? (await confirmImport(dependencies, outcome.review)).status
     : outcome.status;
 }
 
 it('reads an ambiguous date in the saved order, not that of the locale', async () => {
-  const { rows } = await reviewCsv(ledger, accountId, buildCsv('04/05/2027,METRO,-2.80'));
+  const { rows } = await reviewCsv(dependencies, accountId, buildCsv('04/05/2027,METRO,-2.80'));
 
   expect(rows[0].bankRow.date).toBe('2027-05-04');
 });
 
 it('preselects the account of the first import', async () => {
-  await seedAccount(ledger, { type: 'savings' });
+  await seedAccount(dependencies, { type: 'savings' });
 
-  expect((await openCsv(ledger, undefined, FIRST_BANK_CSV)).accountId).toBe(accountId);
+  expect((await openCsv(dependencies, undefined, FIRST_BANK_CSV)).accountId).toBe(accountId);
 });
 
 it('names a profile after its account', async () => {
-  expect(await listBankProfiles(ledger)).toMatchObject([{ name: 'Checking' }]);
+  expect(await listBankProfiles(dependencies)).toMatchObject([{ name: 'Checking' }]);
 });
 
 it('numbers the name of a second profile for the same account', async () => {
@@ -54,21 +53,21 @@ it('numbers the name of a second profile for the same account', async () => {
 
   await confirmSecondBank();
 
-  expect(await listBankProfiles(ledger)).toMatchObject([
+  expect(await listBankProfiles(dependencies)).toMatchObject([
     { name: 'Checking' },
     { name: 'Checking 2' },
   ]);
 });
 
 it('preselects a bank account without a profile for a new layout', async () => {
-  const savingsId = await seedAccount(ledger, { type: 'savings' });
+  const savingsId = await seedAccount(dependencies, { type: 'savings' });
 
-  expect((await openCsv(ledger, undefined, SECOND_BANK_CSV)).accountId).toBe(savingsId);
+  expect((await openCsv(dependencies, undefined, SECOND_BANK_CSV)).accountId).toBe(savingsId);
 });
 
 it('preselects a credit account for a new layout whose purchases are positive', async () => {
-  await seedAccount(ledger, { type: 'savings' });
-  const cardId = await seedAccount(ledger, { type: 'credit' });
+  await seedAccount(dependencies, { type: 'savings' });
+  const cardId = await seedAccount(dependencies, { type: 'credit' });
   const csv = [
     'Posted,Merchant,Amount',
     '2027-04-23,METRO,2.80',
@@ -77,36 +76,36 @@ it('preselects a credit account for a new layout whose purchases are positive', 
     '2027-04-26,PAYMENT THANK YOU,-300.00',
   ].join('\n');
 
-  expect((await openCsv(ledger, undefined, csv)).accountId).toBe(cardId);
+  expect((await openCsv(dependencies, undefined, csv)).accountId).toBe(cardId);
 });
 
 it('keeps one profile and its default account when a file goes to another account', async () => {
-  await importCsv(ledger, await seedAccount(ledger), FIRST_BANK_CSV);
+  await importCsv(dependencies, await seedAccount(dependencies), FIRST_BANK_CSV);
 
-  expect(await listBankProfiles(ledger)).toMatchObject([{ accountId }]);
+  expect(await listBankProfiles(dependencies)).toMatchObject([{ accountId }]);
 });
 
 it('reads with the edited mapping', async () => {
-  const [profile] = await listBankProfiles(ledger);
-  await updateBankProfile(ledger, {
+  const [profile] = await listBankProfiles(dependencies);
+  await updateBankProfile(dependencies, {
     ...profile,
     mapping: { ...profile.mapping, signRule: 'positiveIsOutflow' },
   });
 
-  const { rows } = await reviewCsv(ledger, accountId, FIRST_BANK_CSV);
+  const { rows } = await reviewCsv(dependencies, accountId, FIRST_BANK_CSV);
 
   expect(rows[0].bankRow.amount).toBe(2_80);
 });
 
 it('warns when a card file fits the saved layout and its purchases read as inflows', async () => {
-  const cardId = await seedAccount(ledger, { type: 'credit' });
+  const cardId = await seedAccount(dependencies, { type: 'credit' });
   const csv = buildCsv(
     '23/04/2027,METRO,2.80',
     '24/04/2027,MEGAMART,54.18',
     '25/04/2027,BEAN CART,4.50',
   );
 
-  const summary = summarizeReview(await reviewCsv(ledger, cardId, csv));
+  const summary = summarizeReview(await reviewCsv(dependencies, cardId, csv));
 
   expect(summary.mayHaveReversedSigns).toBe(true);
 });
@@ -116,11 +115,13 @@ it('requires Premium for a second profile', async () => {
 });
 
 it('updates the one free profile to another layout', async () => {
-  const [{ id }] = await listBankProfiles(ledger);
+  const [{ id }] = await listBankProfiles(dependencies);
 
   await confirmSecondBank({ profileId: id });
 
-  expect(await listBankProfiles(ledger)).toMatchObject([{ id, mapping: { decimalSep: ',' } }]);
+  expect(await listBankProfiles(dependencies)).toMatchObject([
+    { id, mapping: { decimalSep: ',' } },
+  ]);
 });
 
 it('keeps a second profile usable after Premium lapses', async () => {
@@ -132,13 +133,13 @@ it('keeps a second profile usable after Premium lapses', async () => {
 });
 
 it('allows a new free profile after the first is deleted', async () => {
-  await deleteBankProfile(ledger, (await listBankProfiles(ledger))[0].id);
+  await deleteBankProfile(dependencies, (await listBankProfiles(dependencies))[0].id);
 
   expect(await confirmSecondBank()).toBe('imported');
 });
 
 it('keeps the transactions of a deleted profile', async () => {
-  await deleteBankProfile(ledger, (await listBankProfiles(ledger))[0].id);
+  await deleteBankProfile(dependencies, (await listBankProfiles(dependencies))[0].id);
 
-  expect(await readTransactions(ledger)).toHaveLength(1);
+  expect(await readTransactions(dependencies)).toHaveLength(1);
 });

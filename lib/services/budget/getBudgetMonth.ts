@@ -7,7 +7,7 @@ import { selectCategories } from '@/lib/db/repositories/ledger/categories';
 import { selectCategoryGroups } from '@/lib/db/repositories/ledger/categoryGroups';
 import { selectRecurringRules } from '@/lib/db/repositories/ledger/recurringRules';
 import { buildBudgetMonth, type BudgetMonth } from '@/lib/domain/budget/budgetMonth';
-import { sumScheduledIncome } from '@/lib/domain/budget/groupTargets';
+import { sumScheduledIncome } from '@/lib/domain/budget/scheduledIncome';
 import type { IsoMonth } from '@/lib/domain/dates/months';
 import type { Dependencies } from '../dependencies';
 

@@ -6,11 +6,11 @@ import type { SqlConnection } from '@/lib/db/sqlConnection';
 import type { AssignmentResult } from '@/lib/domain/budget/assignment';
 import type { UnbudgetedSpending } from '@/lib/domain/budget/budgetOverview';
 import type { IsoMonth } from '@/lib/domain/dates/months';
-import { negateAmount, sumAmounts } from '@/lib/domain/money/money';
+import { negateAmount, sumField } from '@/lib/domain/money/money';
 import type { Dependencies } from '../dependencies';
 import { writeAssignments } from './writeAssignments';
 
-async function readUnbudgetedActivity(connection: SqlConnection, month: IsoMonth) {
+async function loadUnbudgetedActivity(connection: SqlConnection, month: IsoMonth) {
   return selectMonthlyActivity(connection, await selectUnbudgetedMonths(connection, month));
 }
 
@@ -20,11 +20,11 @@ export async function getUnbudgetedSpending(
   month: IsoMonth,
 ): Promise<UnbudgetedSpending> {
   const rows = await database.runExclusive((connection) =>
-    readUnbudgetedActivity(connection, month),
+    loadUnbudgetedActivity(connection, month),
   );
   return {
     monthCount: new Set(rows.map((row) => row.month)).size,
-    spent: negateAmount(sumAmounts(rows.map(({ activity }) => activity))),
+    spent: negateAmount(sumField(rows, 'activity')),
   };
 }
 
@@ -34,7 +34,7 @@ export function startBudgetingFrom(
   month: IsoMonth,
 ): Promise<AssignmentResult> {
   return database.runTransaction(async (connection) => {
-    const rows = await readUnbudgetedActivity(connection, month);
+    const rows = await loadUnbudgetedActivity(connection, month);
     const assignments = rows.map(({ activity, ...row }) => ({ ...row, assigned: -activity }));
     return writeAssignments(connection, assignments, crypto.createId);
   });

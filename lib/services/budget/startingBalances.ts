@@ -1,7 +1,6 @@
 import {
-  selectAccount,
   selectAccountsWithBalances,
-  updateAccount,
+  updateAccountFields,
 } from '@/lib/db/repositories/ledger/accounts';
 import type { AccountWithStartingBalance } from '@/lib/domain/budget/budgetOverview';
 import { MIN_DATE } from '@/lib/domain/dates/dates';
@@ -22,8 +21,7 @@ export function setStartingBalanceBudgeted(
   { database }: Dependencies,
   { accountId, isBudgeted }: { accountId: string; isBudgeted: boolean },
 ): Promise<void> {
-  return database.runTransaction(async (connection) => {
-    const account = await selectAccount(connection, accountId);
-    await updateAccount(connection, { ...account, isOpeningBalanceBudgeted: isBudgeted });
-  });
+  return database.runTransaction((connection) =>
+    updateAccountFields(connection, accountId, { isOpeningBalanceBudgeted: isBudgeted }),
+  );
 }

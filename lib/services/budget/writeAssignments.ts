@@ -1,7 +1,7 @@
 import { selectAssignments, upsertBudgetEntries } from '@/lib/db/repositories/ledger/budgetEntries';
 import type { SqlConnection } from '@/lib/db/sqlConnection';
 import type { Assignment, AssignmentResult } from '@/lib/domain/budget/assignment';
-import { MAX_AMOUNT } from '@/lib/domain/money/money';
+import { exceedsMaxAmount } from '@/lib/domain/money/money';
 
 function getAssignmentKey({ categoryId, month }: Assignment): string {
   return `${categoryId} ${month}`;
@@ -13,8 +13,7 @@ export async function writeAssignments(
   assignments: readonly Assignment[],
   createId: () => string,
 ): Promise<AssignmentResult> {
-  if (assignments.some(({ assigned }) => Math.abs(assigned) > MAX_AMOUNT))
-    return { status: 'tooLarge' };
+  if (assignments.some(({ assigned }) => exceedsMaxAmount(assigned))) return { status: 'tooLarge' };
 
   const months = [...new Set(assignments.map(({ month }) => month))];
   const storedAssignments = await selectAssignments(connection, months);

@@ -1,5 +1,5 @@
-import { selectRecurringRules } from '@/lib/db/repositories/ledger/recurringRules';
 import { createBudgetLedger } from '@/test/database/budgetLedger';
+import { readRules } from '@/test/database/ledgerState';
 import {
   seedAssignment,
   seedCategory,
@@ -8,7 +8,8 @@ import {
   seedTransaction,
 } from '@/test/database/seeds';
 import { getBudgetMonth } from '../budget/getBudgetMonth';
-import { deleteCategory, getCategoryUsage, mergeCategory } from './deleteCategory';
+import { deleteCategory, mergeCategory } from './deleteCategory';
+import { getCategoryUsage } from './getCategoryUsage';
 
 const month = '2027-05';
 
@@ -56,7 +57,7 @@ describe('deleting', () => {
 
     await deleteCategory(dependencies, categoryId);
 
-    const rules = await dependencies.database.runExclusive(selectRecurringRules);
+    const rules = await readRules(dependencies);
     expect(rules).toMatchObject([{ kind: 'standard', categoryId: null }]);
   });
 });

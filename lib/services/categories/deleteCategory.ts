@@ -1,17 +1,6 @@
-import {
-  moveCategoryReferences,
-  selectCategoryUsage,
-} from '@/lib/db/repositories/categories/categoryReferences';
+import { moveCategoryReferences } from '@/lib/db/repositories/categories/categoryReferences';
 import { deleteCategoryRow } from '@/lib/db/repositories/ledger/categories';
-import type { CategoryUsage } from '@/lib/domain/categories/categoryUsage';
 import type { Dependencies } from '../dependencies';
-
-export function getCategoryUsage(
-  { database }: Dependencies,
-  categoryId: string,
-): Promise<CategoryUsage> {
-  return database.runExclusive((connection) => selectCategoryUsage(connection, categoryId));
-}
 
 /** Uncategorizes its transactions, split parts and rules, and deletes its assignments. */
 export function deleteCategory({ database }: Dependencies, categoryId: string): Promise<void> {

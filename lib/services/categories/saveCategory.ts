@@ -16,7 +16,7 @@ type SaveCategoryResult = { status: 'saved'; categoryId: string } | { status: 'l
 
 const DEFAULT_FIELDS = { icon: 'pricetag', targetAmount: null, archived: false } as const;
 
-async function getFirstGroupId(connection: SqlConnection): Promise<string> {
+async function loadFirstGroupId(connection: SqlConnection): Promise<string> {
   const [firstGroup] = await selectCategoryGroups(connection);
   if (!firstGroup) throw new Error('category_groups must have a row before a category is saved');
   return firstGroup.id;
@@ -33,7 +33,8 @@ export function saveCategory(
     if (input.id !== undefined && !storedCategory)
       throw new RangeError(`category id ${input.id} does not exist`);
 
-    const groupId = input.groupId ?? storedCategory?.groupId ?? (await getFirstGroupId(connection));
+    const groupId =
+      input.groupId ?? storedCategory?.groupId ?? (await loadFirstGroupId(connection));
     const nextSort = Math.max(-1, ...categories.map(({ sort }) => sort)) + 1;
     const category: Category = {
       ...DEFAULT_FIELDS,

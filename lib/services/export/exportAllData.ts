@@ -1,11 +1,11 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { Zip, ZipDeflate } from 'fflate';
+import { selectSettings } from '@/lib/db/repositories/ledger/settings';
 import {
   countLedgerRows,
   forEachRowPage,
   type TableRow,
-} from '@/lib/db/repositories/backup/tableRows';
-import { selectSettings } from '@/lib/db/repositories/ledger/settings';
+} from '@/lib/db/repositories/ledger/tableRows';
 import type { SqlConnection } from '@/lib/db/sqlConnection';
 import {
   LEDGER_TABLE_DEFINITIONS,
@@ -20,9 +20,9 @@ import {
   type CsvFormatter,
 } from '@/lib/domain/export/csvFormatter';
 import type { DecimalSeparator } from '@/lib/domain/money/typedAmount';
-import { createRowProgress } from '../backup/createRowProgress';
 import type { Dependencies } from '../dependencies';
-import type { TaskControl } from '../import/scheduler';
+import { createRowProgress } from '../tasks/createRowProgress';
+import type { TaskControl } from '../tasks/scheduler';
 
 type ExportedColumn = { name: string; type: ColumnType; index: number };
 

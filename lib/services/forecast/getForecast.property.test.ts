@@ -29,7 +29,7 @@ const rulesArbitrary = fc.array(
 );
 const visitOffsetsArbitrary = fc
   .array(fc.nat(365), { minLength: 1, maxLength: 5 })
-  .map((offsets) => offsets.sort((first, second) => first - second));
+  .map((offsets) => offsets.sort((left, right) => left - right));
 
 it('projects the balance that advancing the clock to any date yields', async () => {
   const property = fc.asyncProperty(

@@ -8,8 +8,11 @@ import type { SqlConnection } from '@/lib/db/sqlConnection';
 import type { IsoDate } from '@/lib/domain/dates/dates';
 import { calculateEverydayAmount, getSampleRange } from '@/lib/domain/forecast/everydaySpending';
 import type { AccountForecast, Forecast } from '@/lib/domain/forecast/forecast';
-import { affectsAccount } from '@/lib/domain/forecast/forecastItem';
-import type { RecurringRule } from '@/lib/domain/ledger/recurringRule';
+import {
+  affectsAccount,
+  getAmountInAccount,
+  type RecurringRule,
+} from '@/lib/domain/ledger/recurringRule';
 import type { MinorUnits } from '@/lib/domain/money/money';
 import { toPayeeKey } from '@/lib/domain/payeeKey';
 import type { Dependencies } from '../dependencies';
@@ -28,7 +31,7 @@ async function loadEverydayAmount(
   const rules = allRules.filter((rule) => affectsAccount(rule, accountId));
   const groups = await selectEverydayGroups(connection, accountId, sampleRange, {
     payeeKeys: rules.filter(({ payee }) => payee !== '').map(({ payee }) => toPayeeKey(payee)),
-    amounts: rules.map((rule) => (rule.accountId === accountId ? rule.amount : -rule.amount)),
+    amounts: rules.map((rule) => getAmountInAccount(rule, accountId)),
   });
   return calculateEverydayAmount(groups, sampleRange);
 }
@@ -40,12 +43,9 @@ export function getForecast({ database, clock }: Dependencies): Promise<Forecast
     const activeAccounts = allAccounts.filter(({ archived }) => !archived);
     const rules = await selectRecurringRules(connection);
 
+    const projections = await loadProjections(connection, activeAccounts, today);
     const accounts: AccountForecast[] = [];
-    for (const { account, projection } of await loadProjections(
-      connection,
-      activeAccounts,
-      today,
-    )) {
+    for (const { account, projection } of projections) {
       const everydayAmount = await loadEverydayAmount(connection, account.id, rules, today);
       accounts.push({ account, projection, everydayAmount });
     }

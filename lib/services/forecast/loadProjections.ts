@@ -3,10 +3,11 @@ import { selectRecurringRules } from '@/lib/db/repositories/ledger/recurringRule
 import type { SqlConnection } from '@/lib/db/sqlConnection';
 import { groupItems } from '@/lib/domain/collections';
 import type { IsoDate } from '@/lib/domain/dates/dates';
-import { affectsAccount, listRuleItems } from '@/lib/domain/forecast/forecastItem';
+import { listRuleItems } from '@/lib/domain/forecast/forecastItem';
 import type { AccountProjection } from '@/lib/domain/forecast/projectedAccount';
 import { getForecastRange, projectBalances } from '@/lib/domain/forecast/projection';
 import type { AccountWithBalance } from '@/lib/domain/ledger/account';
+import { affectsAccount } from '@/lib/domain/ledger/recurringRule';
 
 /** Projects each of `accounts`, whose balances are as of `today`, over the forecast range. */
 export async function loadProjections(

@@ -1,6 +1,6 @@
 import { selectImportHistory } from '@/lib/db/repositories/import/importBatches';
 import {
-  selectDailyTotals,
+  selectAccountTotalsByDate,
   selectFingerprints,
   selectLedgerVersion,
   selectRulePayees,
@@ -11,17 +11,17 @@ import { selectPayeeChoices } from '@/lib/db/repositories/import/payeeChoices';
 import { selectAccountWithBalance } from '@/lib/db/repositories/ledger/accounts';
 import { selectRecurringRules } from '@/lib/db/repositories/ledger/recurringRules';
 import type { SqlConnection } from '@/lib/db/sqlConnection';
-import { addDays, type IsoDate } from '@/lib/domain/dates/dates';
-import { listRunningTotals } from '@/lib/domain/import/bankBalances';
-import { MAX_PAIRING_DAYS } from '@/lib/domain/import/datePairing';
-import { visitInChunks } from '@/lib/domain/csv/chunkedTask';
+import { visitInChunks } from '@/lib/domain/chunkedTask';
+import type { IsoDate } from '@/lib/domain/dates/dates';
+import { listRunningTotals } from '@/lib/domain/import/amountsByDate';
+import { getPairingRange } from '@/lib/domain/import/datePairing';
 import { listNextOccurrences } from '@/lib/domain/import/matches';
 import type { BalanceDifference, LedgerComparison, Statement } from '@/lib/domain/import/review';
 import { buildReviewRows, type LedgerSnapshot } from '@/lib/domain/import/reviewRows';
 import type { AccountWithBalance } from '@/lib/domain/ledger/account';
 import type { CategoryChoice } from '@/lib/domain/ledger/categoryChoice';
 import type { MinorUnits } from '@/lib/domain/money/money';
-import type { Scheduler } from './scheduler';
+import type { Scheduler } from '../tasks/scheduler';
 
 type Context = { connection: SqlConnection; scheduler: Scheduler; account: AccountWithBalance };
 
@@ -56,11 +56,7 @@ async function loadSnapshot(
     }),
   );
 
-  const pairingRange = {
-    accountId: account.id,
-    startDate: addDays(dateRange.startDate, -MAX_PAIRING_DAYS),
-    endDate: addDays(dateRange.endDate, MAX_PAIRING_DAYS),
-  };
+  const pairingRange = { ...getPairingRange(dateRange), accountId: account.id };
   const rules = await selectRecurringRules(connection);
   return {
     accountType: account.type,
@@ -81,7 +77,10 @@ async function loadBalanceDifferences(
   { bankBalances, dateRange }: Statement,
 ): Promise<BalanceDifference[]> {
   if (bankBalances.length === 0) return [];
-  const dailyTotals = await selectDailyTotals(connection, { ...dateRange, accountId: account.id });
+  const dailyTotals = await selectAccountTotalsByDate(connection, {
+    ...dateRange,
+    accountId: account.id,
+  });
   const runningTotals = listRunningTotals(dailyTotals, bankBalances);
   return bankBalances.map(({ date, balance }, index) => ({
     date,

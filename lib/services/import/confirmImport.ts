@@ -6,16 +6,16 @@ import { updateAccount } from '@/lib/db/repositories/ledger/accounts';
 import { selectSettings } from '@/lib/db/repositories/ledger/settings';
 import type { SqlConnection } from '@/lib/db/sqlConnection';
 import { canAddProfile } from '@/lib/domain/banks/bankProfile';
+import { visitInChunks } from '@/lib/domain/chunkedTask';
 import type { IsoDate } from '@/lib/domain/dates/dates';
-import { visitInChunks } from '@/lib/domain/csv/chunkedTask';
 import { buildImportResult, type ImportResult } from '@/lib/domain/import/importResult';
 import type { ImportReview } from '@/lib/domain/import/review';
 import { reapplyRowChoices } from '@/lib/domain/import/reviewEdits';
 import type { ReviewRow } from '@/lib/domain/import/reviewRows';
 import { commitChange } from '../commitChange';
 import type { Dependencies } from '../dependencies';
+import { createScheduler, type Scheduler, type TaskControl } from '../tasks/scheduler';
 import { compareWithLedger } from './compareWithLedger';
-import { createScheduler, type Scheduler, type TaskControl } from './scheduler';
 import { writeRows } from './writeRows';
 
 type ConfirmResult =
@@ -35,8 +35,8 @@ async function refreshReview(
   const comparison = await compareWithLedger(connection, scheduler, review.statement, today);
   const rows: ReviewRow[] = [];
   await scheduler.runTask(
-    visitInChunks(comparison.rows, (row) =>
-      rows.push(reapplyRowChoices(row, review.rows[rows.length])),
+    visitInChunks(comparison.rows, (row, index) =>
+      rows.push(reapplyRowChoices(row, review.rows[index])),
     ),
   );
   return { ...review, ...comparison, rows };

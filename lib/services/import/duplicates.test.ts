@@ -1,24 +1,24 @@
-import { updateSettings } from '@/lib/db/repositories/ledger/settings';
 import { updateTransaction } from '@/lib/db/repositories/ledger/transactions';
 import { setRowAction } from '@/lib/domain/import/reviewEdits';
 import { readTransactions } from '@/test/database/ledgerState';
 import { seedAccount } from '@/test/database/seeds';
 import { buildCsv, confirmReview, importCsv, listDailyLines, reviewCsv } from '@/test/importCsv';
 import { createTestLedger, type TestDependencies } from '@/test/testDependencies';
+import { saveSettings } from '../settings/saveSettings';
 import { deleteTransactions } from '../transactions/deleteTransactions';
 
 const FARE = '2027-05-04,METRO,-2.80';
 
-let ledger: TestDependencies;
+let dependencies: TestDependencies;
 let accountId: string;
 
 beforeEach(async () => {
-  ledger = await createTestLedger();
-  accountId = await seedAccount(ledger);
+  dependencies = await createTestLedger();
+  accountId = await seedAccount(dependencies);
 });
 
 async function countImported(...lines: string[]) {
-  return (await importCsv(ledger, accountId, buildCsv(...lines))).rowsImported;
+  return (await importCsv(dependencies, accountId, buildCsv(...lines))).rowsImported;
 }
 
 it('imports two identical fares, and neither of them twice', async () => {
@@ -35,7 +35,7 @@ it('never pairs the daily fares of one file with those of the next', async () =>
   await countImported(...listDailyLines('2027-04-26', 5, 'METRO,-2.80'));
   await countImported(...listDailyLines('2027-05-01', 5, 'METRO,-2.80'));
 
-  expect(await readTransactions(ledger)).toHaveLength(10);
+  expect(await readTransactions(dependencies)).toHaveLength(10);
 });
 
 it('ignores the case, width and spacing of a payee', async () => {
@@ -47,21 +47,21 @@ it('ignores the case, width and spacing of a payee', async () => {
 it('imports the same row into another account', async () => {
   await countImported(FARE);
 
-  const result = await importCsv(ledger, await seedAccount(ledger), buildCsv(FARE));
+  const result = await importCsv(dependencies, await seedAccount(dependencies), buildCsv(FARE));
 
   expect(result.rowsImported).toBe(1);
 });
 
 it('recognizes a row whose account, date, amount and payee the user has edited', async () => {
   await countImported(FARE);
-  const [row] = await readTransactions(ledger);
+  const [row] = await readTransactions(dependencies);
   const edits = {
-    accountId: await seedAccount(ledger),
+    accountId: await seedAccount(dependencies),
     date: '2026-01-01',
     amount: -1,
     payee: 'Bus',
   };
-  await ledger.database.runTransaction((connection) =>
+  await dependencies.database.runTransaction((connection) =>
     updateTransaction(connection, { ...row, ...edits }),
   );
 
@@ -70,16 +70,16 @@ it('recognizes a row whose account, date, amount and payee the user has edited',
 
 it.each(['KWD', 'JPY'])('recognizes a row after the currency changes to %s', async (currency) => {
   await countImported('2027-05-04,MEGAMART,-120.00');
-  await ledger.database.runTransaction((connection) => updateSettings(connection, { currency }));
+  await saveSettings(dependencies, { currency });
 
   expect(await countImported('2027-05-04,MEGAMART,-120.00')).toBe(0);
 });
 
 it('lists a deleted row unselected, beside its stored twin', async () => {
   await countImported(FARE, FARE);
-  await deleteTransactions(ledger, [(await readTransactions(ledger))[0].id]);
+  await deleteTransactions(dependencies, [(await readTransactions(dependencies))[0].id]);
 
-  const { rows } = await reviewCsv(ledger, accountId, buildCsv(FARE, FARE));
+  const { rows } = await reviewCsv(dependencies, accountId, buildCsv(FARE, FARE));
 
   expect(rows).toMatchObject([
     { status: 'duplicate', action: 'skip' },
@@ -89,18 +89,18 @@ it('lists a deleted row unselected, beside its stored twin', async () => {
 
 it('imports the twin of a deleted row that the user has imported again', async () => {
   await countImported(FARE);
-  await deleteTransactions(ledger, [(await readTransactions(ledger))[0].id]);
-  const review = await reviewCsv(ledger, accountId, buildCsv(FARE));
-  await confirmReview(ledger, setRowAction(review, 2, 'import'));
+  await deleteTransactions(dependencies, [(await readTransactions(dependencies))[0].id]);
+  const review = await reviewCsv(dependencies, accountId, buildCsv(FARE));
+  await confirmReview(dependencies, setRowAction(review, 2, 'import'));
 
   expect(await countImported(FARE, FARE)).toBe(1);
 });
 
 it('imports a duplicate that the user selects', async () => {
   await countImported(FARE);
-  const review = await reviewCsv(ledger, accountId, buildCsv(FARE));
+  const review = await reviewCsv(dependencies, accountId, buildCsv(FARE));
 
-  await confirmReview(ledger, setRowAction(review, 2, 'import'));
+  await confirmReview(dependencies, setRowAction(review, 2, 'import'));
 
-  expect(await readTransactions(ledger)).toHaveLength(2);
+  expect(await readTransactions(dependencies)).toHaveLength(2);
 });

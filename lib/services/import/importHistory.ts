@@ -6,7 +6,7 @@ import {
   revertTransferLinks,
   updateOtherSideAmounts,
 } from '@/lib/db/repositories/import/transactionChanges';
-import { selectAccount, updateAccount } from '@/lib/db/repositories/ledger/accounts';
+import { updateAccountFields } from '@/lib/db/repositories/ledger/accounts';
 import type { ImportHistoryEntry } from '@/lib/domain/banks/importBatch';
 import { commitChange } from '../commitChange';
 import type { Dependencies } from '../dependencies';
@@ -27,8 +27,9 @@ export function undoImport(dependencies: Dependencies, batchId: string): Promise
     await updateOtherSideAmounts(connection, batchId);
     await revertRuleChanges(connection, batchId, dependencies.clock.getToday());
     if (batch.previousOpeningBalance !== null) {
-      const account = await selectAccount(connection, batch.accountId);
-      await updateAccount(connection, { ...account, openingBalance: batch.previousOpeningBalance });
+      await updateAccountFields(connection, batch.accountId, {
+        openingBalance: batch.previousOpeningBalance,
+      });
     }
     await deleteImportBatch(connection, batchId);
     return true;

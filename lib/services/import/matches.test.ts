@@ -1,7 +1,6 @@
-import { selectRecurringRules } from '@/lib/db/repositories/ledger/recurringRules';
 import { setRowAction } from '@/lib/domain/import/reviewEdits';
 import type { RecurringRule } from '@/lib/domain/ledger/recurringRule';
-import { readTransactions } from '@/test/database/ledgerState';
+import { readRules, readTransactions } from '@/test/database/ledgerState';
 import {
   seedAccount,
   seedCategory,
@@ -13,38 +12,45 @@ import { buildCsv, confirmReview, importCsv, reviewCsv } from '@/test/importCsv'
 import { createTestLedger, type TestDependencies } from '@/test/testDependencies';
 import { createDueTransactions } from '../recurring/createDueTransactions';
 
-let ledger: TestDependencies;
+let dependencies: TestDependencies;
 let accountId: string;
 
 beforeEach(async () => {
-  ledger = await createTestLedger({ today: '2027-05-28' });
-  accountId = await seedAccount(ledger);
+  dependencies = await createTestLedger({ today: '2027-05-28' });
+  accountId = await seedAccount(dependencies);
 });
 
-const importLines = (...lines: string[]) => importCsv(ledger, accountId, buildCsv(...lines));
+const importLines = (...lines: string[]) => importCsv(dependencies, accountId, buildCsv(...lines));
 
 async function listMatchedPayees(...lines: string[]) {
-  const { rows } = await reviewCsv(ledger, accountId, buildCsv(...lines));
+  const { rows } = await reviewCsv(dependencies, accountId, buildCsv(...lines));
   return rows.map(({ match }) => match?.payee);
 }
 
 async function seedDueRule(fields: Pick<RecurringRule, 'startDate'> & Partial<RecurringRule>) {
-  const ruleId = await seedRecurringRule(ledger, { accountId, ...fields });
-  await createDueTransactions(ledger);
+  const ruleId = await seedRecurringRule(dependencies, { accountId, ...fields });
+  await createDueTransactions(dependencies);
   return ruleId;
 }
 
 describe('a manual row', () => {
   const seedFare = (date: string, payee = 'Metro') =>
-    seedTransaction(ledger, { accountId, date, payee, amount: -2_80 });
+    seedTransaction(dependencies, { accountId, date, payee, amount: -2_80 });
 
   it('keeps its payee, category and memo, and takes the date of the bank', async () => {
-    const userFields = { payee: 'Gym', categoryId: await seedCategory(ledger), memo: 'May' };
-    await seedTransaction(ledger, { accountId, date: '2027-05-08', amount: -35_00, ...userFields });
+    const userFields = { payee: 'Gym', categoryId: await seedCategory(dependencies), memo: 'May' };
+    await seedTransaction(dependencies, {
+      accountId,
+      date: '2027-05-08',
+      amount: -35_00,
+      ...userFields,
+    });
 
     await importLines('2027-05-10,FITCO DD,-35.00');
 
-    expect(await readTransactions(ledger)).toMatchObject([{ ...userFields, date: '2027-05-10' }]);
+    expect(await readTransactions(dependencies)).toMatchObject([
+      { ...userFields, date: '2027-05-10' },
+    ]);
   });
 
   it('counts as skipped, and pairs with one bank row only', async () => {
@@ -91,11 +97,11 @@ describe('a manual row', () => {
 
   it('stays as it is after "Not the same"', async () => {
     await seedFare('2027-05-04');
-    const review = await reviewCsv(ledger, accountId, buildCsv('2027-05-05,BUS,-2.80'));
+    const review = await reviewCsv(dependencies, accountId, buildCsv('2027-05-05,BUS,-2.80'));
 
-    await confirmReview(ledger, setRowAction(review, 2, 'import'));
+    await confirmReview(dependencies, setRowAction(review, 2, 'import'));
 
-    expect(await readTransactions(ledger)).toMatchObject([
+    expect(await readTransactions(dependencies)).toMatchObject([
       { payee: 'Metro', fingerprint: null },
       { payee: 'BUS' },
     ]);
@@ -112,7 +118,9 @@ describe('a recurring row', () => {
 
     await importLines('2027-05-10,FITCO DD,-35.00');
 
-    expect(await readTransactions(ledger)).toMatchObject([{ payee: 'Gym', date: '2027-05-10' }]);
+    expect(await readTransactions(dependencies)).toMatchObject([
+      { payee: 'Gym', date: '2027-05-10' },
+    ]);
   });
 
   it('takes another amount from the payee that matched its rule before', async () => {
@@ -121,7 +129,7 @@ describe('a recurring row', () => {
 
     await importLines('2027-05-14,CITY POWER 0514,-155.00');
 
-    expect(await readTransactions(ledger)).toMatchObject([
+    expect(await readTransactions(dependencies)).toMatchObject([
       { amount: -140_00 },
       { amount: -155_00 },
     ]);
@@ -161,18 +169,18 @@ describe('a recurring row', () => {
   it('keeps its amount when it is split', async () => {
     const recurringRuleId = await seedPowerRule({ endDate: '2027-04-14' });
     const parts = [-100_00, -40_00].map((amount) => ({ categoryId: null, amount }));
-    await seedSplit(ledger, { accountId, recurringRuleId, date: '2027-05-14', parts });
+    await seedSplit(dependencies, { accountId, recurringRuleId, date: '2027-05-14', parts });
     await importLines(APRIL_BILL);
 
     expect(await listMatchedPayees('2027-05-14,CITY POWER,-155.00')).toEqual([undefined]);
   });
 
   it('gives both sides of a transfer the amount of the bank', async () => {
-    await seedPowerRule({ kind: 'transfer', transferAccountId: await seedAccount(ledger) });
+    await seedPowerRule({ kind: 'transfer', transferAccountId: await seedAccount(dependencies) });
 
     await importLines(APRIL_BILL, '2027-05-14,CITY POWER,-155.00');
 
-    expect((await readTransactions(ledger)).slice(2)).toMatchObject([
+    expect((await readTransactions(dependencies)).slice(2)).toMatchObject([
       { amount: -155_00 },
       { amount: 155_00 },
     ]);
@@ -187,7 +195,7 @@ describe('the next occurrence of a rule', () => {
 
     await importLines(EARLY_RENT);
 
-    expect(await readTransactions(ledger)).toMatchObject([
+    expect(await readTransactions(dependencies)).toMatchObject([
       { payee: 'Rent', date: '2027-05-28', recurringRuleId },
     ]);
   });
@@ -197,9 +205,7 @@ describe('the next occurrence of a rule', () => {
 
     await importLines(EARLY_RENT);
 
-    expect(await ledger.database.runExclusive(selectRecurringRules)).toMatchObject([
-      { nextDate: '2027-07-01' },
-    ]);
+    expect(await readRules(dependencies)).toMatchObject([{ nextDate: '2027-07-01' }]);
   });
 
   it('is not matched more than 7 days early', async () => {
@@ -215,7 +221,7 @@ describe('the next occurrence of a rule', () => {
   });
 
   it('is matched from the receiving account of a transfer', async () => {
-    const senderId = await seedAccount(ledger);
+    const senderId = await seedAccount(dependencies);
     await seedDueRule({
       accountId: senderId,
       kind: 'transfer',
@@ -226,7 +232,7 @@ describe('the next occurrence of a rule', () => {
 
     await importLines('2027-05-27,BANK FEE,-1.00', '2027-05-28,FROM CHECKING,300.00');
 
-    expect((await readTransactions(ledger)).slice(1)).toMatchObject([
+    expect((await readTransactions(dependencies)).slice(1)).toMatchObject([
       { accountId, amount: 300_00, date: '2027-05-28' },
       { accountId: senderId, amount: -300_00, date: '2027-06-01' },
     ]);

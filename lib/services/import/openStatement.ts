@@ -2,19 +2,19 @@ import { selectBankProfiles } from '@/lib/db/repositories/banks/bankProfiles';
 import { selectAccount, selectAccounts } from '@/lib/db/repositories/ledger/accounts';
 import { selectSettings } from '@/lib/db/repositories/ledger/settings';
 import type { ImportDraft, StatementFile } from '@/lib/domain/banks/importDraft';
-import { guessTargetAccount } from '@/lib/domain/banks/targetAccount';
+import { inferTargetAccount } from '@/lib/domain/banks/targetAccount';
 import { MAX_CSV_BYTE_COUNT, type CsvFile, type CsvFileError } from '@/lib/domain/csv/csvFile';
 import { detectMapping } from '@/lib/domain/csv/detection/detectMapping';
 import { fitsMapping } from '@/lib/domain/csv/fitsMapping';
 import { parseCsvFile } from '@/lib/domain/csv/parsing/parseCsvFile';
 import type { Account } from '@/lib/domain/ledger/account';
 import type { Dependencies } from '../dependencies';
-import { createScheduler, type Scheduler, type TaskControl } from './scheduler';
+import { createScheduler, type Scheduler, type TaskControl } from '../tasks/scheduler';
 
 type OpenResult =
   { status: 'opened'; draft: ImportDraft } | { status: 'rejected'; error: CsvFileError };
 
-async function detectForAccount(
+async function detectMappingForAccount(
   { database, clock, getLocale }: Dependencies,
   scheduler: Scheduler,
   file: CsvFile,
@@ -63,9 +63,9 @@ export async function openStatement(
   const hintAccount = knownAccount ?? accounts[0];
   const { mapping, ambiguities } = profile
     ? { mapping: profile.mapping, ambiguities: [] }
-    : await detectForAccount(dependencies, scheduler, file, hintAccount.id);
+    : await detectMappingForAccount(dependencies, scheduler, file, hintAccount.id);
   const isCardFile = mapping.signRule === 'positiveIsOutflow';
-  const { id: accountId } = knownAccount ?? guessTargetAccount(accounts, profiles, { isCardFile });
+  const { id: accountId } = knownAccount ?? inferTargetAccount(accounts, profiles, { isCardFile });
   const draft: ImportDraft = {
     fileName,
     bytes,
@@ -109,7 +109,7 @@ export async function redetectMapping(
   if ('error' in parseResult) return { status: 'rejected', error: parseResult.error };
 
   const { file } = parseResult;
-  const detection = await detectForAccount(dependencies, scheduler, file, draft.accountId);
+  const detection = await detectMappingForAccount(dependencies, scheduler, file, draft.accountId);
   // The layout belongs to the decoded text, so a profile's earlier layout does not carry over.
   const { hasHeader, headerNames, columnCount } = detection.mapping;
   const mapping = {

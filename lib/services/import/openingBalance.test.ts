@@ -9,18 +9,18 @@ import { seedAccount, seedTransaction } from '@/test/database/seeds';
 import { buildBalanceCsv, buildCsv, confirmReview, importCsv, reviewCsv } from '@/test/importCsv';
 import { createTestLedger, type TestDependencies } from '@/test/testDependencies';
 
-let ledger: TestDependencies;
+let dependencies: TestDependencies;
 
 beforeEach(async () => {
-  ledger = await createTestLedger({ today: '2027-06-15' });
+  dependencies = await createTestLedger({ today: '2027-06-15' });
 });
 
 const seedOpenedAccount = (openingBalance: number, openingDate = '2027-06-01') =>
-  seedAccount(ledger, { openingBalance, openingDate });
+  seedAccount(dependencies, { openingBalance, openingDate });
 
 async function importAndReadBalance(accountId: string, csv: string) {
-  await importCsv(ledger, accountId, csv);
-  return readBalance(ledger, accountId);
+  await importCsv(dependencies, accountId, csv);
+  return readBalance(dependencies, accountId);
 }
 
 describe('without a balance column', () => {
@@ -44,11 +44,11 @@ describe('without a balance column', () => {
 
   it('counts earlier rows when the user says that they are not included', async () => {
     const accountId = await seedOpenedAccount(1000_00);
-    const review = await reviewCsv(ledger, accountId, MARCH_CSV);
+    const review = await reviewCsv(dependencies, accountId, MARCH_CSV);
 
-    await confirmReview(ledger, setOpeningInclusion(review, 'before', false));
+    await confirmReview(dependencies, setOpeningInclusion(review, 'before', false));
 
-    expect(await readBalance(ledger, accountId)).toBe(700_00);
+    expect(await readBalance(dependencies, accountId)).toBe(700_00);
   });
 
   it('counts rows on the opening date when importing on a later day', async () => {
@@ -58,7 +58,7 @@ describe('without a balance column', () => {
   });
 
   it('includes rows on the opening date when importing on that day', async () => {
-    ledger.clock.setToday('2027-06-01');
+    dependencies.clock.setToday('2027-06-01');
 
     expect(await importAndReadBalance(await seedOpenedAccount(1000_00), OPENING_DAY_CSV)).toBe(
       1000_00,
@@ -66,16 +66,16 @@ describe('without a balance column', () => {
   });
 
   it('still counts a manual row of the opening date after it is matched', async () => {
-    ledger.clock.setToday('2027-06-01');
+    dependencies.clock.setToday('2027-06-01');
     const accountId = await seedOpenedAccount(1000_00);
-    await seedTransaction(ledger, { accountId, amount: -50_00 });
+    await seedTransaction(dependencies, { accountId, amount: -50_00 });
 
     expect(await importAndReadBalance(accountId, OPENING_DAY_CSV)).toBe(950_00);
   });
 
   it('includes a matched row that the bank dates before the opening date', async () => {
     const accountId = await seedOpenedAccount(1000_00);
-    await seedTransaction(ledger, { accountId, date: '2027-06-02', amount: -50_00 });
+    await seedTransaction(dependencies, { accountId, date: '2027-06-02', amount: -50_00 });
 
     expect(await importAndReadBalance(accountId, buildCsv('2027-05-30,MEGAMART,-50.00'))).toBe(
       1000_00,
@@ -84,7 +84,7 @@ describe('without a balance column', () => {
 
   it('counts an included row that the bank dates after the opening date', async () => {
     const accountId = await seedOpenedAccount(1000_00);
-    await seedTransaction(ledger, {
+    await seedTransaction(dependencies, {
       accountId,
       date: '2027-05-31',
       amount: -50_00,
@@ -118,33 +118,33 @@ describe('with a balance column', () => {
   it('reports agreement through the last day of a newest-first file', async () => {
     const csv = buildBalanceCsv(...[...LINES].reverse());
 
-    const { verification } = await importCsv(ledger, await seedOpenedAccount(900_00), csv);
+    const { verification } = await importCsv(dependencies, await seedOpenedAccount(900_00), csv);
 
     expect(verification).toEqual({ status: 'matches', date: '2027-06-04' });
   });
 
   it('stores the rows of a newest-first file in posting order', async () => {
     await importCsv(
-      ledger,
+      dependencies,
       await seedOpenedAccount(900_00),
       buildBalanceCsv(...[...LINES].reverse()),
     );
 
-    const amounts = (await readTransactions(ledger)).map(({ amount }) => amount);
+    const amounts = (await readTransactions(dependencies)).map(({ amount }) => amount);
     expect(amounts).toEqual([-100_00, -5_00, -45_00, 500_00, -90_00]);
   });
 
   it('reports the first day on which the ledger has a row that the bank lacks', async () => {
     const accountId = await seedOpenedAccount(900_00);
-    await seedTransaction(ledger, { accountId, date: '2027-06-03', amount: -12_00 });
+    await seedTransaction(dependencies, { accountId, date: '2027-06-03', amount: -12_00 });
 
-    const { verification } = await importCsv(ledger, accountId, CSV);
+    const { verification } = await importCsv(dependencies, accountId, CSV);
 
     expect(verification).toEqual({ status: 'differs', date: '2027-06-03', difference: 12_00 });
   });
 
   it('reports the difference that an unselected row leaves', async () => {
-    const review = await reviewCsv(ledger, await seedOpenedAccount(900_00), CSV);
+    const review = await reviewCsv(dependencies, await seedOpenedAccount(900_00), CSV);
 
     const { verification } = summarizeReview(setRowAction(review, 6, 'skip'));
 
@@ -152,29 +152,29 @@ describe('with a balance column', () => {
   });
 
   it('offers the opening balance that a first import implies', async () => {
-    const review = await reviewCsv(ledger, await seedOpenedAccount(880_00), CSV);
+    const review = await reviewCsv(dependencies, await seedOpenedAccount(880_00), CSV);
 
     expect(summarizeReview(review).impliedOpeningBalance).toBe(900_00);
   });
 
   it('reaches the balance of the bank when the user takes that offer', async () => {
     const accountId = await seedOpenedAccount(0);
-    const review = await reviewCsv(ledger, accountId, CSV);
+    const review = await reviewCsv(dependencies, accountId, CSV);
 
     await confirmReview(
-      ledger,
+      dependencies,
       setNewOpeningBalance(review, summarizeReview(review).impliedOpeningBalance),
     );
 
-    expect(await readBalance(ledger, accountId)).toBe(1260_00);
+    expect(await readBalance(dependencies, accountId)).toBe(1260_00);
   });
 
   it('offers no opening balance on a later import', async () => {
     const accountId = await seedOpenedAccount(880_00);
-    await importCsv(ledger, accountId, CSV);
+    await importCsv(dependencies, accountId, CSV);
 
     expect(
-      summarizeReview(await reviewCsv(ledger, accountId, CSV)).impliedOpeningBalance,
+      summarizeReview(await reviewCsv(dependencies, accountId, CSV)).impliedOpeningBalance,
     ).toBeNull();
   });
 });

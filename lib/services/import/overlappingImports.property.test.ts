@@ -9,6 +9,7 @@ import { undoImport } from './importHistory';
 
 type Row = { date: string; payee: string; amount: number };
 
+const RUN_OPTIONS = { seed: 4, numRuns: 30 };
 const FIRST_DATE = '2027-04-20';
 const LAST_DATE = '2027-05-10';
 
@@ -24,30 +25,30 @@ const manualRowsArbitrary = fc.array(rowArbitrary, { maxLength: 6 });
 const rangeArbitrary = fc.tuple(dateArbitrary, dateArbitrary).map((dates) => dates.sort());
 
 async function createScenario(manualRows: readonly Row[] = []) {
-  const ledger = await createTestLedger();
-  const accountId = await seedAccount(ledger, {
+  const dependencies = await createTestLedger();
+  const accountId = await seedAccount(dependencies, {
     openingBalance: 1000_00,
     openingDate: '2027-04-28',
   });
   const importRows = (rows: readonly Row[]) =>
     importCsv(
-      ledger,
+      dependencies,
       accountId,
       buildCsv(...rows.map((row) => `${row.date},${row.payee},${toDecimalText(row.amount, 2)}`)),
     );
   // Saves the profile, so that no file's sign is left to detection.
   await importRows([{ date: '2027-01-01', payee: 'BANK FEE', amount: -1_00 }]);
-  for (const row of manualRows) await seedTransaction(ledger, { accountId, ...row });
-  return { ledger, accountId, importRows };
+  for (const row of manualRows) await seedTransaction(dependencies, { accountId, ...row });
+  return { dependencies, accountId, importRows };
 }
 
 async function importRanges(rows: readonly Row[], ranges: readonly string[][]) {
-  const { ledger, importRows } = await createScenario();
+  const { dependencies, importRows } = await createScenario();
   for (const [startDate, endDate] of ranges) {
     const rangeRows = rows.filter(({ date }) => date >= startDate && date <= endDate);
     if (rangeRows.length > 0) await importRows(rangeRows);
   }
-  const transactions = await readTransactions(ledger);
+  const transactions = await readTransactions(dependencies);
   return transactions
     .map((row) =>
       [row.date, row.payee, row.amount, row.kind, row.isIncludedInOpeningBalance].join(),
@@ -67,7 +68,7 @@ it('gives the same ledger for any overlapping date ranges as for one import of t
     );
   });
 
-  await fc.assert(property, { seed: 4, numRuns: 30 });
+  await fc.assert(property, RUN_OPTIONS);
 });
 
 it('ends at the balance that review predicts', async () => {
@@ -75,15 +76,15 @@ it('ends at the balance that review predicts', async () => {
     statementArbitrary,
     manualRowsArbitrary,
     async (rows, manualRows) => {
-      const { ledger, accountId, importRows } = await createScenario(manualRows);
+      const { dependencies, accountId, importRows } = await createScenario(manualRows);
 
       const { balance } = await importRows(rows);
 
-      expect(await readBalance(ledger, accountId)).toBe(balance);
+      expect(await readBalance(dependencies, accountId)).toBe(balance);
     },
   );
 
-  await fc.assert(property, { seed: 4, numRuns: 30 });
+  await fc.assert(property, RUN_OPTIONS);
 });
 
 it('restores every transaction when an import is undone', async () => {
@@ -91,14 +92,14 @@ it('restores every transaction when an import is undone', async () => {
     statementArbitrary,
     manualRowsArbitrary,
     async (rows, manualRows) => {
-      const { ledger, importRows } = await createScenario(manualRows);
-      const previousTransactions = await readTransactions(ledger);
+      const { dependencies, importRows } = await createScenario(manualRows);
+      const previousTransactions = await readTransactions(dependencies);
 
-      await undoImport(ledger, (await importRows(rows)).batchId);
+      await undoImport(dependencies, (await importRows(rows)).batchId);
 
-      expect(await readTransactions(ledger)).toEqual(previousTransactions);
+      expect(await readTransactions(dependencies)).toEqual(previousTransactions);
     },
   );
 
-  await fc.assert(property, { seed: 4, numRuns: 30 });
+  await fc.assert(property, RUN_OPTIONS);
 });

@@ -5,19 +5,16 @@ import type { ImportDraft } from '@/lib/domain/banks/importDraft';
 import type { CsvRow, SkippedRow } from '@/lib/domain/csv/csvRow';
 import { readRows } from '@/lib/domain/csv/reading/readRows';
 import { nameSchema } from '@/lib/domain/fieldSchemas';
-import {
-  getDateRange,
-  listBankBalances,
-  orderChronologically,
-} from '@/lib/domain/import/bankBalances';
+import { listBankBalances } from '@/lib/domain/import/bankBalances';
 import { createBankRowBuilder, type BankRow } from '@/lib/domain/import/bankRow';
 import { getDefaultInclusion } from '@/lib/domain/import/openingBalance';
 import type { ImportReview, Statement } from '@/lib/domain/import/review';
 import { inferOpeningInclusion } from '@/lib/domain/import/reviewSummary';
+import { getDateRange, orderChronologically } from '@/lib/domain/import/rowChronology';
 import { getMinorUnitDigits } from '@/lib/domain/money/currencies';
 import type { Dependencies } from '../dependencies';
+import { createScheduler, type Scheduler, type TaskControl } from '../tasks/scheduler';
 import { compareWithLedger } from './compareWithLedger';
-import { createScheduler, type Scheduler, type TaskControl } from './scheduler';
 
 type PrepareResult =
   | { status: 'ready'; review: ImportReview }

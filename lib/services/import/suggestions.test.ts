@@ -11,24 +11,24 @@ import {
 import { buildCsv, confirmReview, importCsv, reviewCsv } from '@/test/importCsv';
 import { createTestLedger, type TestDependencies } from '@/test/testDependencies';
 
-let ledger: TestDependencies;
+let dependencies: TestDependencies;
 let accountId: string;
 let categoryId: string;
 
 beforeEach(async () => {
-  ledger = await createTestLedger();
-  accountId = await seedAccount(ledger);
-  categoryId = await seedCategory(ledger);
+  dependencies = await createTestLedger();
+  accountId = await seedAccount(dependencies);
+  categoryId = await seedCategory(dependencies);
   // Saves the profile, so that the sign of a one-row file is not left to detection.
-  await importCsv(ledger, accountId, buildCsv('2027-05-15,BANK FEE,-1.00'));
+  await importCsv(dependencies, accountId, buildCsv('2027-05-15,BANK FEE,-1.00'));
 });
 
 async function reviewLine(line: string, targetAccountId = accountId) {
-  return (await reviewCsv(ledger, targetAccountId, buildCsv(line))).rows[0];
+  return (await reviewCsv(dependencies, targetAccountId, buildCsv(line))).rows[0];
 }
 
 const seedHistory = (fields: Partial<Transaction>) =>
-  seedTransaction(ledger, { accountId, date: '2027-03-01', payee: 'Megamart', ...fields });
+  seedTransaction(dependencies, { accountId, date: '2027-03-01', payee: 'Megamart', ...fields });
 
 describe('the suggested category', () => {
   const PURCHASE = '2027-05-04,MEGAMART #0412 05/03,-86.22';
@@ -41,7 +41,7 @@ describe('the suggested category', () => {
 
   it('is that of the newest categorized row', async () => {
     await seedHistory({ date: '2027-03-02', categoryId });
-    await seedHistory({ date: '2027-03-01', categoryId: await seedCategory(ledger) });
+    await seedHistory({ date: '2027-03-01', categoryId: await seedCategory(dependencies) });
     await seedHistory({ date: '2027-03-03' });
 
     expect((await reviewLine(PURCHASE)).categoryChoice).toBe(categoryId);
@@ -54,7 +54,7 @@ describe('the suggested category', () => {
   });
 
   it('is never an archived category', async () => {
-    await seedHistory({ categoryId: await seedCategory(ledger, { archived: true }) });
+    await seedHistory({ categoryId: await seedCategory(dependencies, { archived: true }) });
 
     expect((await reviewLine(PURCHASE)).categoryChoice).toBe('uncategorized');
   });
@@ -77,7 +77,7 @@ describe('the suggested category', () => {
 
   it('is not Income for a payment into a credit account', async () => {
     await seedHistory({ payee: 'Payment received', amount: 50_00, kind: 'income' });
-    const cardId = await seedAccount(ledger, { type: 'credit' });
+    const cardId = await seedAccount(dependencies, { type: 'credit' });
 
     const row = await reviewLine('2027-05-04,PAYMENT RECEIVED,650.00', cardId);
 
@@ -87,7 +87,7 @@ describe('the suggested category', () => {
   it('extends from a row that the user categorizes to the other rows of its payee', async () => {
     const csv = buildCsv(PURCHASE, '2027-05-05,BEAN CART,-4.50', '2027-05-06,MEGAMART #77,-9.00');
 
-    const { rows } = setRowCategory(await reviewCsv(ledger, accountId, csv), 2, categoryId);
+    const { rows } = setRowCategory(await reviewCsv(dependencies, accountId, csv), 2, categoryId);
 
     expect(rows.map((row) => row.categoryChoice)).toEqual([
       categoryId,
@@ -101,8 +101,8 @@ describe('a transfer', () => {
   const OUTFLOW = '2027-05-07,TO SAVINGS,-300.00';
 
   async function seedOppositeRow(fields: Partial<Transaction> = {}) {
-    const savingsId = await seedAccount(ledger, { type: 'savings' });
-    return seedTransaction(ledger, {
+    const savingsId = await seedAccount(dependencies, { type: 'savings' });
+    return seedTransaction(dependencies, {
       accountId: savingsId,
       date: '2027-05-09',
       amount: 300_00,
@@ -121,11 +121,11 @@ describe('a transfer', () => {
 
   it('links both rows, each with its own date, when the user accepts it', async () => {
     const transactionId = await seedOppositeRow({ kind: 'income' });
-    const review = await reviewCsv(ledger, accountId, buildCsv(OUTFLOW));
+    const review = await reviewCsv(dependencies, accountId, buildCsv(OUTFLOW));
 
-    await confirmReview(ledger, setTransferLinked(review, 2, true));
+    await confirmReview(dependencies, setTransferLinked(review, 2, true));
 
-    const [outflow, inflow] = await readTransactions(ledger);
+    const [outflow, inflow] = await readTransactions(dependencies);
     expect([outflow, inflow]).toMatchObject([
       { date: '2027-05-07', kind: 'transfer', linkedTransactionId: transactionId },
       { date: '2027-05-09', kind: 'transfer', linkedTransactionId: outflow.id },
@@ -141,13 +141,13 @@ describe('a transfer', () => {
 
   it('is preselected for an imported inflow to a credit account', async () => {
     await seedHistory({ date: '2027-05-02', amount: -650_00 });
-    const cardId = await seedAccount(ledger, { type: 'credit' });
+    const cardId = await seedAccount(dependencies, { type: 'credit' });
 
     expect((await reviewLine('2027-05-04,PAYMENT,650.00', cardId)).isTransferLinked).toBe(true);
   });
 
   it('is preselected when the other side is an inflow to a credit account', async () => {
-    await seedOppositeRow({ accountId: await seedAccount(ledger, { type: 'credit' }) });
+    await seedOppositeRow({ accountId: await seedAccount(dependencies, { type: 'credit' }) });
 
     expect((await reviewLine(OUTFLOW)).isTransferLinked).toBe(true);
   });
@@ -173,15 +173,18 @@ describe('a transfer', () => {
 
   it('is not offered when the other row has a rule', async () => {
     await seedOppositeRow({
-      recurringRuleId: await seedRecurringRule(ledger, { accountId, startDate: '2027-09-01' }),
+      recurringRuleId: await seedRecurringRule(dependencies, {
+        accountId,
+        startDate: '2027-09-01',
+      }),
     });
 
     expect((await reviewLine(OUTFLOW)).transfer).toBeNull();
   });
 
   it('is not offered when the other row is already linked', async () => {
-    const [firstId, secondId] = [await seedAccount(ledger), await seedAccount(ledger)];
-    await seedTransfer(ledger, {
+    const [firstId, secondId] = [await seedAccount(dependencies), await seedAccount(dependencies)];
+    await seedTransfer(dependencies, {
       accountId: firstId,
       transferAccountId: secondId,
       date: '2027-05-07',

@@ -5,17 +5,16 @@ import {
   type MatchChange,
   type TransferLinkChange,
 } from '@/lib/db/repositories/import/transactionChanges';
-import { selectRecurringRules } from '@/lib/db/repositories/ledger/recurringRules';
+import { selectRecurringRule } from '@/lib/db/repositories/ledger/recurringRules';
 import { insertTransactions } from '@/lib/db/repositories/ledger/transactions';
-import { removeDeletedFingerprints } from '@/lib/db/repositories/transactions/deletion';
+import { removeDeletedFingerprints } from '@/lib/db/repositories/transactions/deletedFingerprints';
 import type { SqlConnection } from '@/lib/db/sqlConnection';
-import { addDays } from '@/lib/domain/dates/dates';
 import { findInclusion } from '@/lib/domain/import/openingBalance';
 import type { ImportReview } from '@/lib/domain/import/review';
 import type { ReviewRow } from '@/lib/domain/import/reviewRows';
 import { toClassification } from '@/lib/domain/ledger/categoryChoice';
 import type { Transaction } from '@/lib/domain/ledger/transaction';
-import { findOccurrenceOnOrAfter } from '@/lib/domain/recurring/occurrences';
+import { findOccurrenceAfter } from '@/lib/domain/recurring/occurrences';
 import { buildOccurrenceTransactions } from '@/lib/domain/recurring/ruleTransactions';
 
 type WriteContext = {
@@ -61,7 +60,7 @@ function buildImportedTransaction(
 /** Creates a rule's next occurrence early, and returns the id of its row in the review's account. */
 async function insertNextOccurrence(context: WriteContext, ruleId: string | null): Promise<string> {
   const { connection, review } = context;
-  const rule = (await selectRecurringRules(connection)).find(({ id }) => id === ruleId);
+  const rule = ruleId === null ? undefined : await selectRecurringRule(connection, ruleId);
   if (!rule) throw new RangeError(`ruleId ${ruleId} does not exist`);
   const transactions = buildOccurrenceTransactions({ rule, date: rule.nextDate }, context);
   const transactionId = transactions[rule.accountId === review.account.id ? 0 : 1].id;
@@ -71,7 +70,7 @@ async function insertNextOccurrence(context: WriteContext, ruleId: string | null
     ruleId: rule.id,
     transactionId,
     previousNextDate: rule.nextDate,
-    advancedNextDate: findOccurrenceOnOrAfter(rule, addDays(rule.nextDate, 1)),
+    advancedNextDate: findOccurrenceAfter(rule, rule.nextDate),
   });
   return transactionId;
 }

@@ -1,14 +1,10 @@
-import { selectSettings, updateSettings } from '@/lib/db/repositories/ledger/settings';
-import type { Settings } from '@/lib/domain/ledger/settings';
+import { selectSettings } from '@/lib/db/repositories/ledger/settings';
 import type { PurchaseResult, RestoreResult } from '@/lib/domain/premium/billingResults';
 import type { Dependencies } from '../dependencies';
+import { saveSettings } from '../settings/saveSettings';
 
 /** Excludes "offline", because the connection can drop after the store has taken the payment. */
 const UNCHARGED_RESULTS: PurchaseResult[] = ['cancelled', 'refused', 'unavailable'];
-
-function saveSettings({ database }: Dependencies, changes: Partial<Settings>): Promise<void> {
-  return database.runTransaction((connection) => updateSettings(connection, changes));
-}
 
 /** Has no timeout, because the payment sheet waits for the user. */
 export async function purchasePremium(dependencies: Dependencies): Promise<PurchaseResult> {

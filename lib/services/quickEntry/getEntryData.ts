@@ -1,4 +1,4 @@
-import { selectAccounts, selectAccountWithBalance } from '@/lib/db/repositories/ledger/accounts';
+import { selectAccounts } from '@/lib/db/repositories/ledger/accounts';
 import { selectCategories } from '@/lib/db/repositories/ledger/categories';
 import { selectSplitParts } from '@/lib/db/repositories/ledger/splitParts';
 import { selectTransactionsByIds } from '@/lib/db/repositories/ledger/transactions';
@@ -6,9 +6,9 @@ import {
   selectCategoryUseCounts,
   selectLastUsedAccountId,
 } from '@/lib/db/repositories/quickEntry/recentTransactions';
+import { selectTransferAccountId } from '@/lib/db/repositories/transactions/transferLinks';
 import type { SqlConnection } from '@/lib/db/sqlConnection';
 import type { Category } from '@/lib/domain/ledger/category';
-import type { MinorUnits } from '@/lib/domain/money/money';
 import type { EntryData, EntryUnavailableReason } from '@/lib/domain/quickEntry/entryContext';
 import type { EditedTransaction } from '@/lib/domain/quickEntry/entryValues';
 import type { Dependencies } from '../dependencies';
@@ -19,15 +19,11 @@ async function loadEditedTransaction(
 ): Promise<EditedTransaction | undefined> {
   const [transaction] = await selectTransactionsByIds(connection, [transactionId]);
   if (!transaction) return undefined;
-  const { linkedTransactionId } = transaction;
-  const linkedRows =
-    linkedTransactionId === null
-      ? []
-      : await selectTransactionsByIds(connection, [linkedTransactionId]);
+
   return {
     ...transaction,
     parts: await selectSplitParts(connection, [transactionId]),
-    transferAccountId: linkedRows.at(0)?.accountId ?? null,
+    transferAccountId: await selectTransferAccountId(connection, transaction),
   };
 }
 
@@ -35,7 +31,7 @@ async function loadCategoriesByUse(connection: SqlConnection): Promise<Category[
   const categories = await selectCategories(connection);
   const useCounts = await selectCategoryUseCounts(connection);
   const getUseCount = ({ id }: Category) => useCounts.get(id) ?? 0;
-  return categories.sort((first, second) => getUseCount(second) - getUseCount(first));
+  return categories.sort((left, right) => getUseCount(right) - getUseCount(left));
 }
 
 /** Loads the form for editing `transactionId`, or for a new transaction without it. */
@@ -63,14 +59,4 @@ export function getEntryData(
       editedTransaction,
     };
   });
-}
-
-export async function getAccountBalance(
-  { database, clock }: Dependencies,
-  accountId: string,
-): Promise<MinorUnits> {
-  const account = await database.runExclusive((connection) =>
-    selectAccountWithBalance(connection, accountId, clock.getToday()),
-  );
-  return account.balance;
 }

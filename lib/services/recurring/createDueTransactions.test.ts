@@ -1,5 +1,10 @@
-import { readBalance, readTransactions } from '@/test/database/ledgerState';
-import { readRules, readTransactionDates } from '@/test/database/ruleState';
+import { injectWriteFailure } from '@/test/database/faults';
+import {
+  readBalance,
+  readRules,
+  readTransactionDates,
+  readTransactions,
+} from '@/test/database/ledgerState';
 import { seedAccount, seedCategory, seedRecurringRule } from '@/test/database/seeds';
 import {
   createTestDependencies,
@@ -28,6 +33,14 @@ it('creates each missed month end through a leap February', async () => {
     '2028-02-29',
     '2028-03-31',
   ]);
+});
+
+it('advances nextDate to the first occurrence after today', async () => {
+  await seedRecurringRule(dependencies, { accountId, startDate: '2027-12-31' });
+  dependencies.clock.setToday('2028-04-01');
+
+  await createDueTransactions(dependencies);
+
   expect(await readRules(dependencies)).toMatchObject([{ nextDate: '2028-04-30' }]);
 });
 
@@ -107,9 +120,7 @@ it('creates nothing twice when the clock is set back and then corrected', async 
 
 it('keeps no transaction when advancing the rule fails', async () => {
   await seedRecurringRule(dependencies, { accountId, startDate: '2027-04-01' });
-  await dependencies.connection.execAsync(`
-    CREATE TRIGGER fail_update BEFORE UPDATE ON recurring_rules
-    BEGIN SELECT RAISE(ABORT, 'injected failure'); END`);
+  await injectWriteFailure(dependencies.connection, 'UPDATE', 'recurring_rules');
 
   await expect(createDueTransactions(dependencies)).rejects.toThrow('injected failure');
 

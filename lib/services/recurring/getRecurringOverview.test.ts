@@ -51,19 +51,26 @@ it('uses the recorded amount of a paid bill', async () => {
   expect(summarizeMonth(entries).bills).toBe(155_00);
 });
 
-it('lists a transfer once, as neither a bill nor income', async () => {
-  const transferAccountId = await seedAccount(dependencies);
-  await seedRecurringRule(dependencies, {
-    accountId,
-    transferAccountId,
-    kind: 'transfer',
-    startDate: '2027-05-07',
+describe('a transfer', () => {
+  beforeEach(async () => {
+    const transferAccountId = await seedAccount(dependencies);
+    await seedRecurringRule(dependencies, {
+      accountId,
+      transferAccountId,
+      kind: 'transfer',
+      startDate: '2027-05-07',
+    });
   });
 
-  const { entries } = await loadOverview();
+  it('is listed once', async () => {
+    expect((await loadOverview()).entries).toHaveLength(1);
+  });
 
-  expect(entries).toHaveLength(1);
-  expect(summarizeMonth(entries)).toMatchObject({ bills: 0, income: 0 });
+  it('is neither a bill nor income', async () => {
+    const { entries } = await loadOverview();
+
+    expect(summarizeMonth(entries)).toMatchObject({ bills: 0, income: 0 });
+  });
 });
 
 it('lists only the requested month’s occurrences', async () => {

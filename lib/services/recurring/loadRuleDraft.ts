@@ -2,10 +2,12 @@ import { selectRecurringRule } from '@/lib/db/repositories/ledger/recurringRules
 import { selectSplitParts } from '@/lib/db/repositories/ledger/splitParts';
 import { selectTransactionsByIds } from '@/lib/db/repositories/ledger/transactions';
 import { selectLastRecordedDate } from '@/lib/db/repositories/recurring/ruleHistory';
+import { selectTransferAccountId } from '@/lib/db/repositories/transactions/transferLinks';
 import type { SqlConnection } from '@/lib/db/sqlConnection';
 import type { IsoDate } from '@/lib/domain/dates/dates';
 import type { Classification } from '@/lib/domain/ledger/categoryChoice';
 import type { Transaction } from '@/lib/domain/ledger/transaction';
+import { sortByMagnitude } from '@/lib/domain/money/money';
 import type { RuleDraft, RuleSource } from '@/lib/domain/recurring/ruleDraft';
 import { loadSuggestions } from './loadSuggestions';
 
@@ -32,8 +34,7 @@ async function loadClassification(
   { id, kind, categoryId }: Transaction,
 ): Promise<Classification> {
   if (kind !== 'split') return { kind, categoryId };
-  const parts = await selectSplitParts(connection, [id]);
-  const [largestPart] = parts.sort((left, right) => Math.abs(right.amount) - Math.abs(left.amount));
+  const [largestPart] = sortByMagnitude(await selectSplitParts(connection, [id]));
   return { kind: 'standard', categoryId: largestPart.categoryId };
 }
 
@@ -44,8 +45,7 @@ async function loadTransactionDraft(
   today: IsoDate,
 ): Promise<RuleDraft> {
   const { id, accountId, date, amount, payee, memo, linkedTransactionId } = transaction;
-  const linkedIds = linkedTransactionId === null ? [] : [linkedTransactionId];
-  const otherSide = (await selectTransactionsByIds(connection, linkedIds)).at(0);
+
   const series = (await loadSuggestions(connection, today)).find(({ transactionIds }) =>
     transactionIds.some((seriesId) => seriesId === id || seriesId === linkedTransactionId),
   );
@@ -53,7 +53,7 @@ async function loadTransactionDraft(
     template: {
       ...(await loadClassification(connection, transaction)),
       accountId,
-      transferAccountId: otherSide?.accountId ?? null,
+      transferAccountId: await selectTransferAccountId(connection, transaction),
       payee,
       memo,
       amount,

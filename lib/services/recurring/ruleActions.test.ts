@@ -1,4 +1,4 @@
-import { readRules, readTransactionDates } from '@/test/database/ruleState';
+import { readRules, readTransactionDates } from '@/test/database/ledgerState';
 import { seedAccount, seedRecurringRule } from '@/test/database/seeds';
 import { createTestLedger } from '@/test/testDependencies';
 import { createDueTransactions } from './createDueTransactions';

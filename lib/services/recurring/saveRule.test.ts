@@ -1,6 +1,10 @@
 import type { RuleTemplate } from '@/lib/domain/recurring/ruleDraft';
-import { readBalance, readTransactions } from '@/test/database/ledgerState';
-import { readRules, readTransactionDates } from '@/test/database/ruleState';
+import {
+  readBalance,
+  readRules,
+  readTransactionDates,
+  readTransactions,
+} from '@/test/database/ledgerState';
 import {
   seedAccount,
   seedCategory,

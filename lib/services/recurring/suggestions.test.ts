@@ -1,6 +1,5 @@
 import type { Transaction } from '@/lib/domain/ledger/transaction';
-import { readTransactions } from '@/test/database/ledgerState';
-import { readRules } from '@/test/database/ruleState';
+import { readRules, readTransactions } from '@/test/database/ledgerState';
 import {
   seedAccount,
   seedCategory,

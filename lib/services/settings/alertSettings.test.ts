@@ -1,9 +1,10 @@
 import { seedFullLedger } from '@/test/database/fullLedger';
 import { createTestLedger, type TestDependencies } from '@/test/testDependencies';
+import { waitForAlertDelivery } from '@/test/waitForAlertDelivery';
 import { requestAlertPermission, setAlertsEnabled } from './alertSettings';
 
 async function countReminders({ notifications }: TestDependencies) {
-  await new Promise(setImmediate); // Delivery follows the commit.
+  await waitForAlertDelivery();
   return notifications.scheduledNotifications.size;
 }
 

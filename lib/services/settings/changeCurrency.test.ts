@@ -131,13 +131,21 @@ describe('previewCurrencyChange', () => {
     expect(await previewCurrencyChange(dependencies, 'JPY')).toEqual({ status: 'exact' });
   });
 
-  it('counts the rounded amounts and gives the resulting balances', async () => {
+  it('counts the rounded amounts', async () => {
     for (const amount of [-10_50, -10_50, -20])
       await seedTransaction(dependencies, { accountId, amount });
 
     expect(await previewCurrencyChange(dependencies, 'JPY')).toMatchObject({
       roundedCount: 3,
       raisedCount: 1,
+    });
+  });
+
+  it('returns the resulting balances', async () => {
+    for (const amount of [-10_50, -10_50, -20])
+      await seedTransaction(dependencies, { accountId, amount });
+
+    expect(await previewCurrencyChange(dependencies, 'JPY')).toMatchObject({
       balanceChanges: [{ balance: 478_80, newBalance: 477 }],
     });
   });

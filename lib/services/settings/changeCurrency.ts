@@ -1,4 +1,3 @@
-import { executeDryRun } from '@/lib/db/executeDryRun';
 import { selectAccountsWithBalances } from '@/lib/db/repositories/ledger/accounts';
 import { selectSettings, updateSettings } from '@/lib/db/repositories/ledger/settings';
 import { selectSplitParts } from '@/lib/db/repositories/ledger/splitParts';
@@ -11,11 +10,12 @@ import {
   updateSplitAmounts,
 } from '@/lib/db/repositories/settings/moneyColumns';
 import type { SqlConnection } from '@/lib/db/sqlConnection';
+import { executeDryRun } from '@/lib/db/sqlTransactions';
 import { groupItems, splitIntoChunks } from '@/lib/domain/collections';
 import type { IsoDate } from '@/lib/domain/dates/dates';
 import type { SplitPart } from '@/lib/domain/ledger/transaction';
 import { getMinorUnitDigits } from '@/lib/domain/money/currencies';
-import { MAX_AMOUNT } from '@/lib/domain/money/money';
+import { exceedsMaxAmount } from '@/lib/domain/money/money';
 import { divideSplitParts, type CurrencyChangeEffect } from '@/lib/domain/settings/currencyChange';
 import { commitChange } from '../commitChange';
 import type { Dependencies } from '../dependencies';
@@ -46,7 +46,7 @@ async function previewMultiplication(
   factor: number,
 ): Promise<CurrencyChangeEffect> {
   const maxMagnitude = await selectMaxMagnitude(connection);
-  return maxMagnitude * factor > MAX_AMOUNT
+  return exceedsMaxAmount(maxMagnitude * factor)
     ? { status: 'tooLarge', maxMagnitude }
     : { status: 'exact' };
 }

@@ -1,4 +1,4 @@
-import { selectTransactionSpan } from '@/lib/db/repositories/backup/transactionSpan';
+import { selectTransactionSpan } from '@/lib/db/repositories/ledger/transactionSpan';
 import type { Dependencies } from '../dependencies';
 
 export async function countTransactions({ database }: Dependencies): Promise<number> {

@@ -1,6 +1,10 @@
-import { deleteLedgerRows } from '@/lib/db/repositories/backup/tableRows';
-import { selectOptionalSettings, upsertSettings } from '@/lib/db/repositories/ledger/settings';
-import { deleteSettings, purgeDeletedPages } from '@/lib/db/repositories/settings/erasure';
+import { purgeDeletedPages } from '@/lib/db/purgeDeletedPages';
+import {
+  deleteSettings,
+  selectOptionalSettings,
+  upsertSettings,
+} from '@/lib/db/repositories/ledger/settings';
+import { deleteLedgerRows } from '@/lib/db/repositories/ledger/tableRows';
 import { createDefaultSettings } from '@/lib/domain/ledger/settings';
 import { commitChange } from '../commitChange';
 import type { Dependencies } from '../dependencies';

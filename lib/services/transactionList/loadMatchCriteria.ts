@@ -2,7 +2,7 @@ import { selectSettings } from '@/lib/db/repositories/ledger/settings';
 import type { MatchCriteria } from '@/lib/db/repositories/transactionList/matchQuery';
 import type { SqlConnection } from '@/lib/db/sqlConnection';
 import type { DeviceLocale } from '@/lib/domain/deviceLocale';
-import { getMinorUnitDigits } from '@/lib/domain/money/currencies';
+import { getAmountNotation } from '@/lib/domain/money/typedAmount';
 import { parseSearchQuery } from '@/lib/domain/transactionList/searchQuery';
 import type { TransactionFilter } from '@/lib/domain/transactionList/transactionFilter';
 
@@ -14,6 +14,6 @@ export async function loadMatchCriteria(
 ): Promise<MatchCriteria> {
   if (searchText === undefined) return criteria;
   const { currency } = await selectSettings(connection);
-  const amountNotation = { minorUnitDigits: getMinorUnitDigits(currency), decimalSeparator };
+  const amountNotation = getAmountNotation(currency, decimalSeparator);
   return { ...criteria, search: parseSearchQuery(searchText, amountNotation) };
 }

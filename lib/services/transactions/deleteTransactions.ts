@@ -1,9 +1,9 @@
 import { selectSplitParts } from '@/lib/db/repositories/ledger/splitParts';
-import { selectTransactionsByIds } from '@/lib/db/repositories/ledger/transactions';
 import {
   deleteTransactionsByIds,
-  insertDeletedFingerprints,
-} from '@/lib/db/repositories/transactions/deletion';
+  selectTransactionsByIds,
+} from '@/lib/db/repositories/ledger/transactions';
+import { insertDeletedFingerprints } from '@/lib/db/repositories/transactions/deletedFingerprints';
 import type { SplitPart, StoredTransaction } from '@/lib/domain/ledger/transaction';
 import { commitChange } from '../commitChange';
 import type { Dependencies } from '../dependencies';

@@ -3,15 +3,13 @@ import {
   insertTransactions,
   selectTransactionsByIds,
 } from '@/lib/db/repositories/ledger/transactions';
-import {
-  removeDeletedFingerprints,
-  selectReferenceableIds,
-} from '@/lib/db/repositories/transactions/deletion';
+import { removeDeletedFingerprints } from '@/lib/db/repositories/transactions/deletedFingerprints';
+import { selectReferenceableIds } from '@/lib/db/repositories/transactions/referenceableIds';
 import { commitChange } from '../commitChange';
 import type { Dependencies } from '../dependencies';
 import type { DeletedRows } from './deleteTransactions';
 
-function keepExistingId(id: string | null, existingIds: ReadonlySet<string>): string | null {
+function getIdIfExists(id: string | null, existingIds: ReadonlySet<string>): string | null {
   return id !== null && existingIds.has(id) ? id : null;
 }
 
@@ -34,17 +32,17 @@ export function restoreTransactions(
       connection,
       rows.map((row) => ({
         ...row,
-        categoryId: keepExistingId(row.categoryId, existingIds),
-        recurringRuleId: keepExistingId(row.recurringRuleId, existingIds),
-        importBatchId: keepExistingId(row.importBatchId, existingIds),
-        linkedTransactionId: keepExistingId(row.linkedTransactionId, restoredIds),
+        categoryId: getIdIfExists(row.categoryId, existingIds),
+        recurringRuleId: getIdIfExists(row.recurringRuleId, existingIds),
+        importBatchId: getIdIfExists(row.importBatchId, existingIds),
+        linkedTransactionId: getIdIfExists(row.linkedTransactionId, restoredIds),
       })),
     );
     await insertSplitParts(
       connection,
       deletedRows.splitParts
         .filter(({ transactionId }) => restoredIds.has(transactionId))
-        .map((part) => ({ ...part, categoryId: keepExistingId(part.categoryId, existingIds) })),
+        .map((part) => ({ ...part, categoryId: getIdIfExists(part.categoryId, existingIds) })),
     );
     await removeDeletedFingerprints(connection, [...restoredIds]);
   });

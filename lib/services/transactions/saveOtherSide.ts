@@ -1,14 +1,13 @@
 import { selectAccount } from '@/lib/db/repositories/ledger/accounts';
 import {
+  deleteTransactionsByIds,
   insertTransactions,
   selectTransactionsByIds,
   updateTransaction,
 } from '@/lib/db/repositories/ledger/transactions';
-import { selectLinkableTransaction } from '@/lib/db/repositories/transactions/classification';
-import { deleteTransactionsByIds } from '@/lib/db/repositories/transactions/deletion';
+import { selectLinkableTransaction } from '@/lib/db/repositories/transactions/transferLinks';
 import type { SqlConnection } from '@/lib/db/sqlConnection';
-import { addDays } from '@/lib/domain/dates/dates';
-import { MAX_PAIRING_DAYS } from '@/lib/domain/import/datePairing';
+import { getPairingRange } from '@/lib/domain/import/datePairing';
 import { buildTransferPair, type Transaction } from '@/lib/domain/ledger/transaction';
 
 type TransactionEdit = {
@@ -19,7 +18,7 @@ type TransactionEdit = {
 };
 
 /** Text that both sides shared follows the edit. Text that differed, such as a bank's, stays. */
-function mirrorEdit(otherSide: Transaction, { stored, edited }: TransactionEdit): Transaction {
+function propagateEdit(otherSide: Transaction, { stored, edited }: TransactionEdit): Transaction {
   return {
     ...otherSide,
     amount: -edited.amount,
@@ -50,8 +49,7 @@ async function attachOtherSide(
     accountId,
     date,
     amount: -amount,
-    startDate: addDays(date, -MAX_PAIRING_DAYS),
-    endDate: addDays(date, MAX_PAIRING_DAYS),
+    ...getPairingRange({ startDate: date, endDate: date }),
     excludedId: id,
   });
   if (oppositeRow) {
@@ -85,7 +83,7 @@ export async function saveOtherSide(
   if (stored.linkedTransactionId !== null) {
     const [otherSide] = await selectTransactionsByIds(connection, [stored.linkedTransactionId]);
     if (otherSide.accountId === transferAccountId) {
-      await updateTransaction(connection, mirrorEdit(otherSide, edit));
+      await updateTransaction(connection, propagateEdit(otherSide, edit));
       return otherSide.id;
     }
     await detachOtherSide(connection, otherSide);

@@ -1,11 +1,10 @@
 import { selectAccount } from '@/lib/db/repositories/ledger/accounts';
-import { insertSplitParts } from '@/lib/db/repositories/ledger/splitParts';
+import { deleteSplitParts, insertSplitParts } from '@/lib/db/repositories/ledger/splitParts';
 import {
   insertTransactions,
   selectTransactionsByIds,
   updateTransaction,
 } from '@/lib/db/repositories/ledger/transactions';
-import { deleteSplitParts } from '@/lib/db/repositories/transactions/deletion';
 import type { SqlConnection } from '@/lib/db/sqlConnection';
 import type { Account } from '@/lib/domain/ledger/account';
 import { toClassification } from '@/lib/domain/ledger/categoryChoice';

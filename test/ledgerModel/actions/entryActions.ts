@@ -81,7 +81,7 @@ function attachOtherSide(model: Model, row: ModelRow, accountId: string) {
     .filter((other) => other.accountId === accountId && getRowAmount(other) === -getRowAmount(row))
     .filter((other) => isLinkable(model, other) && countDaysApart(other, row) <= 7)
     .filter((other) => other.bankKey || getRowChoice(other) === 'transfer')
-    .sort((first, second) => countDaysApart(first, row) - countDaysApart(second, row));
+    .sort((left, right) => countDaysApart(left, row) - countDaysApart(right, row));
   const isIncluded = row.isIncluded && row.date <= getAccount(model, accountId).openingDate;
   if (nearestRow) linkRows(row, nearestRow);
   else addOtherSide(model, row, { accountId, isIncluded });

@@ -1,5 +1,5 @@
 import { changeCurrency } from '@/lib/services/settings/changeCurrency';
-import { createBackupFile, restoreFile } from '../../restoreFile';
+import { createBackupFile, restoreBackupFile } from '../../restoreBackupFile';
 import { getRowAmount, type Model } from '../model';
 import { addDueOccurrences } from '../modelRules';
 import type { Action } from '../session';
@@ -16,7 +16,7 @@ function rescaleModel(model: Model, minorUnitDigits: number) {
   for (const row of model.rows) {
     const total = rescaleAmount(getRowAmount(row), 1);
     const [largest] = [...row.postings].sort(
-      (first, second) => Math.abs(second.amount) - Math.abs(first.amount),
+      (left, right) => Math.abs(right.amount) - Math.abs(left.amount),
     );
     for (const posting of row.postings) posting.amount = rescaleAmount(posting.amount, 1);
     // The largest part absorbs the rounding difference, unless that would make it zero.
@@ -48,7 +48,7 @@ export const SETTINGS_ACTIONS: Record<string, Action> = {
   async restoreBackup(session) {
     if (!session.backup) return;
     session.pendingUndos = [];
-    await restoreFile(session.dependencies, session.backup.bytes);
+    await restoreBackupFile(session.dependencies, session.backup.bytes);
     session.model = structuredClone(session.backup.model);
     addDueOccurrences(session.model, session.dependencies.clock.getToday());
   },

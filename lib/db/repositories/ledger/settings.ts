@@ -51,3 +51,7 @@ export async function updateSettings(
 ): Promise<void> {
   await upsertSettings(connection, { ...(await selectSettings(connection)), ...changes });
 }
+
+export function deleteSettings(connection: SqlConnection): Promise<void> {
+  return connection.runAsync('DELETE FROM settings');
+}

@@ -1,7 +1,7 @@
+import type { ChunkedTask } from '../../chunkedTask';
 import type { AccountType } from '../../ledger/account';
-import type { ChunkedTask } from '../chunkedTask';
+import { getRatio } from '../../statistics';
 import type { BalanceKind, CsvMapping } from '../csvMapping';
-import { getRatio } from '../statistics';
 import { findAmountLayout, findBalanceColumn, type AmountLayout } from './amounts/amountColumns';
 import { findCurrencyColumn, hasIgnoredCurrency, isCurrencyColumn } from './amounts/currencyColumn';
 import { findFeeColumn } from './amounts/feeColumn';
@@ -78,7 +78,7 @@ export function* assignColumns(
   const hasPayee = payee.kind === 'text' || hasRole(payee, 'payee', 'name', 'description');
   const lacksDirection = fields.directionCol === null && contradictsBalance(layout);
   const isUncertain =
-    layout.isContested ||
+    layout.isAmbiguous ||
     !fee.isCertain ||
     !hasPayee ||
     lacksDirection ||

@@ -1,7 +1,7 @@
-import type { ChunkedTask } from '../chunkedTask';
+import type { ChunkedTask } from '../../chunkedTask';
+import { findMode } from '../../statistics';
 import { getField, sampleRecords, type CsvFile } from '../csvFile';
 import { isDataRecord, toTypedRecord, type TypedRecord } from '../parsing/typedRecords';
-import { findMode } from '../statistics';
 import { parseNumeral, splitAmountText, type AmountText } from '../values/amountText';
 import type { FieldKind } from '../values/fieldKind';
 import { findHeaderRoles, type HeaderRole } from '../vocabulary/headerRoles';

@@ -1,4 +1,4 @@
-import { findMaxItem, getRatio } from '../statistics';
+import { findMaxItem, getRatio } from '../../statistics';
 import { isDateInAnyOrder } from '../values/dateText';
 import { parseStatus } from '../vocabulary/statusWords';
 import { hasRole, isConstant, type ColumnProfile } from './columnProfiles';

@@ -1,6 +1,6 @@
+import { visitInChunks, type ChunkedTask } from '../../chunkedTask';
 import { getLocaleDateOrder, type DateOrder } from '../../dates/dateOrder';
 import { countDaysBetween, MAX_DATE, MIN_DATE, type IsoDate } from '../../dates/dates';
-import { visitInChunks, type ChunkedTask } from '../chunkedTask';
 import type { CsvFile } from '../csvFile';
 import { DATE_FORMATS } from '../csvMapping';
 import { createDateTextGetter } from '../reading/dateTextGetter';
@@ -31,18 +31,21 @@ export function* listDateFormats(
   const usualOrder = isDotted && localeOrder === 'MDY' ? 'DMY' : localeOrder;
 
   let readings = yield* readColumn(file, dateColumn.index);
-  readings = keepBestReadings(readings, ({ dates }) => dates.length);
+  readings = filterTopReadings(readings, ({ dates }) => dates.length);
   if (readings[0].dates.length === 0) return [usualOrder];
   // No country writes the month first with periods, but a month-first user might type it.
   if (isDotted && localeOrder !== 'MDY') {
-    readings = keepBestReadings(readings, ({ order }) => Number(order !== 'MDY'));
+    readings = filterTopReadings(readings, ({ order }) => Number(order !== 'MDY'));
   }
   const rankedReadings = rankReadings(readings, usualOrder, context.today);
-  const [likeliest] = rankedReadings;
+  const [topReading] = rankedReadings;
   return rankedReadings
-    .filter((reading) => reading === likeliest || isAlternative(reading, likeliest, context.today))
     .filter(
-      (reading, index, all) => all.findIndex((other) => hasSameDates(other, reading)) === index,
+      (reading) => reading === topReading || isAlternative(reading, topReading, context.today),
+    )
+    .filter(
+      (reading, index, candidates) =>
+        candidates.findIndex((other) => hasSameDates(other, reading)) === index,
     )
     .map(({ order }) => order);
 }
@@ -55,11 +58,11 @@ function* readColumn(file: CsvFile, columnIndex: number): ChunkedTask<ColumnRead
     maxDate: MIN_DATE,
   }));
   const getDateText = createDateTextGetter(file, columnIndex);
-  const seenValues = new Set<string>();
+  const visitedValues = new Set<string>();
   yield* visitInChunks(file.records, (record) => {
     const value = getDateText(record);
-    if (seenValues.has(value)) return;
-    seenValues.add(value);
+    if (visitedValues.has(value)) return;
+    visitedValues.add(value);
     const dateText = splitDateText(value);
     for (const reading of readings) {
       const date = dateText && resolveDate(dateText, reading.order);
@@ -73,14 +76,15 @@ function* readColumn(file: CsvFile, columnIndex: number): ChunkedTask<ColumnRead
 }
 
 function rankReadings(readings: ColumnReading[], usualOrder: DateOrder, today: IsoDate) {
-  const minSpan = Math.min(...readings.map(getSpan));
+  const minSpan = Math.min(...readings.map(countSpanDays));
   const getPenalty = (reading: ColumnReading) => {
     const isInFuture = countDaysBetween(today, reading.maxDate) > MAX_FUTURE_DAY_COUNT;
-    const isTooLong = getSpan(reading) > Math.max(MAX_USUAL_DAY_COUNT, 2 * minSpan);
+    const isTooLong = countSpanDays(reading) > Math.max(MAX_USUAL_DAY_COUNT, 2 * minSpan);
     return 4 * Number(isTooLong) + 2 * Number(isInFuture) + Number(reading.order !== usualOrder);
   };
   return [...readings].sort(
-    (left, right) => getPenalty(left) - getPenalty(right) || getSpan(left) - getSpan(right),
+    (left, right) =>
+      getPenalty(left) - getPenalty(right) || countSpanDays(left) - countSpanDays(right),
   );
 }
 
@@ -88,13 +92,14 @@ function rankReadings(readings: ColumnReading[], usualOrder: DateOrder, today: I
  * Almost any two-digit year is also a valid day. Swapping them is worth a question only when the
  * statement then covers a shorter period, or an equally long and more recent one.
  */
-function isAlternative(reading: ColumnReading, likeliest: ColumnReading, today: IsoDate): boolean {
-  if (reading.order !== 'YMD' && likeliest.order !== 'YMD') return true;
-  if (getSpan(reading) !== getSpan(likeliest)) return getSpan(reading) < getSpan(likeliest);
-  return reading.maxDate > likeliest.maxDate && reading.maxDate <= today;
+function isAlternative(reading: ColumnReading, topReading: ColumnReading, today: IsoDate): boolean {
+  if (reading.order !== 'YMD' && topReading.order !== 'YMD') return true;
+  if (countSpanDays(reading) !== countSpanDays(topReading))
+    return countSpanDays(reading) < countSpanDays(topReading);
+  return reading.maxDate > topReading.maxDate && reading.maxDate <= today;
 }
 
-function getSpan({ minDate, maxDate }: ColumnReading): number {
+function countSpanDays({ minDate, maxDate }: ColumnReading): number {
   return countDaysBetween(minDate, maxDate);
 }
 
@@ -102,7 +107,10 @@ function hasSameDates(left: ColumnReading, right: ColumnReading): boolean {
   return left.dates.every((date, index) => date === right.dates[index]);
 }
 
-function keepBestReadings(readings: ColumnReading[], getScore: (reading: ColumnReading) => number) {
+function filterTopReadings(
+  readings: ColumnReading[],
+  getScore: (reading: ColumnReading) => number,
+) {
   if (readings.length === 1) return readings;
   const scores = readings.map(getScore);
   return readings.filter((_, index) => scores[index] === Math.max(...scores));

@@ -1,4 +1,4 @@
-import { scaleProgress, type ChunkedTask } from '../chunkedTask';
+import { scaleProgress, type ChunkedTask } from '../../chunkedTask';
 import type { CsvFile } from '../csvFile';
 import type { CsvAmbiguity, CsvMapping } from '../csvMapping';
 import { getInvalidRatio } from '../reading/invalidRatio';
@@ -10,7 +10,7 @@ import { profileColumns } from './columnProfiles';
 import { findDateColumn } from './dateColumn';
 import { listDateFormats } from './dateFormat';
 import type { DetectionContext } from './detectionContext';
-import { buildQuestion, type OpenChoice } from './questions';
+import { buildQuestion, type UnresolvedChoice } from './questions';
 
 const MAX_INVALID_RATIO = 0.34;
 
@@ -46,7 +46,7 @@ export function* detectMapping(
     decimalSep: separators[0],
     ...assignment.fields,
   };
-  const choices: OpenChoice[] = [
+  const choices: UnresolvedChoice[] = [
     { kind: 'dateOrder', options: dateFormats.map((dateFormat) => ({ dateFormat })) },
     { kind: 'decimalSeparator', options: separators.map((decimalSep) => ({ decimalSep })) },
     { kind: 'sign', options: assignment.signOptions },

@@ -1,5 +1,5 @@
 import { groupItems } from '../../collections';
-import { findMaxItem, getRatio } from '../statistics';
+import { findMaxItem, getRatio } from '../../statistics';
 import { getFillRatio, hasRole, isConstant, type ColumnProfile } from './columnProfiles';
 import { hasMostlyNames, isPartyName, scorePayeeHeader, scorePayeeValues } from './payeeEvidence';
 import { hasWord } from './textColumns';
@@ -33,7 +33,7 @@ export function findPayeeColumns(
 
 function findPayeeColumn(columns: ColumnProfile[]): ColumnProfile | undefined {
   const counterparty = findMaxItem(
-    columns.filter((column) => hasRole(column, 'payee') && holdsNames(column)),
+    columns.filter((column) => hasRole(column, 'payee') && containsNames(column)),
     getFillRatio,
   );
   const scoreHeader = (column: ColumnProfile) => scorePayeeHeader(column, counterparty);
@@ -74,11 +74,11 @@ function findPayerColumn(
   payee: ColumnProfile,
 ): ColumnProfile | undefined {
   if (!hasRole(payee, 'payee') || hasRole(payee, 'payer')) return undefined;
-  return columns.find((column) => hasRole(column, 'payer') && holdsNames(column));
+  return columns.find((column) => hasRole(column, 'payer') && containsNames(column));
 }
 
 /** A column called "Counterparty" or "Sender" can hold account numbers instead. */
-function holdsNames(column: ColumnProfile): boolean {
+function containsNames(column: ColumnProfile): boolean {
   return isPartyName(column) && (column.kind === 'blank' || column.filledValues.some(hasWord));
 }
 

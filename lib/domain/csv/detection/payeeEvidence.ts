@@ -1,4 +1,4 @@
-import { getRatio } from '../statistics';
+import { getRatio } from '../../statistics';
 import { isTransactionType } from '../vocabulary/transactionTypeWords';
 import { getFillRatio, hasRole, isConstant, type ColumnProfile } from './columnProfiles';
 import { hasWord, isPhrase } from './textColumns';

@@ -3,13 +3,13 @@ import type { CsvMapping, CsvQuestion, CsvReading } from '../csvMapping';
 import { getAmountField } from '../reading/amountReader';
 import { createRecordReader } from '../reading/recordReader';
 
-export type OpenChoice = { kind: CsvQuestion['kind']; options: Partial<CsvMapping>[] };
+export type UnresolvedChoice = { kind: CsvQuestion['kind']; options: Partial<CsvMapping>[] };
 
 /** Returns a question about the first sampled row that each option reads differently, if any. */
 export function buildQuestion(
   file: CsvFile,
   mapping: CsvMapping,
-  { kind, options }: OpenChoice,
+  { kind, options }: UnresolvedChoice,
   currencyCode: string,
 ): CsvQuestion | undefined {
   const readers = options.map((changes) => ({

@@ -1,5 +1,5 @@
-import { memoizeByText } from '../memoizeByText';
-import { findMaxItem, getRatio } from '../statistics';
+import { memoizeByText } from '../../memoizeByText';
+import { findMaxItem, getRatio } from '../../statistics';
 import { parseStatus, parseStatusField } from '../vocabulary/statusWords';
 import { getFillRatio, hasRole, isConstant, type ColumnProfile } from './columnProfiles';
 

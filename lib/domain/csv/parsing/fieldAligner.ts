@@ -1,4 +1,4 @@
-import { countItems } from '../statistics';
+import { countItems } from '../../statistics';
 import { getFieldKind } from '../values/fieldKind';
 import { joinSplitFields } from './joinSplitFields';
 import type { TableLayout } from './locateTable';

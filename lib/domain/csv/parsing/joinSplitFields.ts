@@ -1,4 +1,4 @@
-import { findMaxItem } from '../statistics';
+import { findMaxItem } from '../../statistics';
 import { getFieldKind } from '../values/fieldKind';
 import type { TableLayout } from './locateTable';
 import { countMismatches } from './typedRecords';

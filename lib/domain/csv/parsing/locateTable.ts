@@ -1,5 +1,5 @@
-import type { ChunkedTask } from '../chunkedTask';
-import { countItems, findMaxItem, findMode } from '../statistics';
+import type { ChunkedTask } from '../../chunkedTask';
+import { countItems, findMaxItem, findMode } from '../../statistics';
 import type { FieldKind } from '../values/fieldKind';
 import { scanRecords, trimField } from './scanRecords';
 import { splitHeader } from './splitHeader';

@@ -1,6 +1,5 @@
 import { encodeCsvText, parseCsvText } from '@/test/readCsvText';
-
-import { completeTask } from '../chunkedTask';
+import { completeTask } from '../../chunkedTask';
 import { listEncodingSamples, type CsvEncoding } from '../csvEncodings';
 import { listPreviewRecords, MAX_CSV_BYTE_COUNT } from '../csvFile';
 import { parseCsvFile } from './parseCsvFile';

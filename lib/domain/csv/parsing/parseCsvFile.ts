@@ -1,6 +1,5 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-
-import type { ChunkedTask } from '../chunkedTask';
+import type { ChunkedTask } from '../../chunkedTask';
 import type { CsvEncoding } from '../csvEncodings';
 import { MAX_CSV_BYTE_COUNT, type CsvFile, type CsvFileError, type CsvRecord } from '../csvFile';
 import { createFieldAligner } from './fieldAligner';

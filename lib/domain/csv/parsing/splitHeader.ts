@@ -1,5 +1,5 @@
-import type { ChunkedTask } from '../chunkedTask';
-import { findMaxItem, findMode } from '../statistics';
+import type { ChunkedTask } from '../../chunkedTask';
+import { findMaxItem, findMode } from '../../statistics';
 import { mentionsSummary } from '../vocabulary/summaryWords';
 import { scoreHeader } from './scoreHeader';
 import {
@@ -21,7 +21,7 @@ export function* splitHeader(
   records: TypedRecord[],
 ): ChunkedTask<{ header: TypedRecord | undefined; body: TypedRecord[] }> {
   const header = (yield* findNamedHeader(records)) ?? findUnnamedHeader(records);
-  const body = header ? records.slice(records.indexOf(header) + 1) : dropTitles(records);
+  const body = header ? records.slice(records.indexOf(header) + 1) : skipTitleRecords(records);
   return { header, body };
 }
 
@@ -48,23 +48,24 @@ function isBelowData(records: TypedRecord[], index: number): boolean {
   const isRow = (record: TypedRecord) => isDataRecord(record) && countFilledFields(record) > 2;
   const rowsAbove = records.slice(0, index).filter(isRow);
   const rowsBelow = records.slice(index).filter(isRow);
-  const shapesBelow = new Set(rowsBelow.map(getShape));
+  const signaturesBelow = new Set(rowsBelow.map(getKindSignature));
   return (
     rowsAbove.length > Math.max(MAX_DATED_TITLE_COUNT, rowsBelow.length) ||
     rowsAbove.some(
-      (record) => shapesBelow.has(getShape(record)) && !record.fields.some(mentionsSummary),
+      (record) =>
+        signaturesBelow.has(getKindSignature(record)) && !record.fields.some(mentionsSummary),
     )
   );
 }
 
 /** A debit row and a credit row have the same shape, though each leaves another field blank. */
-function getShape({ kinds }: TypedRecord): string {
+function getKindSignature({ kinds }: TypedRecord): string {
   return kinds.map((kind) => (kind === 'blank' ? 'number' : kind)).join();
 }
 
 /** Returns the row of text directly above the data, for a header in an unknown language. */
 function findUnnamedHeader(records: TypedRecord[]): TypedRecord | undefined {
-  const bodyLength = dropTitles(records).length;
+  const bodyLength = skipTitleRecords(records).length;
   if (bodyLength === 0 || bodyLength === records.length) return undefined;
   const record = records[records.length - bodyLength - 1];
   const isWide = countFilledFields(record) >= getUsualFilledCount(records) - 1;
@@ -72,7 +73,7 @@ function findUnnamedHeader(records: TypedRecord[]): TypedRecord | undefined {
 }
 
 /** The data starts at the first record that is laid out like most dated records. */
-function dropTitles(records: TypedRecord[]): TypedRecord[] {
+function skipTitleRecords(records: TypedRecord[]): TypedRecord[] {
   const dataRecords = records.filter(isDataRecord);
   // Reversed, so that a title with a date loses a tie.
   const dateIndex = findMode(dataRecords.map(({ kinds }) => kinds.indexOf('date')).reverse());

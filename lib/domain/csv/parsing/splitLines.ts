@@ -1,4 +1,4 @@
-import type { ChunkedTask } from '../chunkedTask';
+import type { ChunkedTask } from '../../chunkedTask';
 
 const CHUNK_LENGTH = 64 * 1024;
 

@@ -1,5 +1,5 @@
+import { countItems, findMode } from '../../statistics';
 import type { CsvRecord } from '../csvFile';
-import { countItems, findMode } from '../statistics';
 import { getFieldKind, hasDateAndNumber, type FieldKind } from '../values/fieldKind';
 
 export type TypedRecord = CsvRecord & { kinds: FieldKind[] };

@@ -1,9 +1,9 @@
-import { MAX_AMOUNT, negateAmount, type MinorUnits } from '../../money/money';
+import { memoizeByText } from '../../memoizeByText';
+import { exceedsMaxAmount, negateAmount, type MinorUnits } from '../../money/money';
+import { getRatio } from '../../statistics';
 import { getField, sampleRecords, type CsvFile, type CsvRecord } from '../csvFile';
 import type { CsvMapping, SignRule } from '../csvMapping';
 import type { SkippedRow } from '../csvRow';
-import { memoizeByText } from '../memoizeByText';
-import { getRatio } from '../statistics';
 import {
   isBlankAmount,
   parseNumeral,
@@ -90,7 +90,7 @@ export function createAmountReader(
       if (typeof part !== 'number') return part;
       amount += part;
     }
-    if (amount !== 0 && Math.abs(amount) <= MAX_AMOUNT) return amount;
+    if (amount !== 0 && !exceedsMaxAmount(amount)) return amount;
     const fieldValue = getAmountField(record, mapping);
     const isZero = amount === 0 && !isBlankAmount(fieldValue);
     return { reason: isZero ? 'zeroAmount' : 'invalidAmount', fieldValue };

@@ -1,5 +1,5 @@
+import { countItems } from '../../statistics';
 import { getField, sampleRecords, type CsvFile, type CsvRecord } from '../csvFile';
-import { countItems } from '../statistics';
 
 const TRAILING_TIME_PATTERN = /[ T]\d\d?:[\d:.]+(?: ?(?:[A-Z]{1,4}|[+-][\d:]+))?$/;
 const BARE_NUMBER_PATTERN = /^\d{5,6}$/;

@@ -1,6 +1,6 @@
+import { getRatio } from '../../statistics';
 import { sampleRecords, type CsvFile } from '../csvFile';
 import type { CsvMapping } from '../csvMapping';
-import { getRatio } from '../statistics';
 import { createRecordReader } from './recordReader';
 
 /** Returns the fraction of sampled transactions whose date or amount `mapping` cannot read. */

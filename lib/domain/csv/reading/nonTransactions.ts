@@ -1,7 +1,7 @@
+import { memoizeByText } from '../../memoizeByText';
+import { countItems } from '../../statistics';
 import { getField, type CsvFile, type CsvRecord } from '../csvFile';
 import type { CsvMapping } from '../csvMapping';
-import { memoizeByText } from '../memoizeByText';
-import { countItems } from '../statistics';
 import { isBlankAmount } from '../values/amountText';
 import { getFieldKind, hasDateAndNumber } from '../values/fieldKind';
 import {

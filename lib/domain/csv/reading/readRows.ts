@@ -1,5 +1,5 @@
-import { sumAmounts } from '../../money/money';
-import { visitInChunks, type ChunkedTask } from '../chunkedTask';
+import { visitInChunks, type ChunkedTask } from '../../chunkedTask';
+import { sumField } from '../../money/money';
 import type { CsvFile } from '../csvFile';
 import type { CsvMapping } from '../csvMapping';
 import type { CsvRow, CsvRows } from '../csvRow';
@@ -33,5 +33,5 @@ function endsWithTotal(rows: CsvRow[]): boolean {
   if (!lastRow || rows.length < 3 || !isTotalLabel(lastRow.payee)) return false;
   const earlierRows = rows.slice(0, -1);
   if (earlierRows.some(({ payee }) => payee === lastRow.payee)) return false;
-  return sumAmounts(earlierRows.map(({ amount }) => amount)) === lastRow.amount;
+  return sumField(earlierRows, 'amount') === lastRow.amount;
 }

@@ -1,8 +1,8 @@
+import { memoizeByText } from '../../memoizeByText';
 import { getMinorUnitDigits } from '../../money/currencies';
 import { getField, type CsvFile, type CsvRecord } from '../csvFile';
 import type { CsvMapping } from '../csvMapping';
 import type { CsvRow, SkippedRow, SkipReason } from '../csvRow';
-import { memoizeByText } from '../memoizeByText';
 import { namesOtherCurrency } from '../values/currencyText';
 import { parseDate } from '../values/dateText';
 import { parseStatusField } from '../vocabulary/statusWords';

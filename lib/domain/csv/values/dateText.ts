@@ -1,5 +1,5 @@
 import type { DateOrder } from '../../dates/dateOrder';
-import { addDays, createDate, type IsoDate } from '../../dates/dates';
+import { addDays, createDate, expandTwoDigitYear, type IsoDate } from '../../dates/dates';
 import { DATE_FORMATS } from '../csvMapping';
 import { findMonth, isDateFillerWord } from '../vocabulary/dateWords';
 import { normalizeWords } from '../vocabulary/termMatcher';
@@ -25,7 +25,6 @@ const COMPACT_DATE_PATTERNS: Record<DateOrder, RegExp> = {
 const SERIAL_DATE_PATTERN = /^[3-5]\d{4}$/;
 const SERIAL_DATE_EPOCH = '1899-12-30';
 
-const MIN_TWO_DIGIT_YEAR = 70;
 const BUDDHIST_ERA_OFFSET = 543;
 const MIN_BUDDHIST_YEAR = 2513;
 const JAPANESE_YEAR_PATTERN = /^(H|R|平成|令和)(\d\d?)(?=[./年])/;
@@ -95,7 +94,7 @@ function joinDate(year: string, month: string, day: string): IsoDate | undefined
 
 function toGregorianYear(digits: string): number {
   const year = Number(digits);
-  if (digits.length === 2) return year + (year < MIN_TWO_DIGIT_YEAR ? 2000 : 1900);
+  if (digits.length === 2) return expandTwoDigitYear(year);
   if (MINGUO_YEAR_PATTERN.test(digits)) return year + MINGUO_ERA_OFFSET;
   return year >= MIN_BUDDHIST_YEAR ? year - BUDDHIST_ERA_OFFSET : year;
 }

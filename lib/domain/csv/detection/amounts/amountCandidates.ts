@@ -1,4 +1,4 @@
-import { getRatio } from '../../statistics';
+import { getRatio } from '../../../statistics';
 import { findCurrencyCode } from '../../values/currencyText';
 import { isDateInAnyOrder } from '../../values/dateText';
 import { normalizeNumberText } from '../../values/numberText';
@@ -26,11 +26,13 @@ export function listAmountCandidates(
 ): AmountCandidate[] {
   const moneyColumns = columns.filter(({ kind }) => kind === 'number' || kind === 'blank');
   const hasFeeColumn = moneyColumns.some((column) => hasRole(column, 'fee'));
-  const singles = moneyColumns.map((column) => createSingle(column, currencyCode, hasFeeColumn));
+  const singles = moneyColumns.map((column) =>
+    createSingleCandidate(column, currencyCode, hasFeeColumn),
+  );
   const pairs = moneyColumns.flatMap((debit) =>
     moneyColumns
       .filter((credit) => isNamedPair(debit, credit) || isUnnamedPair(debit, credit))
-      .map((credit) => createPair(debit, credit, currencyCode)),
+      .map((credit) => createPairCandidate(debit, credit, currencyCode)),
   );
   const distinctSingles = singles.filter(
     (single) => !pairs.some((pair) => isUnsignedCopy(single, pair)),
@@ -48,25 +50,25 @@ function isUnsignedCopy(single: AmountCandidate, pair: AmountCandidate): boolean
   );
 }
 
-function createSingle(
+function createSingleCandidate(
   column: ColumnProfile,
   currencyCode: string,
   hasFeeColumn: boolean,
 ): AmountCandidate {
   const isNamedByHeader = hasRole(column, 'amount', 'debit', 'credit');
-  const nameScore = getSide(column) ? 2.5 : 4;
+  const nameScore = getHeaderSide(column) ? 2.5 : 4;
   const score =
     (isNamedByHeader ? nameScore : 0) +
     scoreQualifiers(column, currencyCode) +
     scoreNetAmount(column, hasFeeColumn) +
     scoreCoverage(column.numbers) +
-    scoreShape(column.filledValues) +
+    scoreValueFormat(column.filledValues) +
     scoreSigns(column) -
     (isConstant(column) ? 1 : 0);
   return { columns: [column], amounts: column.numbers, isNamedByHeader, score };
 }
 
-function createPair(
+function createPairCandidate(
   debit: ColumnProfile,
   credit: ColumnProfile,
   currencyCode: string,
@@ -82,29 +84,30 @@ function createPair(
     (isNamedByHeader ? 4.8 : 1) +
     Math.min(scoreQualifiers(debit, currencyCode), scoreQualifiers(credit, currencyCode)) +
     scoreCoverage(amounts) +
-    scoreShape(nonZeroValues) -
+    scoreValueFormat(nonZeroValues) -
     4 * getOverlapRatio(debit, credit) -
     Math.abs(debit.index - credit.index) / 100;
   return { columns: [debit, credit], amounts, isNamedByHeader, score };
 }
 
 /** Returns the one side of the account that the column's name refers to. */
-export function getSide(column: ColumnProfile): 'debit' | 'credit' | undefined {
+export function getHeaderSide(column: ColumnProfile): 'debit' | 'credit' | undefined {
   if (hasRole(column, 'debit') === hasRole(column, 'credit')) return undefined;
   return hasRole(column, 'debit') ? 'debit' : 'credit';
 }
 
 function isNamedPair(debit: ColumnProfile, credit: ColumnProfile): boolean {
-  const isDebitNamed = getSide(debit) === 'debit';
-  const isCreditNamed = getSide(credit) === 'credit';
+  const isDebitNamed = getHeaderSide(debit) === 'debit';
+  const isCreditNamed = getHeaderSide(credit) === 'credit';
   if (isDebitNamed && isCreditNamed) return true;
   // "Payments" is the debit beside "Deposits", and the credit beside "Purchases".
-  const isOneNamed = (isDebitNamed && !getSide(credit)) || (isCreditNamed && !getSide(debit));
+  const isOneNamed =
+    (isDebitNamed && !getHeaderSide(credit)) || (isCreditNamed && !getHeaderSide(debit));
   return isOneNamed && areComplementary(debit, credit);
 }
 
 function isUnnamedPair(first: ColumnProfile, second: ColumnProfile): boolean {
-  if (first.index >= second.index || getSide(first) || getSide(second)) return false;
+  if (first.index >= second.index || getHeaderSide(first) || getHeaderSide(second)) return false;
   return areComplementary(first, second);
 }
 
@@ -150,7 +153,7 @@ function scoreCoverage(amounts: (number | undefined)[]): number {
   return 4 * getRatio(amounts, Boolean);
 }
 
-function scoreShape(values: string[]): number {
+function scoreValueFormat(values: string[]): number {
   const hasCents = values.some((value) => CENTS_PATTERN.test(value.replace(/\D+$/, '')));
   const hasPunctuation = values.some((value) => !DIGITS_PATTERN.test(normalizeNumberText(value)));
   const referenceRatio = getRatio(values, (value) => REFERENCE_PATTERN.test(value));

@@ -1,4 +1,4 @@
-import { findMaxItem } from '../../statistics';
+import { findMaxItem } from '../../../statistics';
 import { hasRole, type ColumnProfile } from '../columnProfiles';
 import { listAmountCandidates, type AmountCandidate } from './amountCandidates';
 import { findForeignLabelColumn } from './currencyColumn';
@@ -10,7 +10,7 @@ export type AmountLayout = AmountCandidate & {
   /** The column that is a running total of `amounts`. */
   balance: BalanceColumn | undefined;
   /** Whether another candidate with other values scores about as high. */
-  isContested: boolean;
+  isAmbiguous: boolean;
 };
 
 const BALANCE_WEIGHT = 3;
@@ -40,10 +40,10 @@ export function findAmountLayout(
   );
   if (!best) return createFallbackLayout(namedColumn ?? columns[0]);
   if (namedColumn && hasRole(best.columns[0], 'balance')) return createFallbackLayout(namedColumn);
-  const isContested = others.some(
+  const isAmbiguous = others.some(
     (other) => best.score - other.score < MIN_SCORE_MARGIN && hasOtherAmounts(other, best),
   );
-  return { ...best, isContested };
+  return { ...best, isAmbiguous };
 }
 
 /** No column holds amounts. Mapping the named one lets the review list each row's value. */
@@ -54,7 +54,7 @@ function createFallbackLayout(column: ColumnProfile): AmountLayout {
     isNamedByHeader: false,
     score: 0,
     balance: undefined,
-    isContested: true,
+    isAmbiguous: true,
   };
 }
 

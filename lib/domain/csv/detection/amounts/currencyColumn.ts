@@ -1,4 +1,4 @@
-import { findMaxItem, getRatio } from '../../statistics';
+import { findMaxItem, getRatio } from '../../../statistics';
 import { findCurrencyCode, isCurrencyCode, namesOtherCurrency } from '../../values/currencyText';
 import { hasRole, type ColumnProfile } from '../columnProfiles';
 

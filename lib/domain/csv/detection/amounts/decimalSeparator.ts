@@ -1,6 +1,6 @@
+import { visitInChunks, type ChunkedTask } from '../../../chunkedTask';
 import { getMinorUnitDigits } from '../../../money/currencies';
-import type { DecimalSeparator } from '../../../money/typedAmount';
-import { visitInChunks, type ChunkedTask } from '../../chunkedTask';
+import { OTHER_SEPARATORS, type DecimalSeparator } from '../../../money/typedAmount';
 import { getField, sampleRecords, type CsvFile, type CsvRecord } from '../../csvFile';
 import type { CsvMapping } from '../../csvMapping';
 import { isWellFormedNumeral, splitAmountText } from '../../values/amountText';
@@ -14,8 +14,6 @@ type SeparatorEvidence = {
   /** Whether such a numeral ends in a nonzero digit, which a two-decimal currency lacks. */
   hasThirdDigit?: boolean;
 };
-
-const OTHER_SEPARATORS = { '.': ',', ',': '.' } as const;
 
 /** Returns the separators that all of the file's amounts allow, the most likely first. */
 export function* listDecimalSeparators(

@@ -3,15 +3,15 @@ import type { AmountLayout } from './amountColumns';
 import { fitRunningBalance, type RowOrder } from './runningBalance';
 
 /** `column` is undefined when the file has no fees, or its amounts already include them. */
-type FeeVerdict = { column: ColumnProfile | undefined; isCertain: boolean };
+type FeeDetection = { column: ColumnProfile | undefined; isCertain: boolean };
 
-const NO_FEE: FeeVerdict = { column: undefined, isCertain: true };
+const NO_FEE: FeeDetection = { column: undefined, isCertain: true };
 
 export function findFeeColumn(
   columns: ColumnProfile[],
   layout: AmountLayout,
   rowOrder: RowOrder,
-): FeeVerdict {
+): FeeDetection {
   const [amountColumn] = layout.columns;
   const otherColumns = columns.filter(
     (column) =>

@@ -1,9 +1,9 @@
 import type { IsoDate } from '../../../dates/dates';
-import { countItems, findMaxItem, getRatio } from '../../statistics';
+import { countItems, findMaxItem, getRatio } from '../../../statistics';
 
 export type RowOrder = 'oldestFirst' | 'newestFirst' | 'unknown';
 
-type Numbers = readonly (number | undefined)[];
+type ColumnNumbers = readonly (number | undefined)[];
 
 /** How a column of balances follows a column of amounts. */
 export type BalanceFit = {
@@ -19,8 +19,8 @@ const MIN_MATCH_RATIO = 0.5;
 
 /** Returns undefined unless `balances` is a running total of `amounts`, whose signs are ignored. */
 export function fitRunningBalance(
-  amounts: Numbers,
-  balances: Numbers,
+  amounts: ColumnNumbers,
+  balances: ColumnNumbers,
   rowOrder: RowOrder,
 ): BalanceFit | undefined {
   // The change between two rows is the amount of the second in an oldest-first file, and of the
@@ -34,8 +34,8 @@ export function fitRunningBalance(
 }
 
 function measureFit(
-  amounts: Numbers,
-  balances: Numbers,
+  amounts: ColumnNumbers,
+  balances: ColumnNumbers,
   isOldestFirst: boolean,
   isBeforeRow: boolean,
 ): BalanceFit {
@@ -56,7 +56,7 @@ function measureFit(
 }
 
 /** Returns the fraction of balance changes that have the sign of their amount. */
-export function getSignAgreement({ changes }: BalanceFit, amounts: Numbers): number {
+export function getSignAgreement({ changes }: BalanceFit, amounts: ColumnNumbers): number {
   return getRatio(changes, ({ rowIndex, sign }) => Math.sign(amounts[rowIndex] ?? 0) === sign);
 }
 

@@ -1,7 +1,7 @@
 import { groupItems } from '../../../collections';
 import type { AccountType } from '../../../ledger/account';
-import { memoizeByText } from '../../memoizeByText';
-import { findMaxItem, findMode, getRatio } from '../../statistics';
+import { memoizeByText } from '../../../memoizeByText';
+import { findMaxItem, findMode, getRatio } from '../../../statistics';
 import { isDirectionMarker, parseDirection, type Direction } from '../../vocabulary/directionWords';
 import type { AmountLayout } from '../amounts/amountColumns';
 import type { BalanceFit } from '../amounts/runningBalance';

@@ -1,6 +1,6 @@
 import type { AccountType } from '../../../ledger/account';
 import { sumAmounts } from '../../../money/money';
-import { countItems, getRatio } from '../../statistics';
+import { countItems, getRatio } from '../../../statistics';
 import { describesCardPayment, describesIncome } from '../../vocabulary/directionWords';
 import { normalizeWords } from '../../vocabulary/termMatcher';
 import type { AmountLayout } from '../amounts/amountColumns';
@@ -8,7 +8,7 @@ import { getSignAgreement } from '../amounts/runningBalance';
 import type { ColumnProfile } from '../columnProfiles';
 
 /** `isInverted` means that the positive values of `AmountLayout.amounts` are the outflows. */
-type SignVerdict = { isInverted: boolean; isCertain: boolean };
+type SignDetection = { isInverted: boolean; isCertain: boolean };
 
 const MAX_DESCRIPTION_LENGTH = 60;
 /** A longer statement without one negative amount more likely lists spending. */
@@ -16,11 +16,11 @@ const MAX_INCOME_ONLY_COUNT = 5;
 const MAX_PAYMENT_ONLY_COUNT = 2;
 
 /** Weighs the running balance, the descriptions, and the rule that most transactions are outflows. */
-export function weighSignEvidence(
+export function evaluateSignEvidence(
   layout: AmountLayout,
   descriptionColumns: ColumnProfile[],
   accountType: AccountType,
-): SignVerdict {
+): SignDetection {
   const { amounts, balance, columns } = layout;
   const isPair = columns.length === 2;
   const negativeCount = countItems(amounts, (amount = 0) => amount < 0);

@@ -1,7 +1,7 @@
 import type { AccountType } from '../../../ledger/account';
+import { getRatio } from '../../../statistics';
 import type { CsvMapping, SignRule } from '../../csvMapping';
-import { getRatio } from '../../statistics';
-import { getSide } from '../amounts/amountCandidates';
+import { getHeaderSide } from '../amounts/amountCandidates';
 import type { AmountLayout } from '../amounts/amountColumns';
 import { hasRole, type ColumnProfile } from '../columnProfiles';
 import {
@@ -10,7 +10,7 @@ import {
   isMarkerColumn,
   type DirectionColumn,
 } from './directionColumn';
-import { weighSignEvidence } from './signEvidence';
+import { evaluateSignEvidence } from './signEvidence';
 
 /** The mapping fields that decide which rows are outflows. */
 type SignFields = Partial<
@@ -38,12 +38,12 @@ export function listSignFields(
   if (second && layout.isNamedByHeader) return [asWritten];
   const statedFields = second ? undefined : listStatedFields(columns, layout, accountType);
   if (statedFields) return statedFields;
-  if (!second && getSide(first) === 'debit' && getRatio(first.numbers, isNegative) < 0.5) {
+  if (!second && getHeaderSide(first) === 'debit' && getRatio(first.numbers, isNegative) < 0.5) {
     return [inverted, asWritten];
   }
 
   const typeColumns = columns.filter((column) => hasRole(column, 'category'));
-  const { isInverted, isCertain } = weighSignEvidence(
+  const { isInverted, isCertain } = evaluateSignEvidence(
     layout,
     [payeeColumn, ...typeColumns],
     accountType,

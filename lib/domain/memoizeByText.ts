@@ -1,6 +1,6 @@
 const MAX_CACHE_SIZE = 20_000;
 
-/** Caches `compute`, for columns that repeat a few values over many rows. */
+/** Caches `compute`, for inputs that repeat over many rows, such as payees. */
 export function memoizeByText<Result>(compute: (text: string) => Result): (text: string) => Result {
   const cache = new Map<string, { result: Result }>();
   return (text) => {

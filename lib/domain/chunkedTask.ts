@@ -6,11 +6,12 @@ const CHUNK_ITEM_COUNT = 250;
 /** Calls `visitItem` for each item in order, and yields between chunks. */
 export function* visitInChunks<Item>(
   items: readonly Item[],
-  visitItem: (item: Item) => void,
+  visitItem: (item: Item, index: number) => void,
 ): ChunkedTask<void> {
   for (let startIndex = 0; startIndex < items.length; startIndex += CHUNK_ITEM_COUNT) {
     yield startIndex / items.length;
-    items.slice(startIndex, startIndex + CHUNK_ITEM_COUNT).forEach((item) => visitItem(item));
+    const endIndex = Math.min(startIndex + CHUNK_ITEM_COUNT, items.length);
+    for (let index = startIndex; index < endIndex; index += 1) visitItem(items[index], index);
   }
 }
 

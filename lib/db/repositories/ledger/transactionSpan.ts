@@ -1,5 +1,5 @@
-import type { SqlConnection } from '@/lib/db/sqlConnection';
 import type { TransactionSpan } from '@/lib/domain/backup/backupContents';
+import type { SqlConnection } from '../../sqlConnection';
 
 export async function selectTransactionSpan(connection: SqlConnection): Promise<TransactionSpan> {
   const [span] = await connection.getAllAsync<TransactionSpan>(

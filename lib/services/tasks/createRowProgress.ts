@@ -1,4 +1,4 @@
-import { createScheduler, type TaskControl } from '../import/scheduler';
+import { createScheduler, type TaskControl } from './scheduler';
 
 /** Returns the function to await after each page of rows. It reports progress and lets the UI run. */
 export function createRowProgress(

@@ -1,6 +1,6 @@
-import { insertRows } from '@/lib/db/insertRows';
-import type { SqlConnection } from '@/lib/db/sqlConnection';
-import { LEDGER_TABLE_DEFINITIONS, type TableDefinition } from '@/lib/db/tableDefinitions';
+import { insertRows } from '../../insertRows';
+import type { SqlConnection } from '../../sqlConnection';
+import { LEDGER_TABLE_DEFINITIONS, type TableDefinition } from '../../tableDefinitions';
 
 /** One value per column, in the order of the table's definition. */
 export type TableRow = (string | number | null)[];
@@ -67,9 +67,4 @@ export function deleteLedgerRows(connection: SqlConnection): Promise<void> {
 /** Includes deferred foreign keys, which SQLite otherwise checks only at COMMIT. */
 export async function hasForeignKeyViolation(connection: SqlConnection): Promise<boolean> {
   return (await connection.getAllAsync('PRAGMA foreign_key_check')).length > 0;
-}
-
-/** Returns whether the schema refused a row's values, as opposed to a storage failure. */
-export function isConstraintError(error: unknown): boolean {
-  return error instanceof Error && /constraint failed|malformed JSON/.test(error.message);
 }

@@ -15,7 +15,7 @@ export async function createBackupFile(
   return file.bytes;
 }
 
-export async function openFile(
+export async function openBackupFile(
   dependencies: TestDependencies,
   bytes: Uint8Array | string,
   key: Uint8Array | null = null,
@@ -26,12 +26,13 @@ export async function openFile(
   return decryptBackup(dependencies, { payload: backup.payload, key });
 }
 
-export async function restoreFile(
+export async function restoreBackupFile(
   dependencies: TestDependencies,
   bytes: Uint8Array,
   key: Uint8Array | null = null,
 ) {
-  const backup = await openFile(dependencies, bytes, key);
-  if (backup.status !== 'valid') throw new Error(`openFile returned ${JSON.stringify(backup)}`);
+  const backup = await openBackupFile(dependencies, bytes, key);
+  if (backup.status !== 'valid')
+    throw new Error(`openBackupFile returned ${JSON.stringify(backup)}`);
   return restoreBackup(dependencies, backup.contents);
 }

@@ -1,8 +1,4 @@
-import type { SqlConnection } from '@/lib/db/sqlConnection';
-
-export function deleteSettings(connection: SqlConnection): Promise<void> {
-  return connection.runAsync('DELETE FROM settings');
-}
+import type { SqlConnection } from './sqlConnection';
 
 /**
  * Removes deleted text from the database file and its write-ahead log. The first checkpoint frees

@@ -1,5 +1,5 @@
+import type { ChunkedTask } from '@/lib/domain/chunkedTask';
 import { splitIntoChunks } from '@/lib/domain/collections';
-import type { ChunkedTask } from '@/lib/domain/csv/chunkedTask';
 
 const TIME_SLICE_MS = 25;
 const ITEMS_PER_CHUNK = 500;
@@ -51,11 +51,13 @@ export function createScheduler({ signal, onProgress }: TaskControl): Scheduler 
     pauseIfDue,
     async runTask(task, endProgress = progress) {
       const advanceProgress = createProgressRange(endProgress);
-      for (;;) {
-        const step = task.next();
-        await advanceProgress(step.done ? 1 : step.value);
-        if (step.done) return step.value;
+      let step = task.next();
+      while (!step.done) {
+        await advanceProgress(step.value);
+        step = task.next();
       }
+      await advanceProgress(1);
+      return step.value;
     },
     async forEachChunk(items, visitChunk, endProgress = progress) {
       const advanceProgress = createProgressRange(endProgress);
