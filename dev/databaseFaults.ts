@@ -21,7 +21,7 @@ function rejectWrites(connection: SqlConnection): SqlConnection {
   return { ...connection, runAsync: () => Promise.reject(new Error('disk I/O error')) };
 }
 
-/** Makes `database` fail as `faultName` describes. The stored ledger is not changed. */
+/** Returns a `database` that fails as `faultName` describes. The stored ledger is not changed. */
 export function injectDatabaseFault(database: Database, faultName: string | undefined): Database {
   switch (faultName) {
     case 'unopenable':

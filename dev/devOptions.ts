@@ -9,7 +9,7 @@ const COMMAND_NAMES = [
   'database',
 ] as const;
 
-/** Kept across reloads until they are set again. An empty value restores the default. */
+/** Persisted across reloads until they are set again. An empty value restores the default. */
 const PREFERENCE_NAMES = [
   'today',
   'billing',

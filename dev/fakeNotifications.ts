@@ -10,7 +10,7 @@ export type FakeNotifications = Notifications & {
   permission: NotificationPermission;
   sentNotifications: AccountNotification[];
   scheduledNotifications: Map<string, AccountNotification & { date: IsoDate }>;
-  cancelledIds: string[];
+  canceledIds: string[];
   emitTap: (accountId: string) => void;
 };
 
@@ -20,7 +20,7 @@ export function createFakeNotifications(): FakeNotifications {
     permission: 'requestable',
     sentNotifications: [],
     scheduledNotifications: new Map(),
-    cancelledIds: [],
+    canceledIds: [],
     emitTap: (accountId) => tapListeners.forEach((listener) => listener(accountId)),
     getPermission: async () => fake.permission,
     async requestPermission() {
@@ -35,11 +35,10 @@ export function createFakeNotifications(): FakeNotifications {
     },
     listScheduledIds: async () => [...fake.scheduledNotifications.keys()],
     async cancelNotification(notificationId) {
-      if (fake.scheduledNotifications.delete(notificationId))
-        fake.cancelledIds.push(notificationId);
+      if (fake.scheduledNotifications.delete(notificationId)) fake.canceledIds.push(notificationId);
     },
     async cancelAllNotifications() {
-      fake.cancelledIds.push(...fake.scheduledNotifications.keys());
+      fake.canceledIds.push(...fake.scheduledNotifications.keys());
       fake.scheduledNotifications.clear();
     },
     subscribeToTaps(listener) {

@@ -5,7 +5,8 @@ import { confirmImport } from '@/lib/services/import/confirmImport';
 import { openStatement } from '@/lib/services/import/openStatement';
 import { prepareReview } from '@/lib/services/import/prepareReview';
 
-// These call the services that the Import screen calls, and throw on any other outcome than success.
+// These call the services that the Import screen calls, and throw on any other outcome than
+// success.
 
 /** Each line is "date,payee,amount". The first one is line 2 of the file. */
 export function buildCsv(...lines: string[]) {

@@ -49,7 +49,7 @@ async function buildSampleLedger(
   return sample === 'extreme' ? toExtremeLedger(household) : household;
 }
 
-/** Does nothing once onboarding is complete, so that a reload keeps the user's edits. */
+/** Does nothing once onboarding is complete, so that a reload preserves the user's edits. */
 export async function loadSample(dependencies: Dependencies, options: DevOptions): Promise<void> {
   const { database, clock } = dependencies;
   const sampleName = options.sample;

@@ -8,7 +8,9 @@ const LOWEST_BALANCE = 140_00;
 const MIN_DAYS_AHEAD = 45;
 const MAX_DAYS_AHEAD = 210;
 
-/** Returns a bill that takes the first account below its minimum in the coming months, on any date. */
+/**
+ * Returns a bill that takes the first account below its minimum in the coming months, on any date.
+ */
 export function buildVacationRule(
   { accounts: [account], rules, transactions }: SampleLedger,
   today: IsoDate,

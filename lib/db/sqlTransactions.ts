@@ -1,6 +1,8 @@
 import type { SqlConnection } from './sqlConnection';
 
-/** SQLite rolls back by itself on a full disk. ROLLBACK then fails, and must not hide that error. */
+/**
+ * SQLite rolls back by itself on a full disk. ROLLBACK then fails, and must not hide that error.
+ */
 function rollBackTransaction(connection: SqlConnection): Promise<void> {
   return connection.execAsync('ROLLBACK').catch(() => undefined);
 }

@@ -13,18 +13,18 @@ it.each([
   expect(toPayeeKey(firstPayee)).toBe(toPayeeKey(secondPayee));
 });
 
-it('keeps a name with one digit', () => {
+it('preserves a name with one digit', () => {
   expect(toPayeeKey('B2 Fitness')).toBe('b2 fitness');
 });
 
-it('keeps a month name that starts the payee', () => {
+it('preserves a month name that starts the payee', () => {
   expect(toPayeeKey('May Street Deli')).toBe('may street deli');
 });
 
-it('keeps the text of a payee that is only a reference', () => {
+it('preserves the text of a payee that is only a reference', () => {
   expect(toPayeeKey('4417-0093')).toBe('4417-0093');
 });
 
-it('keeps letters outside the Latin script', () => {
+it('preserves letters outside the Latin script', () => {
   expect(toPayeeKey('Пекарня 0412')).toBe('пекарня');
 });

@@ -10,10 +10,10 @@ it('removes the date of a single spelling', () => {
   expect(getCommonPayeeName(['BEAN CART 03/01'])).toBe('BEAN CART');
 });
 
-it('keeps a number that every spelling has', () => {
+it('preserves a number that every spelling has', () => {
   expect(getCommonPayeeName(['Studio 360', 'Studio 360'])).toBe('Studio 360');
 });
 
-it('keeps the shortest spelling when the spellings share no word', () => {
+it('returns the shortest spelling when the spellings share no word', () => {
   expect(getCommonPayeeName(['MEGAMART #0412', 'Megamart'])).toBe('Megamart');
 });

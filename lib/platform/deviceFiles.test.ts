@@ -40,7 +40,7 @@ describe('pickFile', () => {
     });
   });
 
-  it('reports a cancelled picker', async () => {
+  it('reports a canceled picker', async () => {
     jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
 
     expect(await deviceFiles.pickFile(3)).toEqual({ status: 'cancelled' });
@@ -132,7 +132,7 @@ describe('deleteTemporaryFiles', () => {
     expect(listStoredUris()).toEqual([DATABASE_URI]);
   });
 
-  it('keeps retainedUri, which iOS reports with a /private prefix', async () => {
+  it('preserves retainedUri, which iOS reports with a /private prefix', async () => {
     seedFile(INBOX_URI);
 
     await deviceFiles.deleteTemporaryFiles('file:///private/documents/Inbox/may.csv');

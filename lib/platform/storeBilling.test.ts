@@ -170,7 +170,7 @@ describe('isPremium', () => {
     expect(await createBilling(responses).billing.isPremium()).toBe(expectedEntitlement);
   });
 
-  it('never asks for a sign-in', async () => {
+  it('never prompts for a sign-in', async () => {
     const { billing, store } = createBilling();
 
     await billing.isPremium();

@@ -4,7 +4,9 @@ export function isSystemDialogOpen(): boolean {
   return openDialogCount > 0;
 }
 
-/** Wraps a native call that shows a picker, a share sheet, a permission prompt or a payment sheet. */
+/**
+ * Wraps a native call that shows a picker, a share sheet, a permission prompt or a payment sheet.
+ */
 export async function trackSystemDialog<Result>(
   openDialog: () => Promise<Result>,
 ): Promise<Result> {

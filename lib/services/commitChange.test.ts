@@ -177,7 +177,7 @@ describe('the reminder', () => {
     expect(listReminderDates()).toEqual(['2027-05-31']);
   });
 
-  it('is cancelled when the shortfall is covered', async () => {
+  it('is canceled when the shortfall is covered', async () => {
     await addAmount(-100_00, '2027-06-03');
 
     await addAmount(50_00);

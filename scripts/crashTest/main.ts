@@ -63,7 +63,7 @@ function importIntoCopy(accountId: string, killPoint?: KillPoint) {
   return runImport([databasePath, csvPath, accountId], killPoint);
 }
 
-/** Returns the phase in which the process died. Retries sooner when it finished first. */
+/** Returns the phase in which the process was killed. Retries sooner when it finished first. */
 async function killImport(accountId: string, killPoint: KillPoint): Promise<Phase> {
   const phases = await importIntoCopy(accountId, killPoint);
   const { phase } = phases[phases.length - 1];

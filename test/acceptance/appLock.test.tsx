@@ -69,7 +69,7 @@ it('blocks the app switcher’s screenshot while the lock is on', async () => {
   expect(dependencies.deviceAuthentication.isAppSwitcherProtected).toBe(true);
 });
 
-it('keeps typed input through a lock after the background', async () => {
+it('preserves typed input through a lock after the background', async () => {
   const dependencies = await createLockedLedger();
   renderApp(dependencies, '/account');
   await enterText('Name', 'Checking');
@@ -83,7 +83,7 @@ it('keeps typed input through a lock after the background', async () => {
 });
 
 it.each(['inactive', 'background'] as const)(
-  'does not prompt again after a cancelled prompt that made the app %s',
+  'does not prompt again after a canceled prompt that made the app %s',
   async (promptAppState) => {
     const dependencies = await createLockedLedger();
     let cancelPrompt = () => {};

@@ -17,7 +17,7 @@ it('opens the existing ledger on retry after the database failed to open', async
   expect(await screen.findByRole('heading', { name: 'Accounts' })).toBeOnTheScreen();
 });
 
-it('asks for an update when the database is from a newer version', async () => {
+it('prompts for an update when the database is from a newer version', async () => {
   const dependencies = createTestDependencies();
   await dependencies.connection.execAsync('PRAGMA user_version = 99');
 

@@ -44,7 +44,7 @@ it('resolves a request to false when the screen is closed', async () => {
   await waitFor(() => expect(onResolved).toHaveBeenCalledWith(false));
 });
 
-it('says that a purchase needs a connection when offline', async () => {
+it('reports that a purchase needs a connection when offline', async () => {
   const dependencies = await createTestLedger();
   renderApp(dependencies, '/premium');
   await screen.findByText(PURCHASE_LABEL);

@@ -68,7 +68,7 @@ it.each([
   },
 );
 
-it('keeps ¥32,500 when the focus leaves the amount and returns', async () => {
+it('preserves ¥32,500 when the focus leaves the amount and returns', async () => {
   const { dependencies } = await createLedger({}, { currency: 'JPY' });
   renderApp(dependencies, '/quick-entry');
 
@@ -136,7 +136,7 @@ it('saves once on a double tap', async () => {
   expect(await readTransactions(dependencies)).toHaveLength(1);
 });
 
-it('keeps the confirmation when the second tap of a double tap follows the save', async () => {
+it('preserves the confirmation when the second tap of a double tap follows the save', async () => {
   const { dependencies } = await createLedger();
   renderApp(dependencies, '/quick-entry');
   await saveAmount('5');
@@ -147,7 +147,7 @@ it('keeps the confirmation when the second tap of a double tap follows the save'
   expect(screen.getByLabelText('Saved −$5.00')).toBeOnTheScreen();
 });
 
-it('shows an error and keeps the values when the write fails', async () => {
+it('shows an error and preserves the values when the write fails', async () => {
   const { dependencies } = await createLedger();
   renderApp(dependencies, '/quick-entry');
   await enterText('Amount', '45.50');

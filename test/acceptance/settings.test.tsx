@@ -32,7 +32,7 @@ async function switchToYen() {
   await screen.findByText('Your amounts are now in JPY');
 }
 
-it('keeps erasing disabled until DELETE is typed', async () => {
+it('disables erasing until DELETE is typed', async () => {
   renderApp(await createTestLedger(), '/settings');
 
   await pressButton('Erase all data');

@@ -26,7 +26,7 @@ export function interceptStatements(connection: SqlConnection, onStatement: (sql
   return () => void Object.assign(connection, original);
 }
 
-/** Makes SQLite report a full disk once the database has grown by `freePageCount` pages. */
+/** SQLite then reports a full disk once the database has grown by `freePageCount` pages. */
 export async function limitFreePages(connection: SqlConnection, freePageCount: number) {
   const [row] = await connection.getAllAsync<{ page_count: number }>('PRAGMA page_count');
   await connection.execAsync(`PRAGMA max_page_count = ${row.page_count + freePageCount}`);

@@ -17,7 +17,8 @@ function toDriverParameters(parameters: SqlParameters = {}) {
   );
 }
 
-// The native addon creates errors outside the current Jest realm, where rejects.toThrow misses them.
+// The native addon creates errors outside the current Jest realm, where rejects.toThrow misses
+// them.
 async function callDriver<Result>(callback: () => Result): Promise<Result> {
   try {
     return callback();

@@ -3,7 +3,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 const listeners = new Set<(appState: AppStateStatus) => void>();
 
-/** Makes the AppState mock active and able to emit changes. Call it before rendering. */
+/** Sets the AppState mock to "active" and records its listeners. Call it before rendering. */
 export function installFakeAppState() {
   AppState.currentState = 'active';
   jest.mocked(AppState.addEventListener).mockImplementation((eventName, listener) => {

@@ -2,7 +2,7 @@ import type { FileReadResult, Files, OutgoingFile } from '@/lib/services/ports/f
 
 export type FakeFiles = Files & {
   sharedFiles: OutgoingFile[];
-  /** Sets the file that the picker and "Open with" return. Without one the picker is cancelled. */
+  /** Sets the file that the picker and "Open with" return. Without one the picker is canceled. */
   setNextFile: (fileName: string, content: string | Uint8Array) => void;
 };
 

@@ -10,7 +10,7 @@ import { getLastDay, toMonth } from './calendar';
 import { getRowAmount, getRowChoice, sumValues, type Model, type ModelRow } from './model';
 import { calculateAccounts, calculateBudget } from './modelFigures';
 import { getRuleDate } from './modelRules';
-import type { Session } from './session';
+import type { Simulation } from './simulation';
 
 function sortById<Item extends { id: string }>(items: Item[]) {
   return [...items].sort((left, right) => (left.id < right.id ? -1 : 1));
@@ -58,7 +58,7 @@ function describeRow(row: ModelRow) {
   ].join();
 }
 
-async function expectSameRows({ dependencies, model }: Session) {
+async function expectSameRows({ dependencies, model }: Simulation) {
   const transactions = await readTransactions(dependencies);
   copyRowIdentities(model, transactions);
   expect(transactions.map(describeTransaction).sort().join('\n')).toBe(
@@ -66,7 +66,7 @@ async function expectSameRows({ dependencies, model }: Session) {
   );
 }
 
-async function expectSameRules({ dependencies, model }: Session) {
+async function expectSameRules({ dependencies, model }: Simulation) {
   const rules = (await readRules(dependencies)).map((rule) =>
     [rule.memo, rule.amount, toCategoryChoice(rule), rule.nextDate, rule.active].join(),
   );
@@ -76,7 +76,7 @@ async function expectSameRules({ dependencies, model }: Session) {
   expect(rules.sort().join('\n')).toBe(expectedRules.sort().join('\n'));
 }
 
-async function expectSameBalances({ dependencies, model }: Session) {
+async function expectSameBalances({ dependencies, model }: Simulation) {
   const { cash, credit, archived } = await getAccountsOverview(dependencies);
   const accounts = [cash, credit, archived].flatMap((group) => group.accounts);
   expect(sortById(accounts)).toMatchObject(
@@ -91,7 +91,7 @@ function expectSameBudget(model: Model, budget: BudgetMonth) {
 }
 
 /** The app's own figures must account for the whole of its balances at the end of the month. */
-async function expectBudgetIdentity({ dependencies }: Session, budget: BudgetMonth) {
+async function expectBudgetIdentity({ dependencies }: Simulation, budget: BudgetMonth) {
   const endDate = getLastDay(budget.month);
   const accounts = await dependencies.database.runExclusive((connection) =>
     selectAccountsWithBalances(connection, endDate),
@@ -105,11 +105,11 @@ async function expectBudgetIdentity({ dependencies }: Session, budget: BudgetMon
 }
 
 /** Compares every row, rule and balance, and the budget of the month of `viewedDate`. */
-export async function expectSameLedger(session: Session, viewedDate: string) {
-  await expectSameRows(session);
-  await expectSameRules(session);
-  await expectSameBalances(session);
-  const budget = await getBudgetMonth(session.dependencies, toMonth(viewedDate));
-  expectSameBudget(session.model, budget);
-  await expectBudgetIdentity(session, budget);
+export async function expectSameLedger(simulation: Simulation, viewedDate: string) {
+  await expectSameRows(simulation);
+  await expectSameRules(simulation);
+  await expectSameBalances(simulation);
+  const budget = await getBudgetMonth(simulation.dependencies, toMonth(viewedDate));
+  expectSameBudget(simulation.model, budget);
+  await expectBudgetIdentity(simulation, budget);
 }

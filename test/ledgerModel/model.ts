@@ -21,7 +21,7 @@ export type ModelRow = {
   accountId: string;
   date: string;
   payee: string;
-  /** Names the action that created the row, which tells identical new rows apart. */
+  /** Names the action that created the row, which distinguishes identical new rows. */
   memo: string;
   /** A split has several. */
   postings: Posting[];

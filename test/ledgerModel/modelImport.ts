@@ -15,7 +15,7 @@ import {
 } from './model';
 import { addOccurrence, getRuleDate, isDue } from './modelRules';
 
-// Review decides between equally valid partners for a row. The model checks that the partner is
+// Review decides between equally valid candidates for a row. The model checks that its choice is
 // allowed, and calculates the effect itself. Each `bankRow` is the row that its line would add.
 
 /** Returns the status that review must give each of `bankRows`. */
@@ -78,9 +78,9 @@ export function applyMatch(
     setRowAmount(row, getRowAmount(bankRow));
   }
   const { openingDate } = batch.account;
-  const keepsPeriod =
+  const isSamePeriod =
     row.date.localeCompare(openingDate) === bankRow.date.localeCompare(openingDate);
-  if (!storedRow || !keepsPeriod) row.isIncluded = bankRow.isIncluded;
+  if (!storedRow || !isSamePeriod) row.isIncluded = bankRow.isIncluded;
   row.date = bankRow.date;
   row.bankKey = bankRow.bankKey;
 }

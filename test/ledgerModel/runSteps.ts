@@ -10,7 +10,7 @@ import { RULE_ACTIONS } from './actions/ruleActions';
 import { SETTINGS_ACTIONS } from './actions/settingsActions';
 import { expectSameLedger } from './comparisons';
 import { createRandom } from './createRandom';
-import type { Session } from './session';
+import type { Simulation } from './simulation';
 
 const ACTIONS = {
   ...ACCOUNT_ACTIONS,
@@ -36,7 +36,7 @@ const ACTION_WEIGHTS: Record<string, number> = {
 
 const INITIAL_ACTION_NAMES = ['addAccount', 'addAccount', 'addCategory', 'addCategory'];
 
-/** `seed` determines every value that the action picks, so that removing a step keeps the others. */
+/** `seed` determines every value that the action picks, so that steps are independent. */
 type Step = { name: string; seed: number };
 
 const weightedNames = Object.keys(ACTIONS).map((name) => ({
@@ -49,7 +49,7 @@ export const stepArbitrary: fc.Arbitrary<Step> = fc.noShrink(
   fc.record({ name: fc.oneof(...weightedNames), seed: fc.nat() }),
 );
 
-async function createSession(): Promise<Session> {
+async function createSimulation(): Promise<Simulation> {
   // The picked dates reach a year end and a leap day.
   const dependencies = createTestDependencies({ today: '2028-01-10' });
   await completeOnboarding(dependencies, {
@@ -71,13 +71,13 @@ async function createSession(): Promise<Session> {
 
 /** Runs `steps` on a new ledger and a new model, and compares the two after each step. */
 export async function runSteps(steps: Step[]) {
-  const session = await createSession();
+  const simulation = await createSimulation();
   const initialSteps = INITIAL_ACTION_NAMES.map((name, seed) => ({ name, seed }));
   for (const { name, seed } of [...initialSteps, ...steps]) {
-    const random = createRandom(session, seed);
-    session.actionCount += 1;
-    await ACTIONS[name](session, random);
-    await expectSameLedger(session, random.pickDate());
+    const random = createRandom(simulation, seed);
+    simulation.actionCount += 1;
+    await ACTIONS[name](simulation, random);
+    await expectSameLedger(simulation, random.pickDate());
   }
-  session.dependencies.connection.close();
+  simulation.dependencies.connection.close();
 }

@@ -1,7 +1,8 @@
 import { shiftDate } from './calendar';
+import type { Random } from './createRandom';
 import { getRowAmount, type BankLine, type Model } from './model';
 import { getRuleDate, usesAccount } from './modelRules';
-import type { Random, Session } from './session';
+import type { Simulation } from './simulation';
 
 function countThousandthsPerUnit(model: Model) {
   return 10 ** (3 - model.minorUnitDigits);
@@ -39,7 +40,7 @@ function listKnownPayments(model: Model, accountId: string) {
 
 /** Mixes lines of earlier statements, lines near what the ledger has, and unrelated lines. */
 export function pickStatementLines(
-  { model, bankLines }: Session,
+  { model, bankLines }: Simulation,
   random: Random,
   accountId: string,
 ) {

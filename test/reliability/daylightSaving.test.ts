@@ -49,15 +49,18 @@ it.each(['00:00', '23:59'])('reads the local date at %s on each day of a year', 
 it.each([
   ['weekly', YEAR_DATES.filter((_, index) => index % 7 === 2)],
   ['monthly', YEAR_DATES.filter((date) => date.endsWith('-01'))],
-] as const)('keeps a %s rule on its day for a year', async (frequency, expectedDates) => {
-  const dependencies = await createTestLedger({ today: '2027-12-31' });
-  const accountId = await seedAccount(dependencies);
-  await seedRecurringRule(dependencies, { accountId, frequency, startDate: expectedDates[0] });
+] as const)(
+  'creates a %s rule’s occurrences on its day for a year',
+  async (frequency, expectedDates) => {
+    const dependencies = await createTestLedger({ today: '2027-12-31' });
+    const accountId = await seedAccount(dependencies);
+    await seedRecurringRule(dependencies, { accountId, frequency, startDate: expectedDates[0] });
 
-  await createDueTransactions(dependencies);
+    await createDueTransactions(dependencies);
 
-  expect(await readTransactionDates(dependencies)).toEqual(expectedDates);
-});
+    expect(await readTransactionDates(dependencies)).toEqual(expectedDates);
+  },
+);
 
 it.each(['T23:30:00-11:00', 'T00:30:00+14:00', ' 02:30'])(
   'imports the written date of a timestamp that ends in "%s"',

@@ -55,13 +55,13 @@ function runTwice<Result>(runAction: () => Promise<Result>) {
 }
 
 describe('a save', () => {
-  it('during an import keeps the rows of both', async () => {
+  it('during an import preserves the rows of both', async () => {
     await runOverlapping(() => importCsv(dependencies, accountId, LONG_CSV), saveExpense);
 
     expect(await readTransactions(dependencies)).toHaveLength(ROW_COUNT + 1);
   });
 
-  it('is not rolled back with a cancelled import', async () => {
+  it('is not rolled back with a canceled import', async () => {
     const review = await reviewCsv(dependencies, accountId, LONG_CSV);
     const controller = new AbortController();
     function cancelAndSave() {

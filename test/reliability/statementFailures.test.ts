@@ -121,7 +121,9 @@ async function createMonitoredHousehold() {
   return household;
 }
 
-/** Yields the outcome of `runWrite` with its first statement failing, then its second, to COMMIT. */
+/**
+ * Yields the outcome of `runWrite` with its first statement failing, then its second, to COMMIT.
+ */
 async function* failEachStatement({ dependencies }: Household, runWrite: RunWrite) {
   let failedSql: string | undefined;
   for (let failingIndex = 0; failedSql !== 'COMMIT'; failingIndex += 1) {

@@ -24,7 +24,7 @@ function failEveryCommit() {
   });
 }
 
-it('keeps the review of an import that filled the disk, for another try', async () => {
+it('preserves the review of an import that filled the disk, for a retry', async () => {
   const csv = buildCsv(...listDailyLines('2027-02-01', 60, 'METRO,-2.80'));
   dependencies.files.setNextFile('statement.csv', csv);
   renderApp(dependencies, '/import');

@@ -35,7 +35,7 @@ export const DEFAULT_TRANSACTION_COUNT = 20_000;
 export const DEFAULT_SEED = 1;
 
 const MONTH_COUNT = 120;
-/** The monthly payments alone make up to 1,440 rows. */
+/** The monthly payments alone produce up to 1,440 rows. */
 const MIN_TRANSACTION_COUNT = 2000;
 const BASE_SALARY = 2700_00;
 const SALARY_PER_TRANSACTION = 37_00;

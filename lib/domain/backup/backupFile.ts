@@ -7,7 +7,7 @@ const FORMAT_VERSION = 1;
 export const MAX_BACKUP_MEGABYTES = 64;
 export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * 1_000_000;
 
-// Every version keeps this header, so that an older release can tell "newer" from "altered".
+// Every version has this header, so an older release distinguishes "newerVersion" from "altered".
 const SIGNATURE = utf8fromString('TFBACKUP');
 /** Each field is a big-endian 32-bit unsigned integer. */
 const OFFSETS = { version: 8, encryption: 12, payloadLength: 16, payloadCrc: 20, headerCrc: 24 };

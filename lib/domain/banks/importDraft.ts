@@ -8,7 +8,7 @@ export type ImportDraft = StatementFile & {
   file: CsvFile;
   accountId: string;
   mapping: CsvMapping;
-  /** The fields of `mapping` that the user or a saved profile set. Detection leaves them alone. */
+  /** The fields of `mapping` that the user or a saved profile set. Detection preserves them. */
   fixedFields: Partial<CsvMapping>;
   ambiguities: readonly CsvAmbiguity[];
   /** The profile that confirming updates. When null, it saves a new one as `newProfileName`. */

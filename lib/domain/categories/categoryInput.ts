@@ -4,14 +4,16 @@ import { CATEGORY_ICONS, type Category } from '../ledger/category';
 import type { AmountNotation } from '../money/typedAmount';
 import { normalizeSearchText } from '../searchText';
 
-/** Without `id` it describes a new category. An omitted field keeps its value or its default. */
+/** Without `id` it describes a new category. An omitted field retains its value or its default. */
 export type CategoryInput = Pick<Category, 'name'> & Partial<Omit<Category, 'sort'>>;
 
 export type CategoryFormValues = Pick<Category, 'name' | 'icon' | 'groupId'> & {
   targetAmount: string;
 };
 
-/** `existingNames` are refused, ignoring case and accents, so that each picker option is distinct. */
+/**
+ * `existingNames` are refused, ignoring case and accents, so that each picker option is distinct.
+ */
 export function createCategoryFormSchema(
   amountNotation: AmountNotation,
   existingNames: readonly string[],

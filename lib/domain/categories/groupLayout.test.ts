@@ -17,7 +17,7 @@ it('ignores the percentages in the envelope method', () => {
   expect(createGroupFormSchema('envelope').safeParse({ groups: [BILLS] }).success).toBe(true);
 });
 
-it('keeps a group with a 50/30/20 name and moves the other categories to Needs', () => {
+it('preserves a group with a 50/30/20 name and moves the other categories to Needs', () => {
   expect(toFiftyThirtyTwentyDrafts([BILLS, WANTS])).toMatchObject([
     { name: 'Needs', percentText: '50', categoryIds: ['rent'] },
     { name: 'Wants', percentText: '30', categoryIds: ['fun'], id: 'wants' },

@@ -61,7 +61,9 @@ export function buildGroupDrafts(
   }));
 }
 
-/** Keeps a group that is already named Needs, Wants or Savings. Other categories start in Needs. */
+/**
+ * Preserves a group that is already named Needs, Wants or Savings. Other categories start in Needs.
+ */
 export function toFiftyThirtyTwentyDrafts(drafts: readonly GroupDraft[]): GroupDraft[] {
   const presetDrafts = FIFTY_THIRTY_TWENTY_GROUPS.map(({ name, targetPercent }) => ({
     id: `new-${name}`,

@@ -11,7 +11,7 @@ export type CsvRecord = {
   /** The physical line on which the record starts, counted from 1. */
   lineNumber: number;
   fields: string[];
-  /** The field boundaries of such a record are a guess. */
+  /** The field boundaries of such a record are unreliable. */
   hasUnclosedQuote?: boolean;
 };
 

@@ -30,7 +30,7 @@ export type CsvMapping = {
   decimalSep: DecimalSeparator;
   /** Applies to `amountCol` when `directionCol` is null. */
   signRule: SignRule;
-  /** Says whether `amountCol` is an inflow or an outflow. */
+  /** States whether `amountCol` is an inflow or an outflow. */
   directionCol: number | null;
   /** The value of `directionCol` that means inflow. When null, values are read as words. */
   inflowLabel: string | null;
@@ -46,7 +46,9 @@ export type CsvMapping = {
   currencyCol: number | null;
 };
 
-/** One answer to a question: the mapping fields that it sets, and the sample row as it then reads. */
+/**
+ * One answer to a question: the mapping fields that it sets, and the sample row as it then reads.
+ */
 export type CsvReading = { changes: Partial<CsvMapping>; row: CsvRow };
 
 export type CsvQuestion = {
@@ -57,5 +59,5 @@ export type CsvQuestion = {
   readings: CsvReading[];
 };
 
-/** `columns` asks the user to check the mapped columns, and `encoding` to pick an encoding. */
+/** `columns` prompts the user to check the mapped columns, and `encoding` to pick an encoding. */
 export type CsvAmbiguity = CsvQuestion | { kind: 'columns' } | { kind: 'encoding' };

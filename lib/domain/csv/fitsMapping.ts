@@ -14,7 +14,9 @@ const SAMPLE_BYTE_COUNT = 16 * 1024;
 /** A malformed row can happen to be valid in another format. */
 const MAX_OTHER_FORMAT_RATIO = 0.1;
 
-/** Whether the start of the file has the columns and the value formats of a saved `mapping`. */
+/**
+ * Returns whether the start of the file has the columns and the value formats of a saved `mapping`.
+ */
 export function fitsMapping(bytes: Uint8Array, mapping: CsvMapping): boolean {
   const result = completeTask(parseCsvFile(bytes.subarray(0, SAMPLE_BYTE_COUNT), mapping.encoding));
   if ('error' in result) return false;

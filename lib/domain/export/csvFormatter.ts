@@ -16,7 +16,7 @@ export type CsvFormatter = {
   formatLine: (fields: readonly string[]) => string;
 };
 
-/** A leading apostrophe makes a spreadsheet treat the field as text instead of a formula. */
+/** With a leading apostrophe, a spreadsheet treats the field as text instead of a formula. */
 export function escapeCsvText(text: string): string {
   const literalText = FORMULA_PATTERN.test(text) ? `'${text}` : text;
   return NEEDS_QUOTES_PATTERN.test(text) ? `"${literalText.replaceAll('"', '""')}"` : literalText;

@@ -7,7 +7,7 @@ const checking = buildAccountForecast({ balance: 2000_00, minThreshold: 200_00 }
   ['2027-08-01', -2000_00],
 ]);
 
-it('is affordable when the account keeps its minimum for the whole forecast', () => {
+it('is affordable when the account maintains its minimum for the whole forecast', () => {
   expect(assessAffordability(checking, { amount: 250_00, date: TODAY })).toMatchObject({
     kind: 'affordable',
     decisiveDay: { date: '2027-08-01', balance: 200_00 },

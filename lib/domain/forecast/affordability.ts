@@ -11,9 +11,9 @@ export type Purchase = { amount: MinorUnits; date: IsoDate };
 
 /** `decisiveDay` is the later shortfall for affordableNearTerm, and otherwise the lowest day. */
 export type Affordability =
-  /** The account keeps its minimum to the end of the forecast. */
+  /** The account maintains its minimum to the end of the forecast. */
   | { kind: 'affordable'; decisiveDay: DatedBalance }
-  /** The account keeps its minimum for the safe-to-spend period after the purchase, but not later. */
+  /** The account maintains its minimum only for the safe-to-spend period after the purchase. */
   | { kind: 'affordableNearTerm'; decisiveDay: DatedBalance; isShortfallNew: boolean }
   | {
       kind: 'unaffordable';

@@ -7,7 +7,7 @@ import { projectBalances, type Projection } from './projection';
 import { calculateSafeToSpend, type SafeToSpend } from './safeToSpend';
 import { getEffectiveMinimum, listShortfalls, type Shortfall } from './shortfalls';
 
-/** Takes the position of an account id, and selects every account. */
+/** A value of `accountId` that selects every account. */
 export const ALL_ACCOUNTS_ID = 'all';
 
 export type AccountForecast = AccountProjection & {

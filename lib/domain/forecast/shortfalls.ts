@@ -39,7 +39,7 @@ export function listShortfalls({ account, projection }: AccountProjection): Shor
     const startsRun = balance < minimum && (isToday || projection[index - 1].balance >= minimum);
     if (!startsRun) return [];
 
-    // Without this limit, a balance that never recovers would ask for a year's deficit at once.
+    // Without this limit, a balance that never recovers would report a year's deficit at once.
     const limitDate = addMonths(date, 1);
     const remainder = projection.slice(index);
     const endIndex = remainder.findIndex((day) => day.balance >= minimum || day.date >= limitDate);

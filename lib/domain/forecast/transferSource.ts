@@ -13,7 +13,7 @@ function getSurplus({ account, projection }: AccountProjection, startDate: IsoDa
   return lowest.balance - (account.minThreshold ?? 0);
 }
 
-/** Returns an account that can cover `shortfall` and keep its own minimum to the forecast's end. */
+/** Returns an account that can cover `shortfall` without ever falling below its own minimum. */
 export function findTransferSource(
   shortfall: Shortfall,
   candidates: readonly AccountProjection[],

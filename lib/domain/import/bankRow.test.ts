@@ -11,7 +11,7 @@ const ROW = {
 
 const { buildFingerprintText, buildBankRow } = createBankRowBuilder('account-1', 2);
 
-it('keeps the fingerprint text that stored digests were made from', () => {
+it('preserves the fingerprint text that stored digests were computed from', () => {
   expect(buildFingerprintText(ROW)).toBe('2027-05-04\n-100.5\ncity metro\naccount-1');
 });
 

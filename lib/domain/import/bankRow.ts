@@ -7,7 +7,9 @@ import { toPayeeKey } from '../payeeKey';
 export type BankRow = Omit<CsvRow, 'balance'> & { fingerprint: string; payeeKey: string };
 
 type BankRowBuilder = {
-  /** Returns the text whose SHA-256 digest is the fingerprint. Digests are stored: never change it. */
+  /**
+   * Returns the text whose SHA-256 digest is the fingerprint. Digests are stored: never change it.
+   */
   buildFingerprintText: (row: CsvRow) => string;
   /** A row with an empty payee takes its memo as the payee. */
   buildBankRow: (row: CsvRow, fingerprint: string) => BankRow;

@@ -27,7 +27,7 @@ function findPeriod(date: IsoDate, openingDate: IsoDate): OpeningPeriod | undefi
 
 /**
  * Returns whether the opening balance includes `row`, or the period whose choice decides that. A
- * matched transaction keeps its own mark unless the bank's date moves it into another period.
+ * matched transaction retains its own flag unless the bank's date moves it into another period.
  */
 export function findInclusion(row: ReviewRow, openingDate: IsoDate): boolean | OpeningPeriod {
   const period = findPeriod(row.bankRow.date, openingDate);

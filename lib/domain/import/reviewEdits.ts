@@ -94,7 +94,9 @@ export function setNewOpeningBalance(
   return { ...review, newOpeningBalance };
 }
 
-/** Compares what review shows, so an occurrence equals the row that has since been created for it. */
+/**
+ * Compares what review shows, so an occurrence equals the row that has since been created for it.
+ */
 function isSameMatch(left: MatchCandidate | null, right: MatchCandidate | null): boolean {
   return (
     left?.date === right?.date && left?.amount === right?.amount && left?.payee === right?.payee

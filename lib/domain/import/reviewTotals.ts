@@ -20,7 +20,7 @@ export type ReviewTotals = {
   changesByDate: Map<IsoDate, MinorUnits>;
   /** The rows whose inclusion in the opening balance the user decides. */
   periods: Record<OpeningPeriod, { rowCount: number; amount: MinorUnits }>;
-  /** The change that matches make to the total that the opening balance includes. */
+  /** The effect of matches on the total that the opening balance includes. */
   includedChange: MinorUnits;
 };
 

@@ -10,7 +10,7 @@ export type RecurringRule = {
   accountId: string;
   kind: Exclude<TransactionKind, 'split'>;
   categoryId: string | null;
-  /** The account that gets the opposite amount. Null for a transfer with one side. */
+  /** The account that receives the opposite amount. Null for a transfer with one side. */
   transferAccountId: string | null;
   payee: string;
   memo: string;

@@ -24,11 +24,13 @@ export type Transaction = {
   /** The import that created the row. An import that only matched it does not set this. */
   importBatchId: string | null;
   recurringRuleId: string | null;
-  /** Identifies the bank's row. Null until an import creates or matches this one; edits keep it. */
+  /**
+   * Identifies the bank's row. Set when an import creates or matches this one, never by an edit.
+   */
   fingerprint: string | null;
-  /** The payee key of the bank's text. Set together with `fingerprint`; edits keep it. */
+  /** The payee key of the bank's text. Set together with `fingerprint`; edits preserve it. */
   bankPayeeKey: string | null;
-  /** The date that the bank wrote. Set together with `fingerprint`; edits keep it. */
+  /** The date that the bank wrote. Set together with `fingerprint`; edits preserve it. */
   bankDate: IsoDate | null;
   /** An ISO 8601 timestamp. */
   createdAt: string;

@@ -30,7 +30,7 @@ it('never groups digits with the decimal separator of the region', () => {
   expect(formatMoney(1234_50)).toBe('€1.234,50');
 });
 
-it('keeps the decimals when Intl ignores the numbering system, as on iOS', () => {
+it('preserves the decimals when Intl ignores the numbering system, as on iOS', () => {
   const { NumberFormat } = Intl;
   const numberFormatSpy = jest
     .spyOn(Intl, 'NumberFormat')
@@ -54,7 +54,7 @@ it.each([
   expect(createMoneyFormatter('USD', US_LOCALE).formatCompactMoney(amount)).toBe(expected);
 });
 
-it('keeps a trailing separator in partly typed text', () => {
+it('preserves a trailing separator in partly typed text', () => {
   expect(createMoneyFormatter('USD', US_LOCALE).formatTypedMoney('1234.')).toBe('$1,234.');
 });
 

@@ -31,7 +31,7 @@ function createIntegerFormat(currency: string, languageTag: string): Intl.Number
     maximumFractionDigits: 0,
   } as const;
   const localeFormat = new Intl.NumberFormat(`${languageTag}-u-nu-latn`, options);
-  // Hermes on iOS ignores "nu-latn", so a locale such as ar-EG would keep its own digits.
+  // Hermes on iOS ignores "nu-latn", so a locale such as ar-EG would use its own digits.
   return localeFormat.format(1).includes('1') ? localeFormat : new Intl.NumberFormat('en', options);
 }
 

@@ -11,7 +11,7 @@ export type EntryData = {
   accounts: Account[];
   /** Ordered by recent use. */
   categories: Category[];
-  /** The account that was last used by hand, or else the first. */
+  /** The account of the latest manual transaction, or else the first. */
   defaultAccount: Account;
   /** Undefined for a new transaction. */
   editedTransaction: EditedTransaction | undefined;

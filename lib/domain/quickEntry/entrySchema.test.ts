@@ -99,11 +99,11 @@ describe('defaults', () => {
     expect(input?.accountId).toBe(CHECKING.id);
   });
 
-  it('makes Income an inflow unless a sign was chosen', () => {
+  it('treats Income as an inflow unless a sign was chosen', () => {
     expect(parseEntry({ category: createChoiceValue('income') }).input?.amount).toBe(10_00);
   });
 
-  it('keeps a chosen minus sign on Income', () => {
+  it('preserves a chosen minus sign on Income', () => {
     const { input } = parseEntry({ category: createChoiceValue('income'), isInflow: false });
 
     expect(input?.amount).toBe(-10_00);
@@ -180,7 +180,7 @@ describe('editing', () => {
     expect(parseUnchangedEdit({ amount: 90_00 }).input?.categoryChoice).toBe('uncategorized');
   });
 
-  it('keeps a part whose sign is opposite to the total', () => {
+  it('preserves a part whose sign is opposite to the total', () => {
     const parts = [-15_00, 5_00].map((amount, partIndex) => ({
       transactionId: 'stored',
       partIndex,

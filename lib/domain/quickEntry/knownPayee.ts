@@ -50,7 +50,7 @@ export function findExactPayee(
   return payees.find(({ payeeKey }) => payeeKey === typedKey);
 }
 
-/** Returns the payee whose spelling replaces `text` on Next. A trailing space keeps the text. */
+/** Returns the payee whose spelling replaces `text` on Next. A trailing space disables it. */
 export function findPayeeCompletion(
   payees: readonly KnownPayee[],
   text: string,

@@ -27,7 +27,9 @@ function toSignedAmount(text: string, isInflow: boolean, notation: AmountNotatio
   return isInflow ? result.amount : negateAmount(result.amount);
 }
 
-/** Each field takes the user's choice, or else the known payee's usual value, or else its default. */
+/**
+ * Each field takes the user's choice, or else the known payee's usual value, or else its default.
+ */
 export function resolveEntry(values: EntryValues, context: EntryContext): ResolvedEntry {
   const { knownPayee } = values;
   const { accounts, defaultAccount, editedTransaction, amountNotation } = context;

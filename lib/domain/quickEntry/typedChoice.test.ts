@@ -21,6 +21,6 @@ it('ignores case and accents', () => {
   expect(matchLabels(['Cafés'], 'CAFE')).toEqual(['Cafés']);
 });
 
-it('keeps every option in order for blank text', () => {
+it('returns every option in order for blank text', () => {
   expect(matchLabels(['Rent', 'Eating out'], ' ')).toEqual(['Rent', 'Eating out']);
 });

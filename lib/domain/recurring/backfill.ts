@@ -12,7 +12,7 @@ export type OpeningBalanceChoice = DateRange & {
   isIncluded: boolean;
 };
 
-/** The user's answers, by `OpeningBalanceChoice.key`. A missing key keeps the preselection. */
+/** The user's answers, by `OpeningBalanceChoice.key`. A missing key preserves the preselection. */
 export type OpeningBalanceAnswers = Partial<Record<string, boolean>>;
 
 /** Returns the choices that apply to the occurrences that are due in `account`. */

@@ -15,7 +15,7 @@ it('starts a rule without history on its start date', () => {
   expect(findNextDate(storedRule, emptyHistory, '2027-05-03')).toBe('2027-01-01');
 });
 
-it('keeps a skipped date skipped when the schedule is unchanged', () => {
+it('preserves a skip when the schedule is unchanged', () => {
   const skippedHistory = { ...history, storedRule: { ...storedRule, nextDate: '2027-07-01' } };
 
   expect(findNextDate(storedRule, skippedHistory, '2027-05-03')).toBe('2027-07-01');
@@ -27,7 +27,7 @@ it('does not repeat this month’s payment when its day moves later', () => {
   expect(findNextDate(schedule, history, '2027-05-03')).toBe('2027-06-05');
 });
 
-it('keeps the first payment when a monthly rule becomes yearly from next month', () => {
+it('preserves the first payment when a monthly rule becomes yearly from next month', () => {
   const schedule = { frequency: 'yearly', startDate: '2027-06-01' } as const;
 
   expect(findNextDate(schedule, history, '2027-05-03')).toBe('2027-06-01');

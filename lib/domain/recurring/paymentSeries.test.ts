@@ -35,7 +35,7 @@ describe('listPaymentSeries', () => {
     ]);
   });
 
-  it('rejects unsteady amounts', () => {
+  it('rejects irregular amounts', () => {
     expect(listFrequencies(buildPayments(MONTHLY_DATES, [-160_00, -400_00, -350_00]))).toEqual([]);
   });
 

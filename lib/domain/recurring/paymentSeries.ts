@@ -22,7 +22,7 @@ const INTERVALS: Record<Frequency, { meanDays: number; toleranceDays: number }> 
   yearly: { meanDays: 365.25, toleranceDays: 10 },
 };
 
-/** The share of a series whose dates and amounts must be steady. */
+/** The share of a series whose dates and amounts must be regular. */
 const MIN_REGULAR_RATIO = 0.75;
 const AMOUNT_TOLERANCE_PERCENT = 25;
 /** Stricter, because every second purchase at a shop can look monthly by chance. */

@@ -23,7 +23,7 @@ function divideAmounts(amounts: number[]) {
     .map(({ amount }) => amount);
 }
 
-it('keeps the sign of every split part, so none becomes zero', () => {
+it('preserves the sign of every split part, so none becomes zero', () => {
   const property = fc.property(amountsArbitrary, (amounts) => {
     expect(divideAmounts(amounts).map(Math.sign)).toEqual(amounts.map(Math.sign));
   });

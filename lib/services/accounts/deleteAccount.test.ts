@@ -32,7 +32,7 @@ it('deletes the transactions of the account', async () => {
   expect(await readTransactions(dependencies)).toEqual([]);
 });
 
-it('keeps the other side of a transfer', async () => {
+it('preserves the other side of a transfer', async () => {
   const { dependencies, checkingId, savingsId } = await createLedgerWithTwoAccounts();
   await seedTransfer(dependencies, {
     accountId: checkingId,

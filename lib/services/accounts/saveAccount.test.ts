@@ -21,7 +21,7 @@ it('starts a new account at its opening balance', async () => {
   expect(await readBalance(dependencies, accountId)).toBe(1000_00);
 });
 
-it('keeps the fields that the form does not edit', async () => {
+it('preserves the fields that the form does not edit', async () => {
   const dependencies = await createTestLedger();
   const accountId = await seedAccount(dependencies, { isOpeningBalanceBudgeted: true });
 

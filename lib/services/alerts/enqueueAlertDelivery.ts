@@ -4,10 +4,10 @@ import type { Notifications } from '../ports/notifications';
 import { buildAlertNotification, isReminderId, listReminders } from './alertNotifications';
 import type { AccountAlert } from './evaluateAlerts';
 
-/** Deliveries run in commit order, so that an earlier one cannot restore a cancelled reminder. */
+/** Deliveries run in commit order, so that an earlier one cannot restore a canceled reminder. */
 const queueTails = new WeakMap<Notifications, Promise<void>>();
 
-/** Only a new warning prompts for permission, so a user who declined is not asked at each save. */
+/** Only a new warning prompts for permission, so a user who declined is not prompted again. */
 async function sendNewWarnings(notifications: Notifications, alerts: readonly AccountAlert[]) {
   const newAlerts = alerts.filter(({ isNewWarning }) => isNewWarning);
   if (newAlerts.length === 0 || !(await notifications.requestPermission())) return;

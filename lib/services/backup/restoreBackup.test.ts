@@ -41,7 +41,7 @@ it('completes onboarding with the settings and the date of the backup', async ()
   });
 });
 
-it('keeps the purchase and the app lock of this device', async () => {
+it('preserves the purchase and the app lock of this device', async () => {
   const settings = { premium: true, hasAttemptedPurchase: true, isAppLockEnabled: true };
   const dependencies = await createTestLedger({ settings });
 
@@ -87,10 +87,10 @@ it('cancels the reminders of the replaced ledger', async () => {
   await restoreBackupFile(dependencies, emptyFile);
   await waitForAlertDelivery();
 
-  expect(dependencies.notifications.cancelledIds).toHaveLength(1);
+  expect(dependencies.notifications.canceledIds).toHaveLength(1);
 });
 
-it('changes nothing when it is cancelled', async () => {
+it('changes nothing when it is canceled', async () => {
   const dependencies = await createTestLedger();
   await seedAccount(dependencies);
   const expectedTables = await readAllTables(dependencies);

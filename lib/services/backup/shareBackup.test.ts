@@ -25,7 +25,7 @@ it('shares no file that restore would refuse as too large', async () => {
   expect(dependencies.files.sharedFiles).toEqual([]);
 });
 
-it('records no backup date, because the share sheet may have been cancelled', async () => {
+it('records no backup date, because the share sheet may have been canceled', async () => {
   const dependencies = await createTestLedger();
 
   await shareBackup(dependencies, null);

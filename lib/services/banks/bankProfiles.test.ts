@@ -79,7 +79,7 @@ it('preselects a credit account for a new layout whose purchases are positive', 
   expect((await openCsv(dependencies, undefined, csv)).accountId).toBe(cardId);
 });
 
-it('keeps one profile and its default account when a file goes to another account', async () => {
+it('preserves one profile and its default account when a file is imported elsewhere', async () => {
   await importCsv(dependencies, await seedAccount(dependencies), FIRST_BANK_CSV);
 
   expect(await listBankProfiles(dependencies)).toMatchObject([{ accountId }]);
@@ -124,7 +124,7 @@ it('updates the one free profile to another layout', async () => {
   ]);
 });
 
-it('keeps a second profile usable after Premium lapses', async () => {
+it('still imports with a second profile after Premium lapses', async () => {
   await setPremium(true);
   await confirmSecondBank();
   await setPremium(false);
@@ -138,7 +138,7 @@ it('allows a new free profile after the first is deleted', async () => {
   expect(await confirmSecondBank()).toBe('imported');
 });
 
-it('keeps the transactions of a deleted profile', async () => {
+it('preserves the transactions of a deleted profile', async () => {
   await deleteBankProfile(dependencies, (await listBankProfiles(dependencies))[0].id);
 
   expect(await readTransactions(dependencies)).toHaveLength(1);

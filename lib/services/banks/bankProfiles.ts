@@ -21,7 +21,7 @@ export function updateBankProfile({ database }: Dependencies, profile: BankProfi
   });
 }
 
-/** Keeps the profile's imports and their transactions. */
+/** Preserves the profile's imports and their transactions. */
 export function deleteBankProfile({ database }: Dependencies, profileId: string): Promise<void> {
   return database.runTransaction((connection) => deleteBankProfileRow(connection, profileId));
 }

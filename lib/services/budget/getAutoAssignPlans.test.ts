@@ -39,7 +39,7 @@ it('copies the previous month’s assignment', async () => {
   expect(previousMonth).toMatchObject([{ nextAmount: 320_00 }]);
 });
 
-it('keeps an assignment for which no strategy has an amount', async () => {
+it('preserves an assignment for which no strategy has an amount', async () => {
   const { dependencies, categoryId } = await createBudgetLedger();
   await seedAssignment(dependencies, { categoryId, month, assigned: 320_00 });
 

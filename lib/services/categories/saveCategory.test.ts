@@ -13,7 +13,7 @@ it('appends a new category to the first group', async () => {
   expect(pets).toMatchObject({ name: 'Pets', groupId: food.groupId });
 });
 
-it('keeps the fields that an edit omits', async () => {
+it('preserves the fields that an edit omits', async () => {
   const { dependencies, categoryId } = await createBudgetLedger();
   const [storedCategory] = await listCategories(dependencies);
 

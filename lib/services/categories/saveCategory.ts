@@ -22,7 +22,9 @@ async function loadFirstGroupId(connection: SqlConnection): Promise<string> {
   return firstGroup.id;
 }
 
-/** Creates, edits, archives or unarchives a category. Only this function enforces the free limit. */
+/**
+ * Creates, edits, archives or unarchives a category. Only this function enforces the free limit.
+ */
 export function saveCategory(
   { database, crypto }: Dependencies,
   input: CategoryInput,

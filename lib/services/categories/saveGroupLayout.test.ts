@@ -16,7 +16,7 @@ it('stores the method', async () => {
   expect((await getAppEnvironment(dependencies)).settings.method).toBe('custom');
 });
 
-it('keeps a category’s amounts when its group is replaced', async () => {
+it('preserves a category’s amounts when its group is replaced', async () => {
   const { dependencies, categoryId } = await createBudgetLedger();
   await seedAssignment(dependencies, { categoryId, month: '2027-05', assigned: 150_00 });
 

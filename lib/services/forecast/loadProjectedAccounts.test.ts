@@ -15,7 +15,7 @@ it('projects the balance through the last day of the month', async () => {
   expect(account.monthEndBalance).toBe(1900_00);
 });
 
-it('keeps the warning while alerts are off', async () => {
+it('returns the warning while alerts are off', async () => {
   const dependencies = await createTestLedger({ settings: { alertsEnabled: false } });
   const accountId = await seedAccount(dependencies, {
     openingBalance: 2000_00,

@@ -68,7 +68,7 @@ it('saves nothing when a statement fails after some rows were written', async ()
   expect(await readImportedState()).toEqual([[], [], []]);
 });
 
-it('saves nothing when it is cancelled while writing rows', async () => {
+it('saves nothing when it is canceled while writing rows', async () => {
   const review = await reviewCsv(dependencies, accountId, RENT_CSV);
   const controller = new AbortController();
   function createIdAndAbort() {
@@ -155,7 +155,7 @@ describe('when the ledger changes after review', () => {
     ]);
   });
 
-  it('keeps the choices that the user made', async () => {
+  it('preserves the choices that the user made', async () => {
     const categoryId = await seedCategory(dependencies);
     const review = await reviewCsv(
       dependencies,

@@ -75,7 +75,7 @@ it.each(['KWD', 'JPY'])('recognizes a row after the currency changes to %s', asy
   expect(await countImported('2027-05-04,MEGAMART,-120.00')).toBe(0);
 });
 
-it('lists a deleted row unselected, beside its stored twin', async () => {
+it('lists a deleted row unselected, beside an identical stored row', async () => {
   await countImported(FARE, FARE);
   await deleteTransactions(dependencies, [(await readTransactions(dependencies))[0].id]);
 
@@ -87,7 +87,7 @@ it('lists a deleted row unselected, beside its stored twin', async () => {
   ]);
 });
 
-it('imports the twin of a deleted row that the user has imported again', async () => {
+it('imports a row identical to a deleted one that the user has imported again', async () => {
   await countImported(FARE);
   await deleteTransactions(dependencies, [(await readTransactions(dependencies))[0].id]);
   const review = await reviewCsv(dependencies, accountId, buildCsv(FARE));

@@ -43,7 +43,7 @@ it('lets the same file import again in full', async () => {
   expect((await importCsv(dependencies, accountId, RENT_CSV)).rowsImported).toBe(1);
 });
 
-it('keeps the entered balance when included history goes', async () => {
+it('preserves the entered balance when included history is undone', async () => {
   await importAndUndo(buildCsv('2026-12-10,MEGAMART,-400.00'));
 
   expect(await readBalance(dependencies, accountId)).toBe(1000_00);
@@ -81,7 +81,7 @@ it('removes an early occurrence and restores nextDate', async () => {
   expect(await readLedger()).toEqual(previousLedger);
 });
 
-it('keeps an early occurrence, once, after its rule has moved on', async () => {
+it('preserves an early occurrence, once, after its rule has advanced', async () => {
   await seedRecurringRule(dependencies, { accountId, startDate: '2027-05-18' });
   const { batchId } = await importCsv(dependencies, accountId, RENT_CSV);
   dependencies.clock.setToday('2027-06-20');
@@ -96,7 +96,7 @@ it('keeps an early occurrence, once, after its rule has moved on', async () => {
   ]);
 });
 
-it('unlinks and keeps the row of another account, with its earlier kind', async () => {
+it('unlinks and preserves the row of another account, with its earlier kind', async () => {
   await seedTransaction(dependencies, {
     accountId: await seedAccount(dependencies),
     amount: 1450_00,
@@ -110,7 +110,7 @@ it('unlinks and keeps the row of another account, with its earlier kind', async 
   expect(await readLedger()).toEqual(previousLedger);
 });
 
-it('keeps a row that a later import of another account has linked', async () => {
+it('preserves a row that a later import of another account has linked', async () => {
   const { batchId } = await importCsv(dependencies, accountId, RENT_CSV);
   const cardId = await seedAccount(dependencies, { type: 'credit' });
   await importCsv(dependencies, cardId, buildCsv('2027-05-15,PAYMENT RECEIVED,1450.00'));
@@ -130,7 +130,7 @@ it('restores an opening balance that the import replaced', async () => {
   expect(await readBalance(dependencies, accountId)).toBe(1000_00);
 });
 
-it('keeps an opening balance that the user entered after the import', async () => {
+it('preserves an opening balance that the user entered after the import', async () => {
   const review = setNewOpeningBalance(await reviewCsv(dependencies, accountId, RENT_CSV), 2000_00);
   const { batchId } = await confirmReview(dependencies, review);
   await editAccount({ openingBalance: 2400_00 });

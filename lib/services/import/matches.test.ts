@@ -37,7 +37,7 @@ describe('a manual row', () => {
   const seedFare = (date: string, payee = 'Metro') =>
     seedTransaction(dependencies, { accountId, date, payee, amount: -2_80 });
 
-  it('keeps its payee, category and memo, and takes the date of the bank', async () => {
+  it('preserves its payee, category and memo, and takes the date of the bank', async () => {
     const userFields = { payee: 'Gym', categoryId: await seedCategory(dependencies), memo: 'May' };
     await seedTransaction(dependencies, {
       accountId,
@@ -53,7 +53,7 @@ describe('a manual row', () => {
     ]);
   });
 
-  it('counts as skipped, and pairs with one bank row only', async () => {
+  it('pairs with one bank row only', async () => {
     await seedFare('2027-05-04');
 
     const result = await importLines('2027-05-04,METRO,-2.80', '2027-05-05,METRO,-2.80');
@@ -135,7 +135,7 @@ describe('a recurring row', () => {
     ]);
   });
 
-  it('learns that payee from an earlier row of the same file', async () => {
+  it('infers that payee from an earlier row of the same file', async () => {
     await seedPowerRule();
 
     expect(await listMatchedPayees(APRIL_BILL, '2027-05-14,CITY POWER,-155.00')).toEqual([
@@ -166,7 +166,7 @@ describe('a recurring row', () => {
     ).toEqual([undefined, 'Power']);
   });
 
-  it('keeps its amount when it is split', async () => {
+  it('preserves its amount when it is split', async () => {
     const recurringRuleId = await seedPowerRule({ endDate: '2027-04-14' });
     const parts = [-100_00, -40_00].map((amount) => ({ categoryId: null, amount }));
     await seedSplit(dependencies, { accountId, recurringRuleId, date: '2027-05-14', parts });

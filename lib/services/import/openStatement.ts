@@ -33,7 +33,8 @@ async function loadActiveAccounts({ database }: Dependencies): Promise<Account[]
   const accounts = (await database.runExclusive(selectAccounts)).filter(
     ({ archived }) => !archived,
   );
-  if (accounts.length === 0) throw new Error('an import needs an account that is not archived');
+  if (accounts.length === 0)
+    throw new Error('accounts must have a row with archived = 0 before an import');
   return accounts;
 }
 
@@ -59,7 +60,7 @@ export async function openStatement(
   const accounts = await loadActiveAccounts(dependencies);
   const findAccount = (accountId?: string | null) => accounts.find(({ id }) => id === accountId);
   const knownAccount = findAccount(requestedAccountId) ?? findAccount(profile?.accountId);
-  // A guessed account is not a hint, because a credit account would settle the sign unasked.
+  // An inferred account is not a hint, because a credit account would suppress the sign question.
   const hintAccount = knownAccount ?? accounts[0];
   const { mapping, ambiguities } = profile
     ? { mapping: profile.mapping, ambiguities: [] }
@@ -95,7 +96,7 @@ export async function pickStatement(
   return openStatement(dependencies, { ...readResult, accountId }, control);
 }
 
-/** Detects the mapping again after a change of encoding or account, and keeps `fixedFields`. */
+/** Detects the mapping again after a change of encoding or account, and preserves `fixedFields`. */
 export async function redetectMapping(
   dependencies: Dependencies,
   draft: ImportDraft,

@@ -27,7 +27,7 @@ describe('without a balance column', () => {
   const MARCH_CSV = buildCsv('2027-03-10,MEGAMART,-300.00');
   const OPENING_DAY_CSV = buildCsv('2027-06-01,MEGAMART,-50.00');
 
-  it('keeps the entered balance through each import of earlier history', async () => {
+  it('preserves the entered balance through each import of earlier history', async () => {
     const accountId = await seedOpenedAccount(1000_00);
 
     const balances = [
@@ -42,7 +42,7 @@ describe('without a balance column', () => {
     expect(await importAndReadBalance(await seedOpenedAccount(0), MARCH_CSV)).toBe(-300_00);
   });
 
-  it('counts earlier rows when the user says that they are not included', async () => {
+  it('counts earlier rows when the user marks them as not included', async () => {
     const accountId = await seedOpenedAccount(1000_00);
     const review = await reviewCsv(dependencies, accountId, MARCH_CSV);
 

@@ -39,7 +39,7 @@ async function fingerprintRows(
   return bankRows;
 }
 
-/** An existing profile keeps its name and its default account. */
+/** An existing profile retains its name and its default account. */
 async function buildProfile(
   { database, crypto }: Dependencies,
   draft: ImportDraft,

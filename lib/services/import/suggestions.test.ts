@@ -59,7 +59,7 @@ describe('the suggested category', () => {
     expect((await reviewLine(PURCHASE)).categoryChoice).toBe('uncategorized');
   });
 
-  it('makes an inflow from a categorized payee a refund', async () => {
+  it('treats an inflow from a categorized payee as a refund', async () => {
     await seedHistory({ categoryId });
 
     expect((await reviewLine('2027-05-04,MEGAMART,20.00')).categoryChoice).toBe(categoryId);

@@ -57,7 +57,9 @@ function buildImportedTransaction(
   };
 }
 
-/** Creates a rule's next occurrence early, and returns the id of its row in the review's account. */
+/**
+ * Creates a rule's next occurrence early, and returns the id of its row in the review's account.
+ */
 async function insertNextOccurrence(context: WriteContext, ruleId: string | null): Promise<string> {
   const { connection, review } = context;
   const rule = ruleId === null ? undefined : await selectRecurringRule(connection, ruleId);

@@ -11,6 +11,6 @@ export type DeviceAuthentication = {
    * file picker. Android reports the app as in the background meanwhile. Always false on iOS.
    */
   isAwaitingActivity: () => boolean;
-  /** While enabled, Android keeps no screenshot of the app for its app switcher. */
+  /** While enabled, Android stores no screenshot of the app for its app switcher. */
   setAppSwitcherProtection: (isEnabled: boolean) => Promise<void>;
 };

@@ -12,7 +12,9 @@ export type AccountNotification = {
 
 export type Notifications = {
   getPermission: () => Promise<NotificationPermission>;
-  /** Shows the system prompt when the permission is requestable, and returns whether it is granted. */
+  /**
+   * Shows the system prompt when the permission is requestable, and returns whether it is granted.
+   */
   requestPermission: () => Promise<boolean>;
   sendNotification: (notification: AccountNotification) => Promise<void>;
   /** Delivers on the morning of `date`, which must be after today. */

@@ -35,7 +35,7 @@ describe('purchasePremium', () => {
     });
   });
 
-  it('keeps an earlier attempt when a later one is cancelled', async () => {
+  it('preserves an earlier attempt when a later one is canceled', async () => {
     const dependencies = await createTestLedger({ settings: { hasAttemptedPurchase: true } });
     dependencies.billing.result = 'cancelled';
 

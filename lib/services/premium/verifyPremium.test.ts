@@ -25,7 +25,7 @@ describe('verifyPremium', () => {
     expect(await isPremiumStored(dependencies)).toBe(false);
   });
 
-  it('keeps premium while offline', async () => {
+  it('preserves premium while offline', async () => {
     const dependencies = await createOwnerLedger();
     dependencies.billing.entitlement = 'notOwned';
     dependencies.billing.result = 'offline';
@@ -35,7 +35,7 @@ describe('verifyPremium', () => {
     expect(await isPremiumStored(dependencies)).toBe(true);
   });
 
-  it('keeps premium when the store call rejects', async () => {
+  it('preserves premium when the store call rejects', async () => {
     const dependencies = await createOwnerLedger();
     jest.spyOn(dependencies.billing, 'isPremium').mockRejectedValue(new Error('store failure'));
 
@@ -66,7 +66,7 @@ describe('verifyPremium', () => {
     expect(await isPremiumStored(dependencies)).toBe(true);
   });
 
-  it('keeps a purchase that completed while the store was responding', async () => {
+  it('preserves a purchase that completed while the store was responding', async () => {
     const dependencies = await createTestLedger();
     dependencies.billing.isPremium = async () => {
       await purchasePremium(dependencies);

@@ -30,7 +30,7 @@ export async function saveEntitlement(
   });
 }
 
-/** Asks the store, and returns whether `Settings.premium` changed. */
+/** Queries the store, and returns whether `Settings.premium` changed. */
 export async function verifyPremium(dependencies: Dependencies): Promise<boolean> {
   const settings = await dependencies.database.runExclusive(selectOptionalSettings);
   const entitlement = await queryEntitlement(dependencies.billing);

@@ -2,7 +2,7 @@ import { seedAccount, seedTransaction, seedTransfer } from '@/test/database/seed
 import { createTestLedger } from '@/test/testDependencies';
 import { getEntryData } from './getEntryData';
 
-it('defaults to the account that was last used by hand', async () => {
+it('defaults to the account of the latest manual transaction', async () => {
   const dependencies = await createTestLedger();
   const checkingId = await seedAccount(dependencies);
   const walletId = await seedAccount(dependencies, { name: 'Wallet' });
@@ -19,7 +19,7 @@ it('has no form for a new transaction when every account is archived', async () 
   expect(await getEntryData(dependencies)).toEqual({ unavailableReason: 'noAccount' });
 });
 
-it('keeps the archived accounts of an edited transfer', async () => {
+it('preserves the archived accounts of an edited transfer', async () => {
   const dependencies = await createTestLedger();
   const accountId = await seedAccount(dependencies, { archived: true });
   const transferAccountId = await seedAccount(dependencies, { archived: true });

@@ -56,7 +56,7 @@ describe('while typing', () => {
       { payee: 'Bean Cart' },
       { payee: 'Cartwheel Toys' },
       { payee: 'Cart' },
-      { payee: 'Descartes' },
+      { payee: 'Minicart' },
     );
 
     expect(await suggestNames('cart')).toEqual(['Cart', 'Cartwheel Toys', 'Bean Cart']);

@@ -118,7 +118,7 @@ it('creates nothing twice when the clock is set back and then corrected', async 
   expect(await readTransactionDates(dependencies)).toEqual(['2027-04-01', '2027-05-01']);
 });
 
-it('keeps no transaction when advancing the rule fails', async () => {
+it('stores no transaction when advancing the rule fails', async () => {
   await seedRecurringRule(dependencies, { accountId, startDate: '2027-04-01' });
   await injectWriteFailure(dependencies.connection, 'UPDATE', 'recurring_rules');
 

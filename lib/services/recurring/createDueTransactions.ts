@@ -41,7 +41,7 @@ export async function insertDueOccurrences(
 export async function createDueTransactions(dependencies: Dependencies): Promise<number> {
   const settings = await dependencies.database.runExclusive(selectOptionalSettings);
   if (!settings?.onboarded) return 0;
-  // Reading the rules inside the transaction keeps concurrent calls from creating a row twice.
+  // The rules are read inside the transaction, so concurrent calls cannot create a row twice.
   return commitChange(dependencies, async (connection) =>
     insertDueOccurrences(connection, dependencies, await selectRecurringRules(connection)),
   );

@@ -28,7 +28,7 @@ it('skips the paused dates on resuming', async () => {
   expect(await readTransactionDates(dependencies)).toEqual(['2027-05-01', '2027-08-01']);
 });
 
-it('keeps the next date when resuming under a clock that was set back', async () => {
+it('preserves the next date when resuming under a clock that was set back', async () => {
   const { dependencies, ruleId } = await createLedgerWithRule();
   await pauseRule(dependencies, ruleId);
   dependencies.clock.setToday('2027-04-20');
@@ -79,7 +79,7 @@ it('does not restore a skipped occurrence after a later one was created', async 
   expect(await readTransactionDates(dependencies)).toEqual(['2027-05-01', '2027-07-01']);
 });
 
-it('keeps the transactions of a deleted rule', async () => {
+it('preserves the transactions of a deleted rule', async () => {
   const { dependencies, ruleId } = await createLedgerWithRule();
 
   await deleteRule(dependencies, ruleId);

@@ -71,7 +71,7 @@ export function restoreOccurrence(
   });
 }
 
-/** Keeps the rule's transactions, and dismisses the suggestion that they would now produce. */
+/** Preserves the rule's transactions, and dismisses the suggestion that they would now produce. */
 export function deleteRule(dependencies: Dependencies, ruleId: string): Promise<void> {
   return commitRuleChange(dependencies, ruleId, async (connection, { accountId, payee }) => {
     await insertDismissedSuggestion(connection, { accountId, payeeKey: toPayeeKey(payee) });

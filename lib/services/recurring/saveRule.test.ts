@@ -52,7 +52,7 @@ describe('a new rule', () => {
     expect(await readBalance(dependencies, accountId)).toBe(2400_00);
   });
 
-  it('moves the balance when the user says that they are not included', async () => {
+  it('moves the balance when the user marks them as not included', async () => {
     const openingBalanceAnswers = { [`${accountId}:beforeOpeningDate`]: false };
 
     await saveRule(dependencies, { template: buildTemplate(), openingBalanceAnswers });
@@ -66,7 +66,7 @@ describe('a new rule', () => {
     expect(await readBalance(dependencies, accountId)).toBe(950_00);
   });
 
-  it('includes a row on the opening date when the user says so', async () => {
+  it('includes a row on the opening date when the user selects that', async () => {
     const openingBalanceAnswers = { [`${accountId}:onOpeningDate`]: true };
 
     await saveRule(dependencies, {

@@ -96,7 +96,7 @@ describe('listSuggestions', () => {
     expect(await listSuggestions(dependencies)).toEqual([]);
   });
 
-  it('keeps an imported payment whose next statement is not imported yet', async () => {
+  it('offers an imported payment whose next statement is not imported yet', async () => {
     await seedPayments({ source: 'import' });
     await seedTransaction(dependencies, {
       accountId,
@@ -127,7 +127,7 @@ describe('listSuggestions', () => {
     expect(await listSuggestions(dependencies)).toEqual([]);
   });
 
-  it('keeps a second subscription of the same price after the first is accepted', async () => {
+  it('offers a second subscription of the same price after the first is accepted', async () => {
     await acceptSuggestion(dependencies, await seedSuggestion());
     await seedPayments({ payee: 'Streamly' });
 

@@ -27,7 +27,7 @@ it.each([
   ['EUR', 500_00],
   ['KWD', 500_000],
   ['JPY', 500],
-])('keeps a balance of 500 in %s', async (currency, expectedBalance) => {
+])('preserves a balance of 500 in %s', async (currency, expectedBalance) => {
   await changeCurrency(dependencies, currency);
 
   expect(await readBalance(dependencies, accountId)).toBe(expectedBalance);
@@ -85,7 +85,7 @@ it.each([
   { amounts: [-10_50, -20_50], expectedAmounts: [-11, -20], expectedTotal: -31 },
   { amounts: [-40, -40], expectedAmounts: [-1, -1], expectedTotal: -2 },
 ])(
-  'keeps the parts $amounts equal to their transaction',
+  'rounds the parts $amounts to the total of their transaction',
   async ({ amounts, expectedAmounts, expectedTotal }) => {
     const parts = amounts.map((amount) => ({ amount, categoryId: null }));
     await seedSplit(dependencies, { accountId, parts });

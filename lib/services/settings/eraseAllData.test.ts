@@ -37,7 +37,7 @@ it('leaves no notification pending', async () => {
   expect(await dependencies.notifications.listScheduledIds()).toEqual([]);
 });
 
-it('keeps Premium through the next onboarding', async () => {
+it('preserves Premium through the next onboarding', async () => {
   const dependencies = await createTestLedger({ settings: { premium: true } });
 
   await eraseAllData(dependencies);

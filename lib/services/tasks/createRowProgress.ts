@@ -1,6 +1,8 @@
 import { createScheduler, type TaskControl } from './scheduler';
 
-/** Returns the function to await after each page of rows. It reports progress and lets the UI run. */
+/**
+ * Returns the function to await after each page of rows. It reports progress and lets the UI run.
+ */
 export function createRowProgress(
   { signal, onProgress }: TaskControl,
   totalRowCount: number,

@@ -13,7 +13,9 @@ export type TaskControl = {
   onBeforeShare?: () => void;
 };
 
-/** `endProgress` is the overall ratio once the work is done. By default the ratio stays as it is. */
+/**
+ * `endProgress` is the overall ratio once the work is done. By default the ratio stays as it is.
+ */
 export type Scheduler = {
   runTask: <Result>(task: ChunkedTask<Result>, endProgress?: number) => Promise<Result>;
   forEachChunk: <Item>(

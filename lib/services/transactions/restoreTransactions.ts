@@ -15,7 +15,7 @@ function getIdIfExists(id: string | null, existingIds: ReadonlySet<string>): str
 
 /**
  * Undoes a deletion. Whatever was deleted since has the effect that it would have had on the rows:
- * they go with their account, and lose their category, rule, import or link. A repeated call, as
+ * they stay deleted with their account, and lose their category, rule, import or link. A repeated call, as
  * after a double tap, does nothing.
  */
 export function restoreTransactions(

@@ -105,7 +105,7 @@ describe('income and refunds', () => {
 });
 
 describe('editing', () => {
-  it('keeps the bank fields of an imported row', async () => {
+  it('preserves the bank fields of an imported row', async () => {
     const transactionId = await seedTransaction(dependencies, { accountId, ...BANK_FIELDS });
 
     await saveRow({ transactionId, date: '2027-05-01', amount: -1_00, payee: 'Renamed' });
@@ -179,7 +179,7 @@ describe('transfers', () => {
     ]);
   });
 
-  it('keeps the date of the other side', async () => {
+  it('preserves the date of the other side', async () => {
     const transactionId = await seedTransferToSavings();
 
     await saveTransferToSavings({ transactionId, date: '2027-05-13' });
@@ -296,7 +296,7 @@ describe('conversions', () => {
     },
   );
 
-  it('keeps an imported other side as an uncategorized row', async () => {
+  it('preserves an imported other side as an uncategorized row', async () => {
     const [, transactionId] = await seedTransfer(dependencies, {
       accountId: savingsId,
       transferAccountId: accountId,

@@ -2,10 +2,11 @@ import { addBalanceAdjustment } from '@/lib/services/accounts/addBalanceAdjustme
 import { archiveAccount, unarchiveAccount } from '@/lib/services/accounts/archiveAccount';
 import { deleteAccount } from '@/lib/services/accounts/deleteAccount';
 import { saveAccount } from '@/lib/services/accounts/saveAccount';
+import type { Random } from '../createRandom';
 import { removeRows } from '../model';
 import { calculateAccounts } from '../modelFigures';
 import { usesAccount } from '../modelRules';
-import type { Action, Random } from '../session';
+import type { Action } from '../simulation';
 
 /** Two accounts always exist, so that a transfer is always possible. */
 const MIN_ACCOUNT_COUNT = 2;

@@ -12,9 +12,10 @@ import { saveCategory } from '@/lib/services/categories/saveCategory';
 import { saveGroupLayout } from '@/lib/services/categories/saveGroupLayout';
 import { listCategories, listCategoryGroups } from '@/lib/services/ledger/ledgerLists';
 import { toMonth } from '../calendar';
+import type { Random } from '../createRandom';
 import type { Model } from '../model';
 import { listMonthRows, sumPostings } from '../modelFigures';
-import type { Action, Random } from '../session';
+import type { Action } from '../simulation';
 
 /** Two categories always exist, so that moving money is always possible. */
 const MIN_CATEGORY_COUNT = 2;

@@ -1,7 +1,7 @@
 import { deleteTransactions } from '@/lib/services/transactions/deleteTransactions';
 import { restoreTransactions } from '@/lib/services/transactions/restoreTransactions';
 import { removeDeletedBankRow, removeRows } from '../model';
-import type { Action } from '../session';
+import type { Action } from '../simulation';
 
 const BUILT_IN_CHOICES = ['income', 'transfer', 'uncategorized'];
 

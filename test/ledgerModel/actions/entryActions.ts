@@ -1,6 +1,7 @@
 import { categorizeTransactions } from '@/lib/services/transactions/categorizeTransactions';
 import { saveTransaction } from '@/lib/services/transactions/saveTransaction';
 import { countDaysApart } from '../calendar';
+import type { Random } from '../createRandom';
 import {
   addOtherSide,
   getAccount,
@@ -12,7 +13,7 @@ import {
   type Model,
   type ModelRow,
 } from '../model';
-import type { Action, Random, Session } from '../session';
+import type { Action, Simulation } from '../simulation';
 
 export function pickChoice(model: Model, { pickItem }: Random) {
   const categoryId = pickItem(Object.keys(model.assignments));
@@ -41,7 +42,7 @@ function pickPostings(model: Model, random: Random) {
 
 /** Saves `row` as the form would, and applies the rules for income and the opening date to it. */
 async function saveRow(
-  { dependencies, model }: Session,
+  { dependencies, model }: Simulation,
   row: ModelRow,
   { transferAccountId, wasInflow }: { transferAccountId?: string; wasInflow: boolean },
 ) {
@@ -88,8 +89,8 @@ function attachOtherSide(model: Model, row: ModelRow, accountId: string) {
 }
 
 export const ENTRY_ACTIONS: Record<string, Action> = {
-  async addEntry(session, random) {
-    const { model, actionCount } = session;
+  async addEntry(simulation, random) {
+    const { model, actionCount } = simulation;
     const row: ModelRow = {
       accountId: random.pickItem(model.accounts).id,
       date: random.pickDate(),
@@ -102,13 +103,13 @@ export const ENTRY_ACTIONS: Record<string, Action> = {
       getRowChoice(row) === 'transfer'
         ? pickTransferAccountId(model, random, row.accountId)
         : undefined;
-    await saveRow(session, row, { transferAccountId, wasInflow: false });
+    await saveRow(simulation, row, { transferAccountId, wasInflow: false });
     model.rows.push(row);
     if (transferAccountId) addOtherSide(model, row, { accountId: transferAccountId });
   },
 
-  async editEntry(session, random) {
-    const { model } = session;
+  async editEntry(simulation, random) {
+    const { model } = simulation;
     if (model.rows.length === 0) return;
     const row = random.pickItem(model.rows);
     const amount = getRowAmount(row);
@@ -125,7 +126,7 @@ export const ENTRY_ACTIONS: Record<string, Action> = {
       getRowChoice(row) === 'transfer'
         ? pickTransferAccountId(model, random, row.accountId)
         : undefined;
-    await saveRow(session, row, { transferAccountId, wasInflow: amount > 0 });
+    await saveRow(simulation, row, { transferAccountId, wasInflow: amount > 0 });
     if (row.otherSide && row.otherSide.accountId !== transferAccountId)
       detachOtherSide(model, row, row.otherSide);
     if (row.otherSide) row.otherSide.postings[0].amount = -getRowAmount(row);

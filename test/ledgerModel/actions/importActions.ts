@@ -9,6 +9,7 @@ import {
 import { undoImport } from '@/lib/services/import/importHistory';
 import { prepareReview } from '@/lib/services/import/prepareReview';
 import { confirmReview, openCsv } from '../../importCsv';
+import type { Random } from '../createRandom';
 import { getRowAmount, type ModelAccount, type ModelImport, type ModelRow } from '../model';
 import { calculateAccounts } from '../modelFigures';
 import {
@@ -18,7 +19,7 @@ import {
   listExpectedStatuses,
   revertImport,
 } from '../modelImport';
-import type { Action, Random, Session } from '../session';
+import type { Action, Simulation } from '../simulation';
 import { formatStatement, getBankKey, getLineAmount, pickStatementLines } from '../statements';
 
 /** The answers of the mapping step, which detection cannot find in a file of one or two lines. */
@@ -29,10 +30,10 @@ const MAPPING = {
   signRule: 'negativeIsOutflow',
 } as const;
 
-async function reviewStatement(session: Session, random: Random, account: ModelAccount) {
-  const { dependencies, model, actionCount } = session;
+async function reviewStatement(simulation: Simulation, random: Random, account: ModelAccount) {
+  const { dependencies, model, actionCount } = simulation;
   const { id: accountId, openingDate, openingBalance } = account;
-  const lines = pickStatementLines(session, random, accountId);
+  const lines = pickStatementLines(simulation, random, accountId);
   const isOpeningDay = dependencies.clock.getToday() === openingDate;
   const bankRows = lines.map<ModelRow>((line, index) => ({
     accountId,
@@ -69,11 +70,11 @@ function editReview(initialReview: ImportReview, { pickInteger, pickBoolean, pic
 
 // Both actions take longer than the five seconds for which a deletion can be undone.
 export const IMPORT_ACTIONS: Record<string, Action> = {
-  async importStatement(session, random) {
-    const { dependencies, model } = session;
-    session.pendingUndos = [];
+  async importStatement(simulation, random) {
+    const { dependencies, model } = simulation;
+    simulation.pendingUndos = [];
     const account = random.pickItem(model.accounts.filter(({ isArchived }) => !isArchived));
-    const { bankRows, review: initialReview } = await reviewStatement(session, random, account);
+    const { bankRows, review: initialReview } = await reviewStatement(simulation, random, account);
     expect(initialReview.rows.map(({ status }) => status)).toEqual(
       listExpectedStatuses(model, bankRows),
     );
@@ -104,10 +105,10 @@ export const IMPORT_ACTIONS: Record<string, Action> = {
     );
   },
 
-  async undoImport(session, { pickItem }) {
-    const { dependencies, model } = session;
+  async undoImport(simulation, { pickItem }) {
+    const { dependencies, model } = simulation;
     if (model.imports.length === 0) return;
-    session.pendingUndos = [];
+    simulation.pendingUndos = [];
     const { account } = pickItem(model.imports);
     const [batch] = model.imports.filter((other) => other.account === account).slice(-1);
     await undoImport(dependencies, batch.id);
@@ -115,7 +116,7 @@ export const IMPORT_ACTIONS: Record<string, Action> = {
   },
 };
 
-/** A new line and a stored row of the same amount must not both be left without a partner. */
+/** A new line and a stored row of the same amount must not both be left unmatched. */
 function expectNoMissedMatch(rows: ModelRow[], bankRows: ModelRow[], review: ImportReview) {
   const matchedIds = review.rows.map(({ match }) => match?.transactionId);
   const unmatchedBankRows = bankRows.filter(

@@ -11,7 +11,7 @@ import { saveRule } from '@/lib/services/recurring/saveRule';
 import { shiftDate } from '../calendar';
 import { getAccount, type Model, type ModelRule } from '../model';
 import { addDueOccurrences, getRuleDate, usesAccount } from '../modelRules';
-import type { Action } from '../session';
+import type { Action } from '../simulation';
 import { pickChoice, pickTransferAccountId } from './entryActions';
 
 function toTemplate({ id, choice, nextIndex, isActive, ...fields }: ModelRule) {

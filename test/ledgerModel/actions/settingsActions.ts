@@ -2,7 +2,7 @@ import { changeCurrency } from '@/lib/services/settings/changeCurrency';
 import { createBackupFile, restoreBackupFile } from '../../restoreBackupFile';
 import { getRowAmount, type Model } from '../model';
 import { addDueOccurrences } from '../modelRules';
-import type { Action } from '../session';
+import type { Action } from '../simulation';
 
 const DIGITS_BY_CURRENCY = { JPY: 0, USD: 2, KWD: 3 };
 
@@ -33,23 +33,23 @@ function rescaleModel(model: Model, minorUnitDigits: number) {
 
 // Settings dismisses every pending undo before a currency change or a restore.
 export const SETTINGS_ACTIONS: Record<string, Action> = {
-  async changeCurrency(session, { pickItem }) {
+  async changeCurrency(simulation, { pickItem }) {
     const [currency, minorUnitDigits] = pickItem(Object.entries(DIGITS_BY_CURRENCY));
-    session.pendingUndos = [];
-    await changeCurrency(session.dependencies, currency);
-    rescaleModel(session.model, minorUnitDigits);
+    simulation.pendingUndos = [];
+    await changeCurrency(simulation.dependencies, currency);
+    rescaleModel(simulation.model, minorUnitDigits);
   },
 
-  async saveBackup(session) {
-    const bytes = await createBackupFile(session.dependencies);
-    session.backup = { bytes, model: structuredClone(session.model) };
+  async saveBackup(simulation) {
+    const bytes = await createBackupFile(simulation.dependencies);
+    simulation.backup = { bytes, model: structuredClone(simulation.model) };
   },
 
-  async restoreBackup(session) {
-    if (!session.backup) return;
-    session.pendingUndos = [];
-    await restoreBackupFile(session.dependencies, session.backup.bytes);
-    session.model = structuredClone(session.backup.model);
-    addDueOccurrences(session.model, session.dependencies.clock.getToday());
+  async restoreBackup(simulation) {
+    if (!simulation.backup) return;
+    simulation.pendingUndos = [];
+    await restoreBackupFile(simulation.dependencies, simulation.backup.bytes);
+    simulation.model = structuredClone(simulation.backup.model);
+    addDueOccurrences(simulation.model, simulation.dependencies.clock.getToday());
   },
 };

@@ -28,7 +28,7 @@ export async function applyRuleChange(
 }
 
 /**
- * An occurrence stays when it has become due, when its rule has moved on, or when another account's
+ * An occurrence remains when it has become due, when its rule has advanced, or when another account's
  * import has matched its other side. Rewinding the rule would then create it twice.
  */
 const REVERSIBLE_CHANGES = `

@@ -87,7 +87,7 @@ export async function applyTransferLinks(
   );
 }
 
-/** Leaves a row alone that the user has since unlinked or linked elsewhere. */
+/** Skips a row that the user has since unlinked or linked elsewhere. */
 export function revertTransferLinks(connection: SqlConnection, batchId: string): Promise<void> {
   return connection.runAsync(
     `UPDATE transactions SET kind = previous.kind, linked_transaction_id = NULL

@@ -58,7 +58,7 @@ export function insertTableRows(
   return insertRows(connection, name, columnReaders, rows);
 }
 
-/** Keeps the settings row. */
+/** Preserves the settings row. */
 export function deleteLedgerRows(connection: SqlConnection): Promise<void> {
   const statements = LEDGER_TABLE_DEFINITIONS.map(({ name }) => `DELETE FROM ${name};`);
   return connection.execAsync(statements.reverse().join(' '));

@@ -5,7 +5,7 @@ import { RECENT_TRANSACTIONS } from './recentTransactions';
 const MAX_PAYEE_COUNT = 8;
 const HISTORY_ROW_COUNT = 5;
 
-/** Ranks recent payees by entries made by hand, then by all rows. A rule enters its own payee. */
+/** Ranks recent payees by their manual rows, then by all rows. A rule enters its own payee. */
 export async function selectFrequentPayeeKeys(connection: SqlConnection): Promise<string[]> {
   const rows = await connection.getAllAsync<{ payeeKey: string }>(
     `SELECT payee_key AS payeeKey FROM (${RECENT_TRANSACTIONS})

@@ -1,6 +1,6 @@
 import type { SqlConnection } from '@/lib/db/sqlConnection';
 
-/** The rows that suggestions are ranked by. The limit keeps the cost flat as the ledger grows. */
+/** The rows that suggestions are ranked by. The limit bounds the cost as the ledger grows. */
 export const RECENT_TRANSACTIONS = `
   SELECT sequence, account_id, category_id, kind, source, payee_key, recurring_rule_id
   FROM transactions ORDER BY date DESC, sequence DESC LIMIT 300`;

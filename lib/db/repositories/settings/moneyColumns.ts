@@ -47,7 +47,7 @@ export async function multiplyAmounts(connection: SqlConnection, factor: number)
   }
 }
 
-/** Rounds half away from zero. An amount that must not be zero keeps at least one minor unit. */
+/** Rounds half away from zero. An amount that must not be zero becomes at least one minor unit. */
 export async function divideAmounts(connection: SqlConnection, divisor: number): Promise<void> {
   for (const { table, column, minMagnitude } of MONEY_COLUMNS) {
     await connection.runAsync(

@@ -12,7 +12,7 @@ export type MatchCriteria = Omit<TransactionFilter, 'searchText'> & {
 type RowSource = { condition: string; matchedAmount: string };
 
 const SPLIT_PART_SOURCE: RowSource = {
-  // The unary plus makes SQLite read splits in date order, so that it stops at the end of a page.
+  // The unary plus forces a scan of splits in date order, which stops at the end of a page.
   condition: `category_id IS NULL AND kind = 'split' AND +id IN (
                 SELECT transaction_id FROM split_parts WHERE category_id IS $categoryId)`,
   matchedAmount: `(SELECT SUM(amount) FROM split_parts
@@ -50,7 +50,7 @@ function getSearchCondition({ amountRange }: SearchQuery): string {
 function listConditions(criteria: MatchCriteria): string[] {
   const { accountId, categoryChoice, payeeKey, startDate, endDate, search, cursor } = criteria;
   const conditions: string[] = [];
-  // The unary plus keeps SQLite on the category's index, which selects far fewer rows.
+  // The unary plus forces SQLite to use the category's index, which selects far fewer rows.
   const accountColumn = categoryChoice === undefined ? 'account_id' : '+account_id';
   if (accountId !== undefined) conditions.push(`${accountColumn} = $accountId`);
   if (payeeKey !== undefined) conditions.push('payee_key = $payeeKey');

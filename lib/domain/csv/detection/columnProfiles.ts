@@ -84,7 +84,7 @@ export function getFillRatio({ values, filledValues }: ColumnProfile): number {
   return values.length === 0 ? 0 : filledValues.length / values.length;
 }
 
-/** Whether several transactions have a value, and all the same one. */
+/** Returns whether several transactions have a value, and all the same one. */
 export function isConstant({ filledValues, distinctCount }: ColumnProfile): boolean {
   return filledValues.length > 1 && distinctCount === 1;
 }

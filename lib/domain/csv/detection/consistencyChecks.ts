@@ -6,7 +6,7 @@ import { hasRole, type ColumnProfile } from './columnProfiles';
 /** Signed amounts can disagree with the balance by chance, where a bank reorders one day's rows. */
 const SIGNED_AMOUNT_TOLERANCE = 0.2;
 
-/** Whether the file gives a reason to doubt that `layout` holds its amounts. */
+/** Returns whether the file has evidence that `layout` maps the wrong amount columns. */
 export function hasInconsistency(layout: AmountLayout, columns: ColumnProfile[]): boolean {
   return (
     isNamedAsOtherFigure(layout) ||
@@ -16,12 +16,15 @@ export function hasInconsistency(layout: AmountLayout, columns: ColumnProfile[])
   );
 }
 
-/** Whether the best amount column is named as something else, such as a balance. */
+/** Returns whether the best amount column is named as something else, such as a balance. */
 function isNamedAsOtherFigure({ columns }: AmountLayout): boolean {
   return columns.some((column) => hasRole(column, 'balance', 'otherFigure'));
 }
 
-/** Whether amounts of one sign both raise and lower the balance, which no sign rule can explain. */
+/**
+ * Returns whether amounts of one sign both raise and lower the balance, which no sign rule can
+ * explain.
+ */
 export function contradictsBalance({ balance, amounts }: AmountLayout): boolean {
   if (!balance) return false;
   const agreementRatio = getSignAgreement(balance.fit, amounts);

@@ -17,7 +17,9 @@ const MAX_USUAL_DAY_COUNT = 364;
 /** Banks list payments that are booked a few days ahead. */
 const MAX_FUTURE_DAY_COUNT = 7;
 
-/** Returns the orders that the whole date column allows and reads differently, most likely first. */
+/**
+ * Returns the orders that the whole date column allows and reads differently, most likely first.
+ */
 export function* listDateFormats(
   file: CsvFile,
   dateColumn: ColumnProfile,
@@ -89,7 +91,7 @@ function rankReadings(readings: ColumnReading[], usualOrder: DateOrder, today: I
 }
 
 /**
- * Almost any two-digit year is also a valid day. Swapping them is worth a question only when the
+ * Almost any two-digit year is also a valid day. Swapping them is an ambiguity only when the
  * statement then covers a shorter period, or an equally long and more recent one.
  */
 function isAlternative(reading: ColumnReading, topReading: ColumnReading, today: IsoDate): boolean {

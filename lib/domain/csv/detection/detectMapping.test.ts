@@ -18,7 +18,7 @@ describe('columns', () => {
     });
   });
 
-  it('tells an unnamed amount from its balance by arithmetic', () => {
+  it('distinguishes an unnamed amount from its balance by arithmetic', () => {
     const { mapping } = readCsvText(`
       2027-03-14,Bakery,-96.90,-3.10
       2027-03-15,Kiosk,-98.90,-2.00`);
@@ -26,7 +26,7 @@ describe('columns', () => {
     expect(mapping).toMatchObject({ balanceCol: 2, amountCol: 3 });
   });
 
-  it('asks about the columns when two are equally like the amount', () => {
+  it('reports a columns ambiguity when two columns score equally as the amount', () => {
     expect(readCsvText('2027-03-14,Bakery,-3.10,-2.80').ambiguityKinds).toContain('columns');
   });
 
@@ -92,7 +92,7 @@ describe('columns', () => {
       'the amount is labeled with another currency',
       'Date,Payee,Currency,Amount,Local amount\n2027-03-14,Hotel,EUR,-100.00,-108.00',
     ],
-  ])('asks about the columns when %s', (_, text) => {
+  ])('reports a columns ambiguity when %s', (_, text) => {
     expect(readCsvText(text).ambiguityKinds).toContain('columns');
   });
 });
@@ -111,7 +111,7 @@ describe('fees', () => {
     expect(readCsvText(buildStatement('400.00')).amounts[1]).toBe(-100_00);
   });
 
-  it('asks about the columns when no balance shows whether a fee is included', () => {
+  it('reports a columns ambiguity when no balance shows whether a fee is included', () => {
     expect(readCsvText(buildStatement('')).ambiguityKinds).toEqual(['columns']);
   });
 });
@@ -135,7 +135,7 @@ describe('balances', () => {
 describe('date order', () => {
   const AMBIGUOUS_ROW = '03/04/2027,Bakery,-3.10\n';
 
-  it('asks with a row of the file when both orders are valid', () => {
+  it('reports an ambiguity with a sample row when both orders are valid', () => {
     expect(readCsvText(AMBIGUOUS_ROW).ambiguities).toMatchObject([
       {
         kind: 'dateOrder',
@@ -158,7 +158,7 @@ describe('date order', () => {
     expect(readCsvText(AMBIGUOUS_ROW, context).dates).toEqual(['2027-03-04']);
   });
 
-  it('settles the order from one row anywhere in a long file', () => {
+  it('resolves the order from one row anywhere in a long file', () => {
     const text = `${AMBIGUOUS_ROW.repeat(300)}13/04/2027,Kiosk,-2\n${AMBIGUOUS_ROW.repeat(700)}`;
 
     expect(readCsvText(text)).toMatchObject({ mapping: { dateFormat: 'DMY' }, ambiguities: [] });
@@ -174,7 +174,7 @@ describe('date order', () => {
 describe('decimal separator', () => {
   const AMBIGUOUS_ROW = '2027-03-14;Rent;-1.250\n';
 
-  it('asks when every amount is valid with either separator', () => {
+  it('reports an ambiguity when every amount is valid with either separator', () => {
     expect(readCsvText(AMBIGUOUS_ROW).ambiguities).toMatchObject([
       {
         kind: 'decimalSeparator',
@@ -183,7 +183,7 @@ describe('decimal separator', () => {
     ]);
   });
 
-  it('settles the separator from one row anywhere in a long file', () => {
+  it('resolves the separator from one row anywhere in a long file', () => {
     const text = `${AMBIGUOUS_ROW.repeat(300)}2027-03-15;Kiosk;-2.5\n${AMBIGUOUS_ROW.repeat(700)}`;
 
     expect(readCsvText(text)).toMatchObject({ mapping: { decimalSep: '.' }, ambiguities: [] });

@@ -14,7 +14,7 @@ import { buildQuestion, type UnresolvedChoice } from './questions';
 
 const MAX_INVALID_RATIO = 0.34;
 
-/** Returns the most likely mapping of `file`, and what the file leaves for the user to settle. */
+/** Returns the most likely mapping of `file`, and the ambiguities that the user must resolve. */
 export function* detectMapping(
   file: CsvFile,
   context: DetectionContext,

@@ -22,7 +22,7 @@ it('prefers one-word names to the remittance text after them', () => {
   expect(payees).toEqual(['Bakery', 'Kiosk']);
 });
 
-it('keeps a description that a short file repeats', () => {
+it('reads a description that a short file repeats as the payee', () => {
   const { payees } = readCsvText(`
     Date,Description,Memo,Amount
     2027-03-14,Corner Bakery,Rye loaf,-3.10

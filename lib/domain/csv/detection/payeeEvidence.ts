@@ -39,7 +39,9 @@ export function scorePayeeValues(column: ColumnProfile): number {
   );
 }
 
-/** Whether the header names a payee or a payer, and not their account, address or category. */
+/**
+ * Returns whether the header names a payee or a payer, and not their account, address or category.
+ */
 export function isPartyName(column: ColumnProfile): boolean {
   if (!hasRole(column, 'payee', 'payer') || hasRole(column, 'category', 'foreign')) return false;
   return (
@@ -47,7 +49,9 @@ export function isPartyName(column: ColumnProfile): boolean {
   );
 }
 
-/** Whether most values could be names, as codes, references and transaction types cannot. */
+/**
+ * Returns whether most values could be names, as codes, references and transaction types cannot.
+ */
 export function hasMostlyNames(column: ColumnProfile): boolean {
   const isName = (value: string) =>
     value.length > MAX_CODE_LENGTH &&
@@ -63,7 +67,9 @@ function sampleValues({ filledValues }: ColumnProfile): string[] {
     .map((value) => value.slice(0, MAX_INSPECTED_LENGTH));
 }
 
-/** A "Name" column lists the account's holders when it repeats a few, or another names the payee. */
+/**
+ * A "Name" column lists the account's holders when it repeats a few, or another names the payee.
+ */
 function listsHolders(
   { distinctCount, filledValues }: ColumnProfile,
   counterparty: ColumnProfile | undefined,

@@ -3,14 +3,17 @@ import { findMaxItem, getRatio } from '../../statistics';
 import { parseStatus, parseStatusField } from '../vocabulary/statusWords';
 import { getFillRatio, hasRole, isConstant, type ColumnProfile } from './columnProfiles';
 
-/** Three letters with at most a short number after them, or one character of a script without spaces. */
+/**
+ * Three letters with at most a short number after them, or one character of a script without
+ * spaces.
+ */
 const WORD_PATTERN = /(?:^|\W)[a-z\u00c0-\u1fff]{3,}\d{0,3}(?!\w)|[\u2e80-\ufffd]/i;
 const PHRASE_PATTERN = /\S\s+\S|[\u2e80-\ufffd]{3}/;
 const IBAN_PATTERN = /^[A-Z]{2}\d\d[\dA-Z ]{10,}$/;
 const MAX_INSPECTED_LENGTH = 80;
 const MAX_STATUS_COUNT = 12;
 
-/** Whether `value` contains a word, as a code or an account number does not. */
+/** Returns whether `value` contains a word, as a code or an account number does not. */
 export function hasWord(value: string): boolean {
   const text = value.slice(0, MAX_INSPECTED_LENGTH);
   return WORD_PATTERN.test(text) && !IBAN_PATTERN.test(text);
@@ -48,7 +51,7 @@ export function findStatusColumn(columns: ColumnProfile[]): ColumnProfile | unde
   return findMaxItem(candidates, getStatusRatio);
 }
 
-/** Some files write "Pending" in place of the date on which a row will be booked. */
+/** Some files write "Pending" instead of the date on which a row will be booked. */
 export function findPendingDateColumn(columns: ColumnProfile[]): ColumnProfile | undefined {
   return columns.find(
     (column) => hasRole(column, 'date', 'valueDate') && getStatusRatio(column) > 0,

@@ -100,7 +100,7 @@ describe('fields', () => {
     expect(parseFields(`${CAFE_STATEMENT}\n2027-03-15,Rent,-1,250.00`)[1][2]).toBe('-1,250.00');
   });
 
-  it('keeps the rows after a quote that never closes', () => {
+  it('preserves the rows after a quote that never closes', () => {
     const fields = parseFields(`${HEADER}\n2027-03-14,"Bakery,-3\n2027-03-15,"Kiosk",-2`);
 
     expect(fields[1]).toEqual(['2027-03-15', 'Kiosk', '-2']);
@@ -130,17 +130,17 @@ describe('table', () => {
     expect(file.header).toEqual(['Tarehe', 'Maelezo', 'Kiasi']);
   });
 
-  it('keeps a malformed first row of a file without a header', () => {
+  it('preserves a malformed first row of a file without a header', () => {
     expect(parseFields('2027-13-45,Bakery,-3.10\n2027-03-15,Kiosk,-2.00')).toHaveLength(2);
   });
 
-  it('keeps transactions that precede the only header', () => {
+  it('preserves transactions that precede the only header', () => {
     const fields = parseFields(`2027-03-13,Kiosk,-2.00\n${CAFE_STATEMENT}`);
 
     expect(fields[0]).toEqual(['2027-03-13', 'Kiosk', '-2.00']);
   });
 
-  it('keeps a credit that precedes the only header and its debits', () => {
+  it('preserves a credit that precedes the only header and its debits', () => {
     const fields = parseFields(`
       2027-03-13,Acme,,900.00
       Date,Payee,Debit,Credit
@@ -178,7 +178,7 @@ describe('table', () => {
   });
 });
 
-it('keeps a quoted line break that a date follows in one record', () => {
+it('reads one record when a date follows a quoted line break', () => {
   const text = 'Date,Amount,Memo,Balance,Payee\n2027-03-14,-3.10,"Paid\n2027-03-13",96.90,Bakery';
 
   expect(parseFields(text)).toEqual([

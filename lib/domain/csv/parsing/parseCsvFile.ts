@@ -15,7 +15,7 @@ const SPREADSHEET_SIGNATURE_PATTERN =
 const BINARY_PATTERN = /[\x01-\x08]/;
 const BINARY_SAMPLE_LENGTH = 1024;
 
-/** The wrong encoding can hide every date. This layout lets the user get as far as picking one. */
+/** The wrong encoding can hide every date. This layout lets the user reach the encoding picker. */
 const UNDECODED_LAYOUT: TableLayout = {
   delimiter: ',',
   header: null,

@@ -2,7 +2,7 @@ import type { CsvRecord } from '../csvFile';
 import { getFieldKind, hasDateAndNumber } from '../values/fieldKind';
 
 const QUOTE = '"';
-/** No statement comes near these limits. They bound the work on a file of another kind. */
+/** These limits far exceed any statement. They bound the work on a file of another kind. */
 const MAX_LINE_LENGTH = 20_000;
 const MAX_FIELD_COUNT = 128;
 const MAX_FIELD_LINE_COUNT = 100;
@@ -13,7 +13,7 @@ type Position = { lineIndex: number; offset: number };
 /** `end` is at the delimiter or the line end that follows the field. */
 type ScannedField = { value: string; end: Position; isUnclosed?: boolean };
 
-/** Yields every record, empty ones too. Unquoted fields keep their surrounding white space. */
+/** Yields every record, empty ones too. Unquoted fields retain their surrounding white space. */
 export function* scanRecords(
   lines: readonly string[],
   delimiter: string,

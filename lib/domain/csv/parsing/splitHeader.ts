@@ -43,7 +43,10 @@ function* findNamedHeader(records: TypedRecord[]): ChunkedTask<TypedRecord | und
   return findMaxItem(wideCandidates, ({ score }) => score)?.record;
 }
 
-/** Whether the dated records above `index` are transactions: many, or shaped like those below. */
+/**
+ * Returns whether the dated records above `index` are transactions: many, or shaped like those
+ * below.
+ */
 function isBelowData(records: TypedRecord[], index: number): boolean {
   const isRow = (record: TypedRecord) => isDataRecord(record) && countFilledFields(record) > 2;
   const rowsAbove = records.slice(0, index).filter(isRow);

@@ -41,7 +41,9 @@ export function createBalanceLineMatcher(
   };
 }
 
-/** Whether a record with an invalid date or amount is a transaction, not a title or a total. */
+/**
+ * Returns whether a record with an invalid date or amount is a transaction, not a title or a total.
+ */
 export function resemblesTransaction(
   record: CsvRecord,
   mapping: CsvMapping,

@@ -17,7 +17,7 @@ const MAX_AMOUNT_LENGTH = 48;
 const PLAIN_AMOUNT_PATTERN = /^-?\d+(?:[.,]\d+)*$/;
 const AMOUNT_PATTERN = /^(\D*)(\d+(?:[.,'’\s]\d+)*)(\D*)$/;
 const MARKER_PATTERN = /^(?:cr|dr|db|c|d|h|s|af|bij|credit|debit)$/i;
-/** U+FFFD is a currency symbol in the wrong encoding, which is asked about separately. */
+/** U+FFFD is a currency symbol in the wrong encoding, which is a separate ambiguity. */
 const CURRENCY_SYMBOL_PATTERN =
   /(?:\b[A-Z]{1,2})?[$¥](?: ?(?:US|CA)\b)?|[¢-¥฿֏\u20a0-\u20bf\ufffd\\]|S\//g;
 const AFFIX_WORD_PATTERN = /[^\s+\-().'*]+/g;
@@ -45,7 +45,7 @@ const NUMERAL_PATTERNS: Record<DecimalSeparator, RegExp> = {
   ',': /^(\d*|[1-9]\d{0,2}(?:[.'’\s]\d{3})+)(?:,(\d+))?$/,
 };
 
-/** Whether a debit, credit or fee field says "nothing". */
+/** Returns whether a debit, credit or fee field is empty or a placeholder such as "N/A". */
 export function isBlankAmount(text: string): boolean {
   return text === '' || BLANK_AMOUNT_PATTERN.test(text);
 }
@@ -105,7 +105,7 @@ export function parseNumeral(
   return 'amount' in result ? result.amount + Number(roundsUp) : undefined;
 }
 
-/** Whether the separators of `numeral` are in valid positions for `decimalSeparator`. */
+/** Returns whether the separators of `numeral` are in valid positions for `decimalSeparator`. */
 export function isWellFormedNumeral(numeral: string, decimalSeparator: DecimalSeparator): boolean {
   return NUMERAL_PATTERNS[decimalSeparator].test(numeral);
 }

@@ -53,7 +53,7 @@ export function splitDateText(text: string): DateText | undefined {
   return { numbers, namedMonth: monthWord ? findMonth(monthWord) : undefined };
 }
 
-/** A four-digit first year or a month name fixes the order, whatever `dateOrder` says. */
+/** A four-digit first year or a month name fixes the order, regardless of `dateOrder`. */
 export function resolveDate(
   { numbers, namedMonth }: DateText,
   dateOrder: DateOrder,

@@ -38,7 +38,9 @@ export function parseDirection(label: string): Direction | undefined {
   return isInflow ? 'inflow' : 'outflow';
 }
 
-/** Whether `label` states only a direction, and not a kind of transaction as "Refund" does. */
+/**
+ * Returns whether `label` states only a direction, and not a kind of transaction as "Refund" does.
+ */
 export function isDirectionMarker(label: string): boolean {
   if (label === '+' || label === '-') return true;
   if (label.length > MAX_LABEL_LENGTH || /\d/.test(label)) return false;

@@ -14,7 +14,9 @@ const ROLE_MATCHERS = (Object.keys(HEADER_TERMS) as HeaderRole[]).map((role) => 
   matchesRole: createTermMatcher(HEADER_TERMS[role]),
 }));
 
-/** Returns every role that a word of `headerName` suggests. The column's values decide among them. */
+/**
+ * Returns every role that a word of `headerName` suggests. The column's values decide among them.
+ */
 export function findHeaderRoles(headerName: string): Set<HeaderRole> {
   const words = normalizeWords(headerName.slice(0, MAX_HEADER_NAME_LENGTH)).replace(
     PREPOSITION_PATTERN,

@@ -36,24 +36,33 @@ const hasSummaryWord = createTermMatcher(`
   zůstatek, összesen, egyenleg, toplam, итого, всего, остаток, оборот*, σύνολο, *合计*, *合計*, *总计*
   *小計*, *余额*, *残高*, *합계*`);
 
-/** Whether all of `text` names a statement balance, such as "Ending balance as of 01/31/2027". */
+/**
+ * Returns whether all of `text` names a statement balance, such as "Ending balance as of
+ * 01/31/2027".
+ */
 export function isBalanceLabel(text: string): boolean {
   if (text.length > MAX_LABEL_LENGTH) return false;
   return CARRIED_BALANCE_PATTERN.test(text) || isBalancePhrase(toLabelWords(text));
 }
 
-/** Whether `text` is only the word "balance", which a payee could also be called. */
+/** Returns whether `text` is only the word "balance", which a payee could also be called. */
 export function isBareBalanceLabel(text: string): boolean {
   const unspacedWords = normalizeWords(text).replaceAll(' ', '');
   return isBalanceNoun(unspacedWords) || isBalanceNoun(toLabelWords(text));
 }
 
-/** Whether `text` mentions a total or a balance. Many payees do, so this needs other evidence. */
+/**
+ * Returns whether `text` mentions a total or a balance. Many payees do, so this needs other
+ * evidence.
+ */
 export function mentionsSummary(text: string): boolean {
   return hasSummaryWord(normalizeWords(text.slice(0, MAX_LABEL_LENGTH)));
 }
 
-/** Whether `text` is a short label that mentions a total or a balance, such as "Total debits". */
+/**
+ * Returns whether `text` is a short label that mentions a total or a balance, such as "Total
+ * debits".
+ */
 export function isTotalLabel(text: string): boolean {
   return mentionsSummary(text) && toLabelWords(text).split(' ').length <= MAX_LABEL_WORD_COUNT;
 }

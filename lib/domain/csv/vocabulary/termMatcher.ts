@@ -25,7 +25,7 @@ type TermMatcher = (words: string) => boolean;
 
 /**
  * Matches text that contains a term as whole words. A `*` at either end of a term lets the word
- * continue there. Terms are normalized on first use, which keeps that work out of app launch.
+ * continue there. Terms are normalized on first use, so that app launch does not wait for it.
  */
 export function createTermMatcher(termList: string): TermMatcher {
   let searchTerms: string[] | undefined;

@@ -13,7 +13,7 @@ const isTypeWord = createExactMatcher(`
   betaalautomaat, overschrijving, incasso, kortköp, överföring, varekjøp, korttiosto, tilisiirto
   pix, enviado, recebido, przelew, płatność, kartą, platba, kartou, покупка, перевод, оплата`);
 
-/** Whether `text` only names a kind of transaction, as "Card payment" does. */
+/** Returns whether `text` only names a kind of transaction, as "Card payment" does. */
 export function isTransactionType(text: string): boolean {
   const longWords = normalizeWords(text)
     .split(' ')

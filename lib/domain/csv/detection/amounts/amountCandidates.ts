@@ -42,7 +42,7 @@ export function listAmountCandidates(
   );
 }
 
-/** Whether `single` repeats the amounts of a named `pair`, but not their direction. */
+/** Returns whether `single` repeats the amounts of a named `pair`, but not their direction. */
 function isUnsignedCopy(single: AmountCandidate, pair: AmountCandidate): boolean {
   return (
     pair.isNamedByHeader &&
@@ -111,7 +111,7 @@ function isUnnamedPair(first: ColumnProfile, second: ColumnProfile): boolean {
   return areComplementary(first, second);
 }
 
-/** Whether two nearby columns both have amounts, but never in the same row. */
+/** Returns whether two nearby columns both have amounts, but never in the same row. */
 function areComplementary(first: ColumnProfile, second: ColumnProfile): boolean {
   return (
     Math.abs(first.index - second.index) <= MAX_PAIR_DISTANCE &&
@@ -125,7 +125,7 @@ function getOverlapRatio(first: ColumnProfile, second: ColumnProfile): number {
   return getRatio(first.numbers, (number, index) => Boolean(number && second.numbers[index]));
 }
 
-/** Scores the header words that tell the account's amount from other figures. */
+/** Scores the header words that distinguish the account's amount from other figures. */
 function scoreQualifiers(column: ColumnProfile, currencyCode: string): number {
   if (hasRole(column, 'balance')) return -7;
   if (hasRole(column, 'fee', 'otherFigure')) return -4;

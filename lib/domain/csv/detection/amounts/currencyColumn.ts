@@ -57,7 +57,10 @@ export function findForeignLabelColumn(
   });
 }
 
-/** Whether some amounts are labeled with another currency, which `currencyColumn` does not report. */
+/**
+ * Returns whether some amounts are labeled with another currency, which `currencyColumn` does not
+ * report.
+ */
 export function hasIgnoredCurrency(
   columns: ColumnProfile[],
   amountColumns: ColumnProfile[],

@@ -51,7 +51,7 @@ export function* listDecimalSeparators(
     : [ambiguousSeparator, otherSeparator];
 }
 
-/** Returns the best guess for a sample, reading three digits after a separator as a group. */
+/** Returns the most likely separator of a sample. Three digits after one count as a group. */
 export function estimateDecimalSeparator(numerals: string[]): DecimalSeparator {
   const evidence = createEvidence();
   for (const numeral of numerals) addEvidence(evidence, numeral);

@@ -26,7 +26,7 @@ export function findDirectionColumn(
 ): DirectionColumn | undefined {
   const labelColumns = columns.filter(({ distinctCount }) => distinctCount <= MAX_LABEL_COUNT);
   const wordColumns = labelColumns.flatMap((column) => readLabels(column, layout) ?? []);
-  // A card's balance can rise with either direction, so it cannot say which label is the inflow.
+  // A card's balance can rise with either direction, so it cannot identify the inflow label.
   const fit = accountType === 'credit' ? undefined : layout.balance?.fit;
   const inferredColumns =
     fit && !fit.isBeforeRow ? labelColumns.flatMap((column) => inferLabels(column, fit) ?? []) : [];
@@ -62,7 +62,9 @@ export function findUnknownLabels(
   return { column, labels: inflowLabel === labels[0] ? labels : labels.reverse() };
 }
 
-/** Whether `column` states directions, and not kinds of transaction that only suggest one. */
+/**
+ * Returns whether `column` states directions, and not kinds of transaction that only suggest one.
+ */
 export function isMarkerColumn(column: ColumnProfile): boolean {
   if (column.distinctCount > MAX_LABEL_COUNT) return false;
   const markerRatio = getRatio(column.filledValues, memoizeByText(isDirectionMarker));

@@ -15,7 +15,9 @@ const MAX_DESCRIPTION_LENGTH = 60;
 const MAX_INCOME_ONLY_COUNT = 5;
 const MAX_PAYMENT_ONLY_COUNT = 2;
 
-/** Weighs the running balance, the descriptions, and the rule that most transactions are outflows. */
+/**
+ * Weighs the running balance, the descriptions, and the rule that most transactions are outflows.
+ */
 export function evaluateSignEvidence(
   layout: AmountLayout,
   descriptionColumns: ColumnProfile[],

@@ -17,7 +17,7 @@ it.each([
   expect(result).toMatchObject({ amounts: [-3_10, 900_00], ambiguities: [] });
 });
 
-it('learns unknown direction labels from the running balance', () => {
+it('infers unknown direction labels from the running balance', () => {
   const result = readCsvText(`
     Date,Payee,Amount,Kind,Balance
     2027-03-14,Bakery,3.00,X,97.00
@@ -27,7 +27,7 @@ it('learns unknown direction labels from the running balance', () => {
   expect(result).toMatchObject({ amounts: [-3_00, 900_00, -2_00], ambiguities: [] });
 });
 
-it('asks which unknown label is the inflow when there is no balance', () => {
+it('reports a sign ambiguity for unknown labels without a balance', () => {
   const { ambiguities } = readCsvText(`
     Date,Payee,Amount,Kind
     2027-03-14,Bakery,3.00,X
@@ -66,11 +66,11 @@ it('inverts a card file whose purchases are positive and whose payment is negati
   });
 });
 
-it('keeps the signs of a card file whose purchases are negative', () => {
+it('preserves the signs of a card file whose purchases are negative', () => {
   expect(readCsvText('2027-03-14,Bakery,-3.10', CREDIT_ACCOUNT).amounts).toEqual([-3_10]);
 });
 
-it('does not let transaction types overrule signs outside a card', () => {
+it('does not let transaction types override signs outside a card', () => {
   const { amounts } = readCsvText(`
     Date,Type,Payee,Amount
     2027-03-14,Credit transfer,Landlord,-800.00
@@ -104,13 +104,13 @@ it('finds the inflows of a card from its category column', () => {
   expect(readCsvText(text, CREDIT_ACCOUNT).amounts).toEqual([-40_00, 5_00]);
 });
 
-it('reads a card file of one sign as spending, though its rows say payment', () => {
+it('reads a card file of one sign as spending, though its rows contain "payment"', () => {
   const text = '2027-03-14,Card payment Bakery,-3.10\n'.repeat(3);
 
   expect(readCsvText(text, CREDIT_ACCOUNT).amounts).toEqual([-3_10, -3_10, -3_10]);
 });
 
-it('asks about the signs of a card file in a checking account', () => {
+it('reports a sign ambiguity for a card file in a checking account', () => {
   const { ambiguityKinds } = readCsvText(`
     2027-03-14,Bakery,3.10
     2027-03-15,Kiosk,2.00
@@ -119,7 +119,7 @@ it('asks about the signs of a card file in a checking account', () => {
   expect(ambiguityKinds).toEqual(['sign']);
 });
 
-it('asks with a row of the file when no amount has a sign', () => {
+it('reports a sign ambiguity with a sample row when no amount has a sign', () => {
   expect(readCsvText('2027-03-14,Bakery,3.10').ambiguities).toMatchObject([
     {
       kind: 'sign',
@@ -137,13 +137,13 @@ it('orders unnamed debit and credit columns by the running balance', () => {
   expect(result).toMatchObject({ mapping: { creditCol: 2, debitCol: 3 }, ambiguities: [] });
 });
 
-it('asks which unnamed column is the debit when there is no balance', () => {
+it('reports a sign ambiguity for two unnamed columns without a balance', () => {
   const { ambiguityKinds } = readCsvText('2027-03-14,Bakery,3.00,\n2027-03-15,Acme,,900.00');
 
   expect(ambiguityKinds).toEqual(['sign']);
 });
 
-it('asks about the columns when unsigned amounts move the balance both ways', () => {
+it('reports a columns ambiguity when unsigned amounts move the balance both ways', () => {
   const { ambiguityKinds } = readCsvText(`
     Date,Payee,Amount,Balance
     2027-03-14,Bakery,3.00,97.00

@@ -64,7 +64,7 @@ function listStatedFields(
   if (markers.has('inflow') && !markers.has('-')) return [{ signRule: 'unsignedIsOutflow' }];
 
   const isSigned = markers.has('-') || !markers.has(undefined);
-  // A "Sale" or a "Credit transfer" goes either way outside a card, so it cannot overrule a sign.
+  // A "Sale" or a "Credit transfer" has either direction outside a card, so the sign decides.
   const needsMarkers = isSigned && accountType !== 'credit';
   const labelColumns = needsMarkers ? columns.filter(isMarkerColumn) : columns;
   const direction = findDirectionColumn(labelColumns, layout, accountType);
@@ -91,7 +91,7 @@ function listStatedFields(
   }));
 }
 
-/** Signed amounts also get reversals right, so a direction column only selects their rule. */
+/** Signed amounts also represent reversals, so a direction column only selects their rule. */
 function findAgreeingRule(
   { amounts }: AmountLayout,
   { directions }: DirectionColumn,

@@ -1,9 +1,10 @@
 import type { DeletedRows } from '@/lib/services/transactions/deleteTransactions';
 import type { TestDependencies } from '../testDependencies';
+import type { Random } from './createRandom';
 import type { BankLine, Model, ModelRow } from './model';
 
 /** The app and the model, and the state that exists outside a ledger. */
-export type Session = {
+export type Simulation = {
   dependencies: TestDependencies;
   model: Model;
   actionCount: number;
@@ -14,16 +15,5 @@ export type Session = {
   backup?: { bytes: Uint8Array; model: Model };
 };
 
-export type Random = {
-  /** Includes both limits. */
-  pickInteger: (min: number, max: number) => number;
-  pickBoolean: () => boolean;
-  pickItem: <Item>(items: readonly Item[]) => Item;
-  /** Returns minor units of the current currency, never zero. */
-  pickAmount: () => number;
-  pickDate: () => string;
-  pickPayee: () => string;
-};
-
 /** Changes the app through its services, and the model by plain assignment. */
-export type Action = (session: Session, random: Random) => Promise<void>;
+export type Action = (simulation: Simulation, random: Random) => Promise<void>;
