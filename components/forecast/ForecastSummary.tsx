@@ -77,7 +77,7 @@ export function ForecastSummary({ forecast, accounts, monthCount, onChangeMonthC
         ]}
       >
         <ForecastChart forecast={forecast} accounts={accounts} monthCount={monthCount} />
-        {everydayAmount >= 0 && <ChartCaption everydayAmount={everydayAmount} />}
+        <ChartCaption everydayAmount={everydayAmount} />
       </SummaryCard>
       {openSheet === 'range' && (
         <OptionSheet

@@ -4,13 +4,14 @@ import type { MinorUnits } from '@/lib/domain/money/money';
 
 type Props = { everydayAmount: MinorUnits };
 
-/** Says what the projection omits, because rules alone overstate future balances. */
+/** Says what the projection includes, because rules alone overstate future balances. */
 export function ChartCaption({ everydayAmount }: Props) {
   const { formatCompactMoney } = useFormatters();
-  const amountText = everydayAmount < 0 ? `, ${formatCompactMoney(-everydayAmount)} a month` : '';
+  const amountText =
+    everydayAmount < 0 ? ` of about ${formatCompactMoney(-everydayAmount)} a month` : '';
   return (
     <Text variant="caption" color="textMuted">
-      {`Leaves out everyday spending${amountText}.`}
+      {`The solid line counts recurring and planned transactions, not everyday spending${amountText}.`}
     </Text>
   );
 }

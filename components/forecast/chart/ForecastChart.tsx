@@ -68,7 +68,7 @@ export function ForecastChart({ forecast, accounts, monthCount, baseline }: Prop
 
   const series: LineSeries[] = [
     {
-      label: 'Scheduled',
+      label: isMonthly ? 'Month end' : 'Balance',
       points: balances.map(toChartPoint),
       curve,
       color,
@@ -77,10 +77,8 @@ export function ForecastChart({ forecast, accounts, monthCount, baseline }: Prop
       colorThreshold: minimum ?? undefined,
     },
   ];
-  if (hasEverydayLine) {
-    const label = `${EVERYDAY_LABEL}, ${formatters.formatCompactMoney(-everydayAmount)} a month`;
-    series.push(buildComparison(label, balances.map(applyEverydaySpending)));
-  }
+  if (hasEverydayLine)
+    series.push(buildComparison(EVERYDAY_LABEL, balances.map(applyEverydaySpending)));
   if (baseline) series.push(buildComparison('Without the purchase', listBalances(baseline)));
 
   function buildBalanceLine(label: string, { balance }: DatedBalance): TooltipLine {

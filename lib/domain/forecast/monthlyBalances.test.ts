@@ -7,11 +7,11 @@ const { projection } = buildAccountForecast({ balance: 1000_00 }, [
   ['2027-04-20', 1200_00],
 ]);
 
-it('lists the balance today and on the same day of each later month', () => {
+it('lists the balance today and at each month end', () => {
   expect(listMonthlyBalances(projection).slice(0, 3)).toMatchObject([
     { date: '2027-03-15', balance: 1000_00 },
-    { date: '2027-04-15', balance: 100_00 },
-    { date: '2027-05-15', balance: 1300_00 },
+    { date: '2027-03-31', balance: 1000_00 },
+    { date: '2027-04-30', balance: 1300_00 },
   ]);
 });
 

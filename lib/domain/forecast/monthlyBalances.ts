@@ -1,24 +1,19 @@
-import { addDays, addMonths, getLaterDate, type IsoDate } from '../dates/dates';
+import { addDays, getLaterDate, type IsoDate } from '../dates/dates';
+import { getMonth, getMonthEnd, listMonths } from '../dates/months';
 import type { DatedBalance } from '../ledger/datedBalance';
-import {
-  FORECAST_MONTH_COUNT,
-  getDailyBalance,
-  sliceProjection,
-  type Projection,
-} from './projection';
+import { getDailyBalance, getForecastRange, sliceProjection, type Projection } from './projection';
 
 type BalanceBounds = { low: DatedBalance; high: DatedBalance };
 
 const HALF_MONTH_DAY_COUNT = 15;
 
-/**
- * Returns the balance today and on the same day of each later month. Unlike month ends, these
- * include both ends of the forecast, and all lie at one point of the monthly cycle of bills.
- */
+/** Returns the balance today, at each month end, and on the last date of the forecast. */
 export function listMonthlyBalances(projection: Projection): DatedBalance[] {
-  return Array.from({ length: FORECAST_MONTH_COUNT + 1 }, (_, monthIndex) =>
-    getDailyBalance(projection, addMonths(projection[0].date, monthIndex)),
-  );
+  const { startDate, endDate } = getForecastRange(projection[0].date);
+  const monthEnds = listMonths(getMonth(startDate), getMonth(endDate))
+    .map(getMonthEnd)
+    .filter((date) => date > startDate && date < endDate);
+  return [startDate, ...monthEnds, endDate].map((date) => getDailyBalance(projection, date));
 }
 
 /** Returns the lowest and highest balances within half a month of `date`, both dated `date`. */
