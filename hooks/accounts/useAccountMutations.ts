@@ -1,3 +1,4 @@
+import { useExclusiveMutation } from '@/hooks/app/useExclusiveMutation';
 import { useServiceMutation } from '@/hooks/app/useServiceMutation';
 import type { AccountInput } from '@/lib/domain/accounts/accountInput';
 import type { MinorUnits } from '@/lib/domain/money/money';
@@ -13,7 +14,7 @@ export function useSaveAccount(accountId: string | undefined) {
 }
 
 export function useArchiveAccount() {
-  return useServiceMutation(archiveAccount);
+  return useExclusiveMutation(archiveAccount);
 }
 
 export function useUnarchiveAccount() {
@@ -21,7 +22,7 @@ export function useUnarchiveAccount() {
 }
 
 export function useDeleteAccount() {
-  return useServiceMutation(deleteAccount, 'The account wasn’t deleted. Try again.');
+  return useExclusiveMutation(deleteAccount, 'The account wasn’t deleted. Try again.');
 }
 
 export function useAddBalanceAdjustment(accountId: string) {

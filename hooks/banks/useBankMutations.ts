@@ -1,3 +1,4 @@
+import { useExclusiveMutation } from '@/hooks/app/useExclusiveMutation';
 import { useServiceMutation } from '@/hooks/app/useServiceMutation';
 import { deleteBankProfile, updateBankProfile } from '@/lib/services/banks/bankProfiles';
 
@@ -6,5 +7,5 @@ export function useUpdateBankProfile() {
 }
 
 export function useDeleteBankProfile() {
-  return useServiceMutation(deleteBankProfile);
+  return useExclusiveMutation(deleteBankProfile);
 }

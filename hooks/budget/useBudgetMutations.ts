@@ -1,3 +1,4 @@
+import { useExclusiveMutation } from '@/hooks/app/useExclusiveMutation';
 import { useServiceMutation } from '@/hooks/app/useServiceMutation';
 import { showToast, showUndoToast } from '@/hooks/ui/toastStore';
 import type { AssignmentResult } from '@/lib/domain/budget/assignment';
@@ -6,7 +7,7 @@ import { startBudgetingFrom } from '@/lib/services/budget/startBudgeting';
 import { setStartingBalanceBudgeted } from '@/lib/services/budget/startingBalances';
 
 export function useAssignAmounts() {
-  return useServiceMutation(assignAmounts);
+  return useExclusiveMutation(assignAmounts);
 }
 
 export function useMoveMoney() {
@@ -14,7 +15,7 @@ export function useMoveMoney() {
 }
 
 export function useStartBudgeting() {
-  return useServiceMutation(startBudgetingFrom);
+  return useExclusiveMutation(startBudgetingFrom);
 }
 
 export function useSetStartingBalanceBudgeted() {
@@ -23,7 +24,7 @@ export function useSetStartingBalanceBudgeted() {
 
 /** Returns the function that reports a change of assignments in a toast that can undo it. */
 export function useAssignmentToast() {
-  const { mutate: restoreAssignments } = useAssignAmounts();
+  const { mutate: restoreAssignments } = useServiceMutation(assignAmounts);
   return function showAssignmentToast(result: AssignmentResult, message: string) {
     if (result.status === 'tooLarge') {
       showToast({ message: 'That’s too much to assign, so nothing changed.', isError: true });

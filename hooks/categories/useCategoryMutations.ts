@@ -1,14 +1,15 @@
+import { useExclusiveMutation } from '@/hooks/app/useExclusiveMutation';
 import { useServiceMutation } from '@/hooks/app/useServiceMutation';
 import { deleteCategory, mergeCategory } from '@/lib/services/categories/deleteCategory';
 import { reorderCategories } from '@/lib/services/categories/reorderCategories';
 import { saveGroupLayout } from '@/lib/services/categories/saveGroupLayout';
 
 export function useDeleteCategory() {
-  return useServiceMutation(deleteCategory);
+  return useExclusiveMutation(deleteCategory);
 }
 
 export function useMergeCategory() {
-  return useServiceMutation(mergeCategory);
+  return useExclusiveMutation(mergeCategory);
 }
 
 export function useReorderCategories() {

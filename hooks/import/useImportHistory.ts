@@ -1,4 +1,4 @@
-import { useServiceMutation } from '@/hooks/app/useServiceMutation';
+import { useExclusiveMutation } from '@/hooks/app/useExclusiveMutation';
 import { useServiceQuery } from '@/hooks/app/useServiceQuery';
 import { listImportHistory, undoImport } from '@/lib/services/import/importHistory';
 
@@ -7,7 +7,7 @@ export function useImportHistory() {
 }
 
 export function useUndoImport() {
-  return useServiceMutation(
+  return useExclusiveMutation(
     undoImport,
     'That import wasn’t undone, so nothing changed. Try again.',
   );

@@ -1,6 +1,6 @@
-import { useServiceMutation } from '@/hooks/app/useServiceMutation';
+import { useExclusiveMutation } from '@/hooks/app/useExclusiveMutation';
 import { completeOnboarding } from '@/lib/services/onboarding/completeOnboarding';
 
 export function useCompleteOnboarding() {
-  return useServiceMutation(completeOnboarding);
+  return useExclusiveMutation(completeOnboarding);
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
+import { useExclusiveMutation } from '@/hooks/app/useExclusiveMutation';
 import { useServiceMutation } from '@/hooks/app/useServiceMutation';
 import { clearLedgerUiState } from '@/hooks/ledger/clearLedgerUiState';
 import { playHaptic } from '@/hooks/ui/haptics';
@@ -11,7 +12,7 @@ export function useCurrencyChange() {
   const { settings } = useAppEnvironment();
   const [proposal, setProposal] = useState<{ currency: string; effect: CurrencyChangeEffect }>();
   const previewMutation = useServiceMutation(previewCurrencyChange);
-  const changeMutation = useServiceMutation(changeCurrency);
+  const changeMutation = useExclusiveMutation(changeCurrency);
 
   function proposeCurrency(currency: string) {
     if (currency === settings.currency) return;

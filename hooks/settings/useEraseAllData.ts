@@ -1,11 +1,11 @@
-import { useServiceMutation } from '@/hooks/app/useServiceMutation';
+import { useExclusiveMutation } from '@/hooks/app/useExclusiveMutation';
 import { clearLedgerUiState } from '@/hooks/ledger/clearLedgerUiState';
 import { playHaptic } from '@/hooks/ui/haptics';
 import { eraseAllData } from '@/lib/services/settings/eraseAllData';
 
 /** Onboarding opens by itself once the settings refetch. */
 export function useEraseAllData() {
-  const eraseMutation = useServiceMutation(
+  const eraseMutation = useExclusiveMutation(
     eraseAllData,
     'Erasing didn’t finish. Try again, or delete the app.',
   );
