@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { ActivityScreen } from '@/components/transactionList/ActivityScreen';
+import { isValidDate, type IsoDate } from '@/lib/domain/dates/dates';
 
-type RouteParams = {
+type SearchParams = {
   title?: string;
   startDate?: string;
   endDate?: string;
@@ -9,13 +10,17 @@ type RouteParams = {
   payeeKey?: string;
 };
 
+function parseDateParam(text: string | undefined): IsoDate | undefined {
+  return text !== undefined && isValidDate(text) ? text : undefined;
+}
+
 export default function ActivityRoute() {
-  const {
-    title = 'Transactions',
-    startDate,
-    endDate,
-    categoryChoice,
-    payeeKey,
-  } = useLocalSearchParams<RouteParams>();
-  return <ActivityScreen title={title} filter={{ startDate, endDate, categoryChoice, payeeKey }} />;
+  const params = useLocalSearchParams<SearchParams>();
+  const filter = {
+    startDate: parseDateParam(params.startDate),
+    endDate: parseDateParam(params.endDate),
+    categoryChoice: params.categoryChoice,
+    payeeKey: params.payeeKey,
+  };
+  return <ActivityScreen title={params.title ?? 'Transactions'} filter={filter} />;
 }
