@@ -3,10 +3,11 @@ import { Chip } from '@/components/ui/controls/Chip';
 import type { Option } from '@/components/ui/fields/OptionList';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { Section } from '@/components/ui/layout/SectionHeading';
+import { buildColumnChanges, type ColumnField } from '@/lib/domain/banks/columnChanges';
 import { listColumnNames } from '@/lib/domain/banks/importDraft';
 import { getField, type CsvRecord } from '@/lib/domain/csv/csvFile';
 import type { CsvMapping } from '@/lib/domain/csv/csvMapping';
-import { BALANCE_KIND_OPTIONS, COLUMN_LABELS, type ColumnField } from './mappingOptions';
+import { BALANCE_KIND_OPTIONS, COLUMN_LABELS } from './mappingOptions';
 import { MappingRow } from './MappingRow';
 
 type Props = {
@@ -23,14 +24,6 @@ const TWO_COLUMNS: Option<null> = {
   label: 'Two columns',
   description: 'Separate debit and credit columns',
 };
-
-/** Returns the change of one column together with the changes that follow from it. */
-function buildColumnChanges(field: ColumnField, columnIndex: number | null): Partial<CsvMapping> {
-  if (field === 'directionCol') return { directionCol: columnIndex, inflowLabel: null };
-  if (field !== 'amountCol') return { [field]: columnIndex };
-  if (columnIndex === null) return { amountCol: null, directionCol: null, inflowLabel: null };
-  return { amountCol: columnIndex, debitCol: null, creditCol: null };
-}
 
 export function ColumnSection({ mapping, records, onChange }: Props) {
   const [showsAllColumns, setShowsAllColumns] = useState(false);

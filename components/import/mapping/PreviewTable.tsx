@@ -5,10 +5,11 @@ import { Text } from '@/components/ui/text/Text';
 import type { ColorName } from '@/constants/colors';
 import { SIZES } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
+import type { ColumnField } from '@/lib/domain/banks/columnChanges';
 import { listColumnNames } from '@/lib/domain/banks/importDraft';
 import { getField, type CsvRecord } from '@/lib/domain/csv/csvFile';
 import type { CsvMapping } from '@/lib/domain/csv/csvMapping';
-import { COLUMN_LABELS, type ColumnField } from './mappingOptions';
+import { COLUMN_LABELS } from './mappingOptions';
 
 type Props = { mapping: CsvMapping; records: readonly CsvRecord[] };
 

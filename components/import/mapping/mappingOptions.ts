@@ -1,14 +1,13 @@
 import type { Option } from '@/components/ui/fields/OptionList';
+import type { ColumnField } from '@/lib/domain/banks/columnChanges';
 import {
   CSV_ENCODINGS,
   type CsvEncoding,
   type EncodingSample,
 } from '@/lib/domain/csv/csvEncodings';
-import type { BalanceKind, CsvMapping, SignRule } from '@/lib/domain/csv/csvMapping';
+import type { BalanceKind, SignRule } from '@/lib/domain/csv/csvMapping';
 import type { DateOrder } from '@/lib/domain/dates/dateOrder';
 import type { DecimalSeparator } from '@/lib/domain/money/typedAmount';
-
-export type ColumnField = Extract<keyof CsvMapping, `${string}Col`>;
 
 export const COLUMN_LABELS: Record<ColumnField, string> = {
   dateCol: 'Date',
