@@ -1,7 +1,7 @@
 import { Controller, useWatch, type UseFormReturn } from 'react-hook-form';
 import { ACCOUNT_TYPE_DISPLAY } from '@/components/ledger/accountDisplay';
 import { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
-import { DateField } from '@/components/ui/fields/DatePicker';
+import { DateField } from '@/components/ui/fields/DateField';
 import { FormAmountField, FormTextField } from '@/components/ui/fields/FormFields';
 import { NEXT_KEY_PROPS } from '@/constants/keyboard';
 import type { AccountFormValues, AccountInput } from '@/lib/domain/accounts/accountInput';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Chip } from '@/components/ui/controls/Chip';
-import { OptionSheet } from '@/components/ui/fields/Select';
 import { SummaryCard } from '@/components/ui/layout/SummaryCard';
+import { OptionSheet } from '@/components/ui/overlays/OptionSheet';
 import { preventWrapping } from '@/components/ui/text/preventWrapping';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { addDays } from '@/lib/domain/dates/dates';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { listCurrencyOptions } from '@/components/ledger/currencyOptions';
-import { SearchableOptionList } from '@/components/ui/fields/OptionList';
+import { SearchableOptionList } from '@/components/ui/fields/SearchableOptionList';
 import { Headline } from '@/components/ui/text/Headline';
 import { SPACING } from '@/constants/layout';
 import { useState } from 'react';

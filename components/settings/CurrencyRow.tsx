@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { listCurrencyOptions } from '@/components/ledger/currencyOptions';
-import { OptionSheet } from '@/components/ui/fields/Select';
+import { OptionSheet } from '@/components/ui/overlays/OptionSheet';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useCurrencyChange } from '@/hooks/settings/useCurrencyChange';
 import { useColors } from '@/hooks/ui/useTheme';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { listCategoryOptions } from '@/components/ledger/categoryDisplay';
-import { OptionSheet } from '@/components/ui/fields/Select';
+import { OptionSheet } from '@/components/ui/overlays/OptionSheet';
 import { useChooseNewCategory } from '@/hooks/categories/useCreateCategory';
 import { useCategories } from '@/hooks/ledger/useLedgerLists';
 import { useCategorizeTransactions } from '@/hooks/transactions/useCategorizeTransactions';

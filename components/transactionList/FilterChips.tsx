@@ -5,7 +5,7 @@ import { listCategoryOptions } from '@/components/ledger/categoryDisplay';
 import { Chip } from '@/components/ui/controls/Chip';
 import { ChipRow } from '@/components/ui/controls/ChipRow';
 import type { Option } from '@/components/ui/fields/OptionList';
-import { OptionSheet } from '@/components/ui/fields/Select';
+import { OptionSheet } from '@/components/ui/overlays/OptionSheet';
 import { useAccounts, useCategories } from '@/hooks/ledger/useLedgerLists';
 import { useTransactionTotals } from '@/hooks/transactionList/useTransactionTotals';
 import type { TransactionFilter } from '@/lib/domain/transactionList/transactionFilter';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/controls/Button';
-import { OptionSheet } from '@/components/ui/fields/Select';
+import { OptionSheet } from '@/components/ui/overlays/OptionSheet';
 import { SPACING } from '@/constants/layout';
 import { useGroupDrafts, type GroupForm } from '@/hooks/categories/useGroupForm';
 import {

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { DateField } from '@/components/ui/fields/DatePicker';
+import { DateField } from '@/components/ui/fields/DateField';
 import { FormAmountField } from '@/components/ui/fields/FormFields';
 import { Card } from '@/components/ui/layout/Card';
 import { Notice } from '@/components/ui/layout/Notice';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Chip } from '@/components/ui/controls/Chip';
-import { OptionSheet } from '@/components/ui/fields/Select';
 import { Notice } from '@/components/ui/layout/Notice';
+import { OptionSheet } from '@/components/ui/overlays/OptionSheet';
 import type { ImportDraft } from '@/lib/domain/banks/importDraft';
 import type { EncodingSample } from '@/lib/domain/csv/csvEncodings';
 import type { CsvMapping } from '@/lib/domain/csv/csvMapping';

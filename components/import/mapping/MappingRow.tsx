@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import type { OptionListProps } from '@/components/ui/fields/OptionList';
-import { OptionSheet } from '@/components/ui/fields/Select';
+import { OptionSheet } from '@/components/ui/overlays/OptionSheet';
 import { Icon } from '@/components/ui/text/Icon';
 import { Text } from '@/components/ui/text/Text';
 import { SIZES, SPACING } from '@/constants/layout';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { listAccountOptions } from '@/components/ledger/accountDisplay';
 import { Chip } from '@/components/ui/controls/Chip';
-import { OptionSheet } from '@/components/ui/fields/Select';
 import { SummaryCard } from '@/components/ui/layout/SummaryCard';
+import { OptionSheet } from '@/components/ui/overlays/OptionSheet';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import type { ImportReview } from '@/lib/domain/import/review';
 import type { ReviewSummary } from '@/lib/domain/import/reviewSummary';

@@ -1,7 +1,7 @@
 import type { EntryForm } from '@/hooks/quickEntry/useEntryForm';
 import { useEntryInput } from '@/hooks/quickEntry/useEntryInput';
 import { ChoiceInput } from './ChoiceInput';
-import { FieldRow } from './FieldFrame';
+import { FieldRow } from './FieldRow';
 
 type Props = {
   entry: EntryForm;

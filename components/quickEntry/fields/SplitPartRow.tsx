@@ -7,7 +7,7 @@ import { getAmountBinding } from '@/hooks/quickEntry/amountBinding';
 import type { EntryForm } from '@/hooks/quickEntry/useEntryForm';
 import { useEntryInput } from '@/hooks/quickEntry/useEntryInput';
 import { ChoiceInput } from './ChoiceInput';
-import { FieldRow } from './FieldFrame';
+import { FieldRow } from './FieldRow';
 
 type Props = { entry: EntryForm; partIndex: number };
 

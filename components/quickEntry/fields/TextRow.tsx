@@ -1,7 +1,7 @@
 import type { TextInputProps } from '@/components/ui/fields/TextInput';
 import type { EntryForm } from '@/hooks/quickEntry/useEntryForm';
 import { useEntryInput } from '@/hooks/quickEntry/useEntryInput';
-import { FieldRow } from './FieldFrame';
+import { FieldRow } from './FieldRow';
 import { RowInput } from './RowInput';
 
 type Props = TextInputProps & { entry: EntryForm; name: 'payee' | 'memo'; label: string };

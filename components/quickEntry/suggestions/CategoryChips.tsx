@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { Chip } from '@/components/ui/controls/Chip';
-import { OptionSheet } from '@/components/ui/fields/Select';
+import { OptionSheet } from '@/components/ui/overlays/OptionSheet';
 import { useCreateCategory } from '@/hooks/categories/useCreateCategory';
 import type { EntryForm } from '@/hooks/quickEntry/useEntryForm';
 import type { CategoryChoice } from '@/lib/domain/ledger/categoryChoice';

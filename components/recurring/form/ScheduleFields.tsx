@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { FREQUENCY_LABELS } from '@/components/ledger/frequencyDisplay';
 import { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
-import { DateField } from '@/components/ui/fields/DatePicker';
+import { DateField } from '@/components/ui/fields/DateField';
 import { Field } from '@/components/ui/fields/Field';
 import type { RuleForm } from '@/hooks/recurring/useRuleForm';
 import type { IsoDate } from '@/lib/domain/dates/dates';

@@ -11,8 +11,6 @@ import { IconButton } from '../controls/IconButton';
 import { Dialog } from '../overlays/Dialog';
 import { Text } from '../text/Text';
 import { Calendar } from './Calendar';
-import type { FieldProps } from './Field';
-import { PickerField } from './PickerField';
 
 type DateValueProps = {
   value: IsoDate | null;
@@ -95,38 +93,6 @@ export function DatePicker({
         <Button label="Cancel" variant="plain" onPress={onClose} style={styles.fill} />
       </View>
     </Dialog>
-  );
-}
-
-type DateFieldProps = FieldProps & DateValueProps & { placeholder?: string };
-
-export function DateField({
-  value,
-  onChange,
-  onClear,
-  placeholder = 'Choose a date',
-  ...fieldProps
-}: DateFieldProps) {
-  const { formatRelativeDate } = useFormatters();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <PickerField
-        {...fieldProps}
-        valueText={value === null ? undefined : formatRelativeDate(value)}
-        placeholder={placeholder}
-        trailingIcon="calendar-outline"
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <DatePicker
-          value={value}
-          onChange={onChange}
-          onClear={onClear}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
   );
 }
 

@@ -1,15 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '@/constants/layout';
+import type { ReactNode } from 'react';
 import { playHaptic } from '@/hooks/ui/haptics';
-import { normalizeSearchText } from '@/lib/domain/searchText';
 import { SelectionMark } from '../controls/SelectionMark';
-import { RowGroup, RowGroupItem } from '../layout/Card';
+import { RowGroup } from '../layout/Card';
 import { Row } from '../layout/Row';
-import { EmptyState } from '../states/EmptyState';
 import type { IconName } from '../text/Icon';
-import { SearchField } from './SearchField';
 
 export type Option<Value> = {
   /** Compared with ===, so it is a primitive or null. */
@@ -31,7 +25,7 @@ export type OptionListProps<Value> = {
 
 type OptionRowProps<Value> = Omit<OptionListProps<Value>, 'options'> & { option: Option<Value> };
 
-function OptionRow<Value>({ option, value, onChange }: OptionRowProps<Value>) {
+export function OptionRow<Value>({ option, value, onChange }: OptionRowProps<Value>) {
   const isSelected = option.value === value;
 
   function selectOption() {
@@ -63,81 +57,3 @@ export function OptionList<Value>({ options, ...selection }: OptionListProps<Val
     </RowGroup>
   );
 }
-
-type SearchableOptionListProps<Value> = OptionListProps<Value> & {
-  searchPlaceholder: string;
-  /** Offers search text that is no option's label as the name of a new one. */
-  onCreate?: (name: string) => void;
-};
-
-/** A search field above a virtualized OptionList. It fills its parent and adds the gutters. */
-export function SearchableOptionList<Value>({
-  options,
-  searchPlaceholder,
-  onCreate,
-  ...selection
-}: SearchableOptionListProps<Value>) {
-  const [searchText, setSearchText] = useState('');
-  const searchTerm = normalizeSearchText(searchText);
-  const matchingOptions = options.filter(({ label, description = '', keywords = '' }) =>
-    normalizeSearchText(`${label} ${description} ${keywords}`).includes(searchTerm),
-  );
-  const newName = searchText.trim();
-  const canCreate =
-    onCreate !== undefined &&
-    newName !== '' &&
-    matchingOptions.every(({ label }) => normalizeSearchText(label) !== searchTerm);
-  return (
-    <View style={styles.container}>
-      <View style={styles.search}>
-        <SearchField
-          placeholder={searchPlaceholder}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      </View>
-      <FlashList
-        data={matchingOptions}
-        keyExtractor={(option) => String(option.value)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={
-          canCreate ? null : (
-            <EmptyState
-              icon="search-outline"
-              title="No matches"
-              message="Check the spelling or try another word."
-            />
-          )
-        }
-        ListFooterComponent={
-          canCreate ? (
-            <View style={matchingOptions.length > 0 && styles.footer}>
-              <RowGroup>
-                <Row
-                  icon="add"
-                  iconTone="positive"
-                  title={`Create “${newName}”`}
-                  onPress={() => onCreate(newName)}
-                />
-              </RowGroup>
-            </View>
-          ) : null
-        }
-        renderItem={({ item, index }) => (
-          <RowGroupItem isFirst={index === 0} isLast={index === matchingOptions.length - 1}>
-            <OptionRow option={item} {...selection} />
-          </RowGroupItem>
-        )}
-      />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-  footer: { paddingTop: SPACING.md },
-  search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  list: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-});

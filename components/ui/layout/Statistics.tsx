@@ -1,24 +1,17 @@
-import { Fragment, type ReactNode } from 'react';
-import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Fragment } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import type { ColorName } from '@/constants/colors';
 import { SIZES, SPACING } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/typography';
 import { useHasLargeText } from '@/hooks/ui/useHasLargeText';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
-import { ScalePressable } from '../controls/ScalePressable';
+import { Figure } from '../text/Figure';
 import { ShrinkToFit } from '../text/ShrinkToFit';
 import { Text } from '../text/Text';
 
 export type Statistic = { label: string; value: string; color?: ColorName; onPress?: () => void };
 
 type Props = { statistics: readonly Statistic[] };
-
-type FigureProps = {
-  accessibilityLabel: string;
-  onPress?: () => void;
-  style: StyleProp<ViewStyle>;
-  children: ReactNode;
-};
 
 /** The screen gutter, card border and card padding on one side. */
 const CARD_INSET = SPACING.lg + SIZES.border + SPACING.lg;
@@ -28,26 +21,6 @@ const COLUMN_GAP = DIVIDER_MARGINS.marginLeft + SIZES.border + DIVIDER_MARGINS.m
 const CHARACTER_WIDTH_RATIO = 0.59;
 const MIN_FONT_SIZE = 12;
 const LINE_HEIGHT = 28;
-
-/** A label and its value, which a screen reader reads as one. */
-export function Figure({ accessibilityLabel, onPress, style, children }: FigureProps) {
-  const styles = useStyles();
-  if (!onPress)
-    return (
-      <View accessible style={style}>
-        {children}
-      </View>
-    );
-  return (
-    <ScalePressable
-      aria-label={accessibilityLabel}
-      onPress={() => onPress()}
-      style={[style, styles.pressable]}
-    >
-      {children}
-    </ScalePressable>
-  );
-}
 
 function StatisticColumns({ statistics, fontSize }: Props & { fontSize: number }) {
   const styles = useStyles();
@@ -115,7 +88,6 @@ export function Statistics({ statistics }: Props) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  pressable: { minHeight: SIZES.touchTarget },
   columns: { flexDirection: 'row' },
   column: { flex: 1, justifyContent: 'space-between', gap: 2 },
   divider: { ...DIVIDER_MARGINS, width: SIZES.border, backgroundColor: colors.border },

@@ -7,12 +7,13 @@ import { DURATIONS_MS } from '@/constants/motion';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useHasLargeText } from '@/hooks/ui/useHasLargeText';
 import type { MinorUnits } from '@/lib/domain/money/money';
+import { Figure } from '../text/Figure';
 import { Icon, type IconName } from '../text/Icon';
 import { MoneyText } from '../text/MoneyText';
 import { ShrinkToFit } from '../text/ShrinkToFit';
 import { Text } from '../text/Text';
 import { Card, Separator } from './Card';
-import { Figure, Statistics, type Statistic } from './Statistics';
+import { Statistics, type Statistic } from './Statistics';
 
 type Props = {
   label: string;
