@@ -1,16 +1,14 @@
-import { THEMES } from './colors';
+import { THEMES, type ColorName, type Colors } from './colors';
 
-const TEXT_COLORS = ['text', 'textSecondary', 'textMuted', 'positive', 'negative', 'warning'];
-const SURFACES = ['background', 'card', 'control'];
-const TONES = ['positive', 'negative', 'warning'];
+const TONES = ['positive', 'negative', 'warning'] as const;
 
-function parseColor(color) {
-  if (color.startsWith('#')) return [...color.match(/\w\w/g).map((hex) => parseInt(hex, 16)), 1];
-  return color.match(/[\d.]+/g).map(Number);
+function parseColor(color: string): number[] {
+  if (!color.startsWith('#')) return [...color.matchAll(/[\d.]+/g)].map(([text]) => Number(text));
+  return [...color.matchAll(/\w\w/g)].map(([hex]) => parseInt(hex, 16)).concat(1);
 }
 
 /** Returns the WCAG relative luminance of `color` drawn over the opaque `backdrop`. */
-function getLuminance(color, backdrop) {
+function getLuminance(color: string, backdrop: string) {
   const [red, green, blue, alpha] = parseColor(color);
   const backdropChannels = parseColor(backdrop);
   const linearChannels = [red, green, blue]
@@ -19,16 +17,20 @@ function getLuminance(color, backdrop) {
   return 0.2126 * linearChannels[0] + 0.7152 * linearChannels[1] + 0.0722 * linearChannels[2];
 }
 
-function getContrastRatio(colors, foreground, surface) {
+function getContrastRatio(colors: Colors, foreground: ColorName, surface: ColorName) {
   const luminances = [foreground, surface].map((name) => getLuminance(colors[name], colors.card));
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-const TEXT_PAIRS = [
-  ...TEXT_COLORS.flatMap((text) => SURFACES.map((surface) => [text, surface])),
-  ...TONES.flatMap((tone) => [tone, 'textSecondary'].map((text) => [text, `${tone}Tint`])),
-  ...['text', 'textSecondary', ...TONES].map((text) => [text, 'controlOnCard']),
-  ...['onToast', 'positiveOnToast', 'negativeOnToast'].map((text) => [text, 'toast']),
+function listPairs(texts: ColorName[], surfaces: ColorName[]): ColorName[][] {
+  return texts.flatMap((text) => surfaces.map((surface) => [text, surface]));
+}
+
+const TEXT_PAIRS: ColorName[][] = [
+  ...listPairs(['text', 'textSecondary', 'textMuted', ...TONES], ['background', 'card', 'control']),
+  ...TONES.flatMap((tone) => listPairs([tone, 'textSecondary'], [`${tone}Tint`])),
+  ...listPairs(['text', 'textSecondary', ...TONES], ['controlOnCard']),
+  ...listPairs(['onToast', 'positiveOnToast', 'negativeOnToast'], ['toast']),
   ['textInverted', 'text'],
   ['onPrimaryButton', 'primaryButton'],
   ['onDestructiveButton', 'destructiveButton'],

@@ -1,7 +1,7 @@
 import type { TextStyle } from 'react-native';
 
 // One family per weight, because Android falls back to the system font for a bold fontWeight.
-export const FONT_FAMILIES = {
+const FONT_FAMILIES = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',
   semiBold: 'Inter_600SemiBold',

@@ -26,7 +26,8 @@ export async function openBackupFile(
   return decryptBackup(dependencies, { payload: backup.payload, key });
 }
 
-export async function restoreBackupFile(
+/** Throws unless `bytes` is a valid backup. */
+export async function readBackupContents(
   dependencies: TestDependencies,
   bytes: Uint8Array,
   key: Uint8Array | null = null,
@@ -34,5 +35,13 @@ export async function restoreBackupFile(
   const backup = await openBackupFile(dependencies, bytes, key);
   if (backup.status !== 'valid')
     throw new Error(`openBackupFile returned ${JSON.stringify(backup)}`);
-  return restoreBackup(dependencies, backup.contents);
+  return backup.contents;
+}
+
+export async function restoreBackupFile(
+  dependencies: TestDependencies,
+  bytes: Uint8Array,
+  key: Uint8Array | null = null,
+) {
+  return restoreBackup(dependencies, await readBackupContents(dependencies, bytes, key));
 }

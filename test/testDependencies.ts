@@ -2,17 +2,16 @@ import { createFakeBilling } from '@/dev/fakeBilling';
 import { createFakeDeviceAuthentication } from '@/dev/fakeDeviceAuthentication';
 import { createFakeNotifications } from '@/dev/fakeNotifications';
 import { createDatabase } from '@/lib/db/database';
-import type { SqlConnection } from '@/lib/db/sqlConnection';
 import { upsertSettings } from '@/lib/db/repositories/ledger/settings';
 import type { IsoDate } from '@/lib/domain/dates/dates';
 import type { DeviceLocale } from '@/lib/domain/deviceLocale';
 import { createDefaultSettings, type Settings } from '@/lib/domain/ledger/settings';
 import type { Dependencies } from '@/lib/services/dependencies';
-import { openNodeConnection } from './database/nodeConnection';
+import { openNodeConnection, type NodeConnection } from './database/nodeConnection';
 import { createFakeFiles } from './doubles/fakeFiles';
 import { nodeCrypto } from './doubles/nodeCrypto';
 
-type Options = { today?: IsoDate; locale?: Partial<DeviceLocale>; connection?: SqlConnection };
+type Options = { today?: IsoDate; locale?: Partial<DeviceLocale>; connection?: NodeConnection };
 
 export type TestDependencies = ReturnType<typeof createTestDependencies>;
 

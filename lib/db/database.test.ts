@@ -4,10 +4,11 @@ import { seedTransaction } from '@/test/database/seeds';
 import { createTestDependencies } from '@/test/testDependencies';
 import { createDatabase } from './database';
 import { insertCategoryGroup, selectCategoryGroups } from './repositories/ledger/categoryGroups';
+import type { SqlConnection } from './sqlConnection';
 
-const buildGroup = (name) => ({ id: name, name, targetPercent: null, sort: 0 });
+const buildGroup = (name: string) => ({ id: name, name, targetPercent: null, sort: 0 });
 
-async function insertThenThrow(connection) {
+async function insertThenThrow(connection: SqlConnection) {
   await insertCategoryGroup(connection, buildGroup('Rolled back'));
   throw new Error('injected failure');
 }

@@ -21,7 +21,7 @@ export const nameSchema = z
 
 export const dateSchema = z.string().refine(isValidDate, 'Choose a date between 1970 and 2100.');
 
-export const amountSchema = z
+const amountSchema = z
   .int()
   .min(-MAX_AMOUNT, AMOUNT_MESSAGES.tooLarge)
   .max(MAX_AMOUNT, AMOUNT_MESSAGES.tooLarge);

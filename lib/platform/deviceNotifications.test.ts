@@ -19,7 +19,11 @@ const library = jest.mocked(expoNotifications);
 const NOTIFICATION = { id: 'alert-1', accountId: 'account-1', title: 'Title', body: 'Body' };
 const TAP_RESPONSE = {
   notification: { request: { content: { data: { accountId: 'account-1' } } } },
-};
+} as unknown as expoNotifications.NotificationResponse;
+
+function buildPermission(fields: { status?: string; granted: boolean; canAskAgain?: boolean }) {
+  return fields as expoNotifications.NotificationPermissionsStatus;
+}
 
 beforeEach(() => jest.resetAllMocks());
 
@@ -28,14 +32,16 @@ it.each([
   ['requestable', { status: 'denied', granted: false, canAskAgain: true }],
   ['denied', { status: 'denied', granted: false, canAskAgain: false }],
 ])('reports the permission %s for %j', async (expectedPermission, response) => {
-  library.getPermissionsAsync.mockResolvedValue(response);
+  library.getPermissionsAsync.mockResolvedValue(buildPermission(response));
 
   expect(await createDeviceNotifications().getPermission()).toBe(expectedPermission);
 });
 
 it('creates the channel before it requests the permission', async () => {
-  library.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
-  library.requestPermissionsAsync.mockResolvedValue({ granted: true });
+  library.getPermissionsAsync.mockResolvedValue(
+    buildPermission({ granted: false, canAskAgain: true }),
+  );
+  library.requestPermissionsAsync.mockResolvedValue(buildPermission({ granted: true }));
 
   await createDeviceNotifications().requestPermission();
 
@@ -45,7 +51,9 @@ it('creates the channel before it requests the permission', async () => {
 });
 
 it('does not prompt after a permanent denial', async () => {
-  library.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
+  library.getPermissionsAsync.mockResolvedValue(
+    buildPermission({ granted: false, canAskAgain: false }),
+  );
 
   await createDeviceNotifications().requestPermission();
 
@@ -54,9 +62,9 @@ it('does not prompt after a permanent denial', async () => {
 
 it('shows a banner while the app is in the foreground', async () => {
   createDeviceNotifications();
-  const [handler] = library.setNotificationHandler.mock.lastCall;
+  const [handler] = library.setNotificationHandler.mock.calls[0];
 
-  expect(await handler.handleNotification()).toMatchObject({
+  expect(await handler?.handleNotification(TAP_RESPONSE.notification)).toMatchObject({
     shouldShowBanner: true,
     shouldPlaySound: true,
   });
@@ -65,21 +73,21 @@ it('shows a banner while the app is in the foreground', async () => {
 it('sends an immediate notification on the alert channel', async () => {
   await createDeviceNotifications().sendNotification(NOTIFICATION);
 
-  const [{ trigger }] = library.scheduleNotificationAsync.mock.lastCall;
+  const [{ trigger }] = library.scheduleNotificationAsync.mock.calls[0];
   expect(trigger).toEqual({ channelId: 'low-balance' });
 });
 
 it('schedules a dated notification for 9:00 local time', async () => {
   await createDeviceNotifications().scheduleNotification(NOTIFICATION, '2027-03-01');
 
-  const [{ trigger }] = library.scheduleNotificationAsync.mock.lastCall;
+  const [{ trigger }] = library.scheduleNotificationAsync.mock.calls[0];
   expect(trigger).toMatchObject({ type: 'date', date: new Date('2027-03-01T09:00') });
 });
 
 it('reports a tap while the app is running', () => {
   const listener = jest.fn();
   createDeviceNotifications().subscribeToTaps(listener);
-  const [emitResponse] = library.addNotificationResponseReceivedListener.mock.lastCall;
+  const [emitResponse] = library.addNotificationResponseReceivedListener.mock.calls[0];
 
   emitResponse(TAP_RESPONSE);
 

@@ -1,7 +1,7 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { SqlConnection, SqlParameters } from '@/lib/db/sqlConnection';
 
-export const DATABASE_NAME = 'tallyfern.db';
+const DATABASE_NAME = 'tallyfern.db';
 
 function toNamedParameters(parameters: SqlParameters = {}): SqlParameters {
   return Object.fromEntries(Object.entries(parameters).map(([name, value]) => [`$${name}`, value]));

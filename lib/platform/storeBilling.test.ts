@@ -1,11 +1,14 @@
+import type { Entitlement, RestoreResult } from '@/lib/domain/premium/billingResults';
 import type { StoreBillingModule, StorePurchase, StoreResponse } from '@/modules/store-billing';
 import { createStoreBilling } from './storeBilling';
+
+type Responses = Partial<Record<keyof StoreBillingModule, StoreResponse>>;
 
 const PAID: StorePurchase = { token: 'token-1', state: 'purchased', isFinished: false };
 const PENDING: StorePurchase = { ...PAID, state: 'pending' };
 const UNVERIFIED: StorePurchase = { ...PAID, state: 'unverified' };
 
-function createBilling(responses: Partial<Record<keyof StoreBillingModule, StoreResponse>> = {}) {
+function createBilling(responses: Responses = {}) {
   const createMock = (response: StoreResponse = { code: 'ok' }) =>
     jest.fn().mockResolvedValue(response);
   const store = {
@@ -137,7 +140,7 @@ describe('finishing', () => {
 });
 
 describe('restore', () => {
-  it.each([
+  it.each<[RestoreResult, Responses]>([
     ['success', { queryPurchases: { code: 'ok', purchases: [PAID] } }],
     ['pending', { queryPurchases: { code: 'ok', purchases: [PENDING] } }],
     ['nothingToRestore', { queryPurchases: { code: 'ok', purchases: [] } }],
@@ -155,7 +158,7 @@ describe('restore', () => {
 });
 
 describe('isPremium', () => {
-  it.each([
+  it.each<[Entitlement, string, Responses]>([
     ['owned', 'a paid purchase', { queryPurchases: { code: 'ok', purchases: [PAID] } }],
     ['notOwned', 'no purchase', { queryPurchases: { code: 'ok', purchases: [] } }],
     ['notOwned', 'a pending purchase', { queryPurchases: { code: 'ok', purchases: [PENDING] } }],

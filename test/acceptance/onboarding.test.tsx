@@ -3,11 +3,11 @@ import { getAppEnvironment } from '@/lib/services/app/getAppEnvironment';
 import { enterText, pressButton, pressControl, renderApp } from '@/test/renderApp';
 import { createTestDependencies } from '@/test/testDependencies';
 
-const BILLING_REQUESTS = ['getPrice', 'purchasePremium', 'restore', 'isPremium'];
+const BILLING_REQUESTS = ['getPrice', 'purchasePremium', 'restore', 'isPremium'] as const;
 
 it('check 1: onboarding leads to the empty Accounts screen without a network call', async () => {
   const dependencies = createTestDependencies();
-  const networkSpies = [
+  const networkSpies: jest.SpyInstance[] = [
     jest.spyOn(globalThis, 'fetch'),
     ...BILLING_REQUESTS.map((methodName) => jest.spyOn(dependencies.billing, methodName)),
   ];

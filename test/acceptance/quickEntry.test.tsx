@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useKeyboardState, type IKeyboardState } from 'react-native-keyboard-controller';
 import type { Account } from '@/lib/domain/ledger/account';
 import type { Settings } from '@/lib/domain/ledger/settings';
 import { readTransactions } from '@/test/database/ledgerState';
@@ -29,8 +29,8 @@ async function closeAndFindAccountRow(balanceText: string) {
 }
 
 function setKeyboardHeight(height: number) {
-  const keyboard = { isVisible: height > 0, height };
-  jest.mocked(useKeyboardState).mockImplementation((selectState) => selectState(keyboard));
+  const keyboard = { isVisible: height > 0, height } as IKeyboardState;
+  jest.mocked(useKeyboardState).mockImplementation((selectState) => selectState?.(keyboard));
 }
 
 beforeEach(() => setKeyboardHeight(0));

@@ -7,7 +7,14 @@ import { getBudgetMonth } from '@/lib/services/budget/getBudgetMonth';
 import { getTransactionTotals } from '@/lib/services/transactionList/getTransactionTotals';
 import { readRules, readTransactions } from '../database/ledgerState';
 import { getLastDay, toMonth } from './calendar';
-import { getRowAmount, getRowChoice, sumValues, type Model, type ModelRow } from './model';
+import {
+  getRowAmount,
+  getRowChoice,
+  getRowId,
+  sumValues,
+  type Model,
+  type ModelRow,
+} from './model';
 import { calculateAccounts, calculateBudget } from './modelFigures';
 import { getRuleDate } from './modelRules';
 import type { Simulation } from './simulation';
@@ -26,7 +33,7 @@ function copyRowIdentities(model: Model, transactions: StoredTransaction[]) {
     )?.id;
   }
   const sequencesById = Object.fromEntries(transactions.map(({ id, sequence }) => [id, sequence]));
-  model.rows.sort((left, right) => sequencesById[left.id] - sequencesById[right.id]);
+  model.rows.sort((left, right) => sequencesById[getRowId(left)] - sequencesById[getRowId(right)]);
 }
 
 // One line of text per row compares many times faster than one object per row.

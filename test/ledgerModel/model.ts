@@ -13,7 +13,7 @@ export type ModelAccount = {
 };
 
 /** `choice` is a category id, "income", "transfer" or "uncategorized". */
-export type Posting = { choice: string; amount: number };
+type Posting = { choice: string; amount: number };
 
 export type ModelRow = {
   /** Copied from the app's row after the action that creates it. */
@@ -74,6 +74,11 @@ export type Model = {
 
 export function sumValues(values: number[]) {
   return values.reduce((total, value) => total + value, 0);
+}
+
+export function getRowId({ id, memo }: ModelRow) {
+  if (id === undefined) throw new Error(`the row with memo "${memo}" has no id in the app`);
+  return id;
 }
 
 export function getRowAmount(row: ModelRow) {

@@ -43,7 +43,12 @@ function setRowAmount(row: ModelRow, amount: number) {
   if (row.otherSide) row.otherSide.postings[0].amount = -amount;
 }
 
-function addEarlyOccurrence(model: Model, batch: ModelImport, bankRow: ModelRow, ruleId: string) {
+function addEarlyOccurrence(
+  model: Model,
+  batch: ModelImport,
+  bankRow: ModelRow,
+  ruleId: string | null,
+) {
   const rule = model.rules.find(({ id }) => id === ruleId);
   assert(
     rule && isDue(rule, shiftDate(bankRow.date, 7)),
@@ -63,6 +68,7 @@ export function applyMatch(
   bankRow: ModelRow,
   { match }: ReviewRow,
 ) {
+  assert(match, `${bankRow.memo} must have a match`);
   const storedRow = model.rows.find(({ id }) => id === match.transactionId);
   const row = storedRow ?? addEarlyOccurrence(model, batch, bankRow, match.recurringRuleId);
   assert(isMatchable(row, bankRow), `${bankRow.memo} must not match ${row.memo}`);

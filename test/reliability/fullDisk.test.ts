@@ -10,7 +10,7 @@ import { readTransactions } from '@/test/database/ledgerState';
 import { seedAccount, seedRecurringRule, seedTransaction } from '@/test/database/seeds';
 import { buildCsv, confirmReview, importCsv, listDailyLines, reviewCsv } from '@/test/importCsv';
 import { createTestLedger, type TestDependencies } from '@/test/testDependencies';
-import { createBackupFile, openBackupFile } from '../restoreBackupFile';
+import { createBackupFile, readBackupContents } from '../restoreBackupFile';
 
 const STATEMENT_CSV = buildCsv(...listDailyLines('2026-06-01', 300, 'METRO,-1.20'));
 
@@ -62,7 +62,7 @@ const WRITE_PREPARATIONS = {
   async 'a restore'() {
     const source = await createTestLedger();
     await importCsv(source, await seedAccount(source), STATEMENT_CSV);
-    const { contents } = await openBackupFile(dependencies, await createBackupFile(source));
+    const contents = await readBackupContents(dependencies, await createBackupFile(source));
     return () => restoreBackup(dependencies, contents);
   },
 };

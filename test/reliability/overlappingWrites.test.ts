@@ -12,7 +12,7 @@ import { readBalance, readTransactionDates, readTransactions } from '@/test/data
 import { seedAccount, seedRecurringRule } from '@/test/database/seeds';
 import { buildCsv, importCsv, listDailyLines, reviewCsv } from '@/test/importCsv';
 import { createTestLedger, type TestDependencies } from '@/test/testDependencies';
-import { createBackupFile, openBackupFile } from '../restoreBackupFile';
+import { createBackupFile, openBackupFile, readBackupContents } from '../restoreBackupFile';
 
 /** Enough for an import to write in several statements. */
 const ROW_COUNT = 1200;
@@ -100,7 +100,7 @@ describe('a catch-up', () => {
   const runCatchUp = () => createDueTransactions(dependencies);
 
   async function prepareRestore() {
-    const { contents } = await openBackupFile(dependencies, await createBackupFile(dependencies));
+    const contents = await readBackupContents(dependencies, await createBackupFile(dependencies));
     return () => restoreBackup(dependencies, contents);
   }
 

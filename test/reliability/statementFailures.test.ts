@@ -14,7 +14,7 @@ import { readAllTables } from '@/test/database/fullLedger';
 import { readTransactions } from '@/test/database/ledgerState';
 import { createHousehold, type Household } from '@/test/household/createHousehold';
 import { buildCsv, confirmReview, importCsv, reviewCsv } from '@/test/importCsv';
-import { createBackupFile, openBackupFile } from '../restoreBackupFile';
+import { createBackupFile, readBackupContents } from '../restoreBackupFile';
 import { waitForAlertDelivery } from '../waitForAlertDelivery';
 
 type RunWrite = () => Promise<unknown>;
@@ -88,7 +88,7 @@ const WRITE_PREPARATIONS: Record<string, (household: Household) => Promise<RunWr
   },
   async 'a restore'({ dependencies }) {
     const source = await createHousehold('2027-05-31');
-    const { contents } = await openBackupFile(
+    const contents = await readBackupContents(
       dependencies,
       await createBackupFile(source.dependencies),
     );

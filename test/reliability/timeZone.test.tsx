@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { deviceClock } from '@/lib/platform/deviceClock';
+import type { Dependencies } from '@/lib/services/dependencies';
 import { exportTransactions } from '@/lib/services/export/exportTransactions';
 import { createBudgetLedger } from '@/test/database/budgetLedger';
 import { enterText, pressButton, renderApp } from '@/test/renderApp';
@@ -27,7 +28,7 @@ async function saveExpenseOnJulyFirst() {
 }
 
 /** On a later day the screens name the date instead of "Today". */
-function renderOnJulyFifteenth(dependencies, url: string) {
+function renderOnJulyFifteenth(dependencies: Dependencies, url: string) {
   renderApp(dependencies, url);
   jest.setSystemTime(new Date('2027-07-15T12:00'));
 }

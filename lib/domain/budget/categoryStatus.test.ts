@@ -1,19 +1,18 @@
+import { buildTestCategory } from '@/test/budgetBuilders';
 import { getAmountNeeded, getSpendingProgress, isListedInBudget } from './categoryStatus';
 
-const CATEGORY = { archived: false, targetAmount: null, assigned: 0, activity: 0, available: 0 };
-
 it('needs the target less what was assigned this month, whatever was carried over', () => {
-  const category = { ...CATEGORY, targetAmount: 100_00, assigned: 30_00, available: 500_00 };
+  const category = buildTestCategory({ targetAmount: 100_00, assigned: 30_00, available: 500_00 });
 
   expect(getAmountNeeded(category)).toBe(70_00);
 });
 
 it('hides an archived category that has no figures', () => {
-  expect(isListedInBudget({ ...CATEGORY, archived: true })).toBe(false);
+  expect(isListedInBudget(buildTestCategory({ archived: true }))).toBe(false);
 });
 
 it('lists an archived category that still has money', () => {
-  expect(isListedInBudget({ ...CATEGORY, archived: true, available: 1 })).toBe(true);
+  expect(isListedInBudget(buildTestCategory({ archived: true, available: 1 }))).toBe(true);
 });
 
 it.each([
@@ -22,5 +21,5 @@ it.each([
   [-100_00, 0, undefined],
   [-101_00, -1_00, 'negative'],
 ])('gives activity %i with %i available the tone %s', (activity, available, expectedTone) => {
-  expect(getSpendingProgress({ ...CATEGORY, activity, available }).tone).toBe(expectedTone);
+  expect(getSpendingProgress(buildTestCategory({ activity, available })).tone).toBe(expectedTone);
 });

@@ -1,10 +1,11 @@
 import { USD_NOTATION } from '@/test/amountNotation';
+import { buildTestBudget, buildTestCategory } from '@/test/budgetBuilders';
 import { createMoneyMoveSchema, suggestCoveringMove, TO_ASSIGN_ID } from './moneyMove';
 
-const FOOD = { id: 'food', groupId: 'needs', available: -30_00 };
-const RENT = { id: 'rent', groupId: 'needs', available: 40_00 };
-const VACATION = { id: 'vacation', groupId: 'savings', available: 500_00 };
-const BUDGET = { month: '2027-05', toAssign: 0, categories: [FOOD, RENT, VACATION] };
+const FOOD = buildTestCategory({ id: 'food', groupId: 'needs', available: -30_00 });
+const RENT = buildTestCategory({ id: 'rent', groupId: 'needs', available: 40_00 });
+const VACATION = buildTestCategory({ id: 'vacation', groupId: 'savings', available: 500_00 });
+const BUDGET = buildTestBudget({ toAssign: 0, categories: [FOOD, RENT, VACATION] });
 
 it('covers overspending from "To assign" when that is enough', () => {
   expect(suggestCoveringMove({ ...BUDGET, toAssign: 30_00 }, FOOD).sourceId).toBe(TO_ASSIGN_ID);

@@ -1,6 +1,6 @@
 import { createMoneyFormatter, getCurrencySymbol } from './moneyFormatter';
 
-const US_LOCALE = { languageTag: 'en-US', decimalSeparator: '.' };
+const US_LOCALE = { languageTag: 'en-US', decimalSeparator: '.' } as const;
 
 it.each([
   ['USD', -1234_50, '−$1,234.50'],

@@ -41,7 +41,10 @@ export function getCurrencySymbol(currency: string, languageTag: string): string
 }
 
 /** Takes the symbol and grouping from Intl, and the decimals from digit strings. */
-export function createMoneyFormatter(currency: string, locale: DeviceLocale): MoneyFormatter {
+export function createMoneyFormatter(
+  currency: string,
+  locale: Pick<DeviceLocale, 'languageTag' | 'decimalSeparator'>,
+): MoneyFormatter {
   const minorUnitDigits = getMinorUnitDigits(currency);
   const integerFormat = createIntegerFormat(currency, locale.languageTag);
   // On iOS the region's decimal separator can be the character that languageTag groups with.

@@ -1,6 +1,11 @@
-import { applyKeypadEdit, parseTypedAmount, toTypedAmount } from './typedAmount';
+import {
+  applyKeypadEdit,
+  parseTypedAmount,
+  toTypedAmount,
+  type AmountNotation,
+} from './typedAmount';
 
-const NOTATIONS = {
+const NOTATIONS: Record<string, AmountNotation> = {
   USD: { minorUnitDigits: 2, decimalSeparator: '.' },
   EUR: { minorUnitDigits: 2, decimalSeparator: ',' },
   JPY: { minorUnitDigits: 0, decimalSeparator: '.' },

@@ -61,9 +61,10 @@ it('leaves a month unchanged when any category has an assignment in it', async (
 
 it('finds the same spending again after an undo', async () => {
   const { dependencies } = await createLedgerWithHistory();
-  const { previousAssignments } = await startBudgetingFrom(dependencies, month);
+  const result = await startBudgetingFrom(dependencies, month);
+  if (result.status !== 'saved') throw new Error(`startBudgetingFrom returned ${result.status}`);
 
-  await assignAmounts(dependencies, previousAssignments);
+  await assignAmounts(dependencies, result.previousAssignments);
 
   expect((await getUnbudgetedSpending(dependencies, month)).spent).toBe(440_00);
 });

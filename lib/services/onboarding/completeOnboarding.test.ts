@@ -1,10 +1,15 @@
 import { BUDGET_METHODS } from '@/lib/domain/ledger/settings';
+import type { OnboardingChoices } from '@/lib/domain/onboarding/starterBudget';
 import { createTestDependencies } from '@/test/testDependencies';
 import { getAppEnvironment } from '../app/getAppEnvironment';
 import { listCategories, listCategoryGroups } from '../ledger/ledgerLists';
 import { completeOnboarding } from './completeOnboarding';
 
-const CHOICES = { currency: 'EUR', method: 'zeroBased', hasStarterCategories: false };
+const CHOICES: OnboardingChoices = {
+  currency: 'EUR',
+  method: 'zeroBased',
+  hasStarterCategories: false,
+};
 
 it('stores the currency and the method', async () => {
   const dependencies = createTestDependencies();

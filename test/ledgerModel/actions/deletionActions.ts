@@ -1,6 +1,6 @@
 import { deleteTransactions } from '@/lib/services/transactions/deleteTransactions';
 import { restoreTransactions } from '@/lib/services/transactions/restoreTransactions';
-import { removeDeletedBankRow, removeRows } from '../model';
+import { getRowId, removeDeletedBankRow, removeRows } from '../model';
 import type { Action } from '../simulation';
 
 const BUILT_IN_CHOICES = ['income', 'transfer', 'uncategorized'];
@@ -9,10 +9,7 @@ export const DELETION_ACTIONS: Record<string, Action> = {
   async deleteEntries({ dependencies, model, pendingUndos }, { pickItem }) {
     if (model.rows.length === 0) return;
     const selectedRows = [pickItem(model.rows), pickItem(model.rows)];
-    const deletedRows = await deleteTransactions(
-      dependencies,
-      selectedRows.map(({ id }) => id),
-    );
+    const deletedRows = await deleteTransactions(dependencies, selectedRows.map(getRowId));
     const rows = model.rows.filter((row) =>
       selectedRows.some((selected) => selected === row || selected === row.otherSide),
     );

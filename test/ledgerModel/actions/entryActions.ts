@@ -7,6 +7,7 @@ import {
   getAccount,
   getRowAmount,
   getRowChoice,
+  getRowId,
   isLinkable,
   linkRows,
   removeRows,
@@ -137,7 +138,7 @@ export const ENTRY_ACTIONS: Record<string, Action> = {
     const rows = model.rows.filter(() => random.pickInteger(1, 10) === 1);
     const categoryChoice = pickChoice(model, random);
     await categorizeTransactions(dependencies, {
-      transactionIds: rows.map(({ id }) => id),
+      transactionIds: rows.map(getRowId),
       categoryChoice,
     });
     for (const { postings, otherSide } of rows)
