@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useFormatters } from '@/hooks/app/useFormatters';
-import { DatePicker } from './DatePicker';
+import { DatePicker, type DateValueProps } from './DatePicker';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
 

@@ -12,7 +12,7 @@ import { Dialog } from '../overlays/Dialog';
 import { Text } from '../text/Text';
 import { Calendar } from './Calendar';
 
-type DateValueProps = {
+export type DateValueProps = {
   value: IsoDate | null;
   onChange: (date: IsoDate) => void;
   /** Offers to remove an optional date. */
