@@ -18,7 +18,7 @@ export function DatabaseErrorScreen({ error, onRetry }: Props) {
   return (
     <ErrorState
       title="Your budget didn’t open"
-      message="Nothing has been deleted. Check that your phone has free storage, then try again."
+      message="Nothing has been deleted. Check that your phone has free storage."
       onRetry={onRetry}
     />
   );

@@ -9,7 +9,7 @@ export function NotFoundScreen() {
       <EmptyState
         icon="compass-outline"
         title="Nothing here"
-        message="That link doesn’t lead to a screen in Tallyfern."
+        message="That link doesn’t lead anywhere."
       >
         <Button label="Go to Accounts" onPress={() => router.dismissTo('/')} />
       </EmptyState>

@@ -59,9 +59,7 @@ export function BackupScreen() {
             icon="key-outline"
             title="Lock with a code"
             subtitle={
-              flow.isEncrypted
-                ? 'Only the code below opens it'
-                : 'Without one, anyone can read the file'
+              flow.isEncrypted ? 'Only the code below opens it' : 'Without one, anyone can read it'
             }
             disabled={flow.isSharing}
             value={flow.isEncrypted}

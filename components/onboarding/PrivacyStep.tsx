@@ -52,5 +52,5 @@ export function PrivacyStep() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm },
-  facts: { marginTop: SPACING.sm },
+  facts: { marginTop: SPACING.md },
 });

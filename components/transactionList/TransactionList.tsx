@@ -109,7 +109,8 @@ function PagedList({
             keyboardShouldPersistTaps="handled"
             // Otherwise a row added at the top would appear above the viewport.
             maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={styles.content}
+            // The empty state of a search stays at the top, clear of the keyboard.
+            contentContainerStyle={[styles.content, !filter.searchText && styles.fullHeight]}
           />
         )}
       </QueryBoundary>
@@ -142,5 +143,6 @@ export function TransactionList(props: Props) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: ADD_BUTTON_CLEARANCE },
+  fullHeight: { flexGrow: 1 },
   dayHeading: { paddingTop: SPACING.md },
 });

@@ -5,7 +5,7 @@ type Props = { title?: string; message?: string; onRetry: () => void };
 
 export function ErrorState({
   title = 'This didn’t load',
-  message = 'Your data hasn’t changed. Try again in a moment.',
+  message = 'Your data hasn’t changed.',
   onRetry,
 }: Props) {
   return (
