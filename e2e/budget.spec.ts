@@ -19,6 +19,8 @@ async function dragBelow(page: Page, source: Locator, target: Locator) {
   await page.mouse.down();
   await page.waitForTimeout(LONG_PRESS_MS);
   await page.mouse.move(end.x, end.y + end.height / 4, { steps: 12 });
+  // The list reorders on a later animation frame, and an earlier release cancels the move.
+  await expect.poll(async () => (await getCenter(target)).y).toBeLessThan(end.y - 1);
   await page.mouse.up();
 }
 
