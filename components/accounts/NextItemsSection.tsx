@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { getCategoryDisplay } from '@/components/ledger/categoryDisplay';
 import { FREQUENCY_LABELS } from '@/components/ledger/frequencyDisplay';
-import { openRuleSheet } from '@/components/recurring/ruleDisplay';
 import { Chip } from '@/components/ui/controls/Chip';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Row';
 import { Section } from '@/components/ui/layout/SectionHeading';
 import { DateTile } from '@/components/ui/layout/Tiles';
 import { MoneyText } from '@/components/ui/text/MoneyText';
+import { openRuleEditor } from '@/hooks/ledger/ledgerNavigation';
 import { useCategories } from '@/hooks/ledger/useLedgerLists';
 import { toCategoryChoice } from '@/lib/domain/ledger/categoryChoice';
 import type { ScheduledItem } from '@/lib/domain/recurring/scheduledItems';
@@ -48,7 +48,7 @@ export function NextItemsSection({ items }: Props) {
                 color={rule.kind === 'transfer' ? 'text' : undefined}
               />
             }
-            onPress={() => openRuleSheet(rule.id)}
+            onPress={() => openRuleEditor(rule.id)}
           />
         ))}
       </RowGroup>

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import type { Tone } from '@/constants/colors';
+import { openRuleEditor, openTransactionEditor } from '@/hooks/ledger/ledgerNavigation';
 import type { AccountForecast } from '@/lib/domain/forecast/forecast';
 import type { ForecastItem } from '@/lib/domain/forecast/forecastItem';
 import type { MinorUnits } from '@/lib/domain/money/money';
@@ -24,10 +24,8 @@ export function getItemTitle(
 
 /** Opens the editor of the rule or transaction behind `item`. */
 export function openItem({ source }: ForecastItem): void {
-  if (source.kind === 'rule')
-    router.navigate({ pathname: '/rule', params: { ruleId: source.ruleId } });
-  if (source.kind === 'transaction')
-    router.navigate({ pathname: '/quick-entry', params: { transactionId: source.transactionId } });
+  if (source.kind === 'rule') openRuleEditor(source.ruleId);
+  if (source.kind === 'transaction') openTransactionEditor(source.transactionId);
 }
 
 export function getLowBalanceColor(

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { Chip } from '@/components/ui/controls/Chip';
 import { IconButton } from '@/components/ui/controls/IconButton';
+import { openRuleEditor } from '@/hooks/ledger/ledgerNavigation';
 import type { EntryForm } from '@/hooks/quickEntry/useEntryForm';
 import { useDeleteTransactions } from '@/hooks/transactions/useDeleteTransactions';
 import { closeScreen } from '@/hooks/ui/navigation';
@@ -24,11 +24,7 @@ type RecurringChipProps = { entry: EntryForm; ruleId: string | null };
 export function RecurringChip({ entry, ruleId }: RecurringChipProps) {
   if (ruleId !== null) {
     return (
-      <Chip
-        label="Edit recurring rule"
-        icon="repeat"
-        onPress={() => router.push({ pathname: '/rule', params: { ruleId } })}
-      />
+      <Chip label="Edit recurring rule" icon="repeat" onPress={() => openRuleEditor(ruleId)} />
     );
   }
   return (

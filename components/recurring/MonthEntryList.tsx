@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Row';
 import { Section } from '@/components/ui/layout/SectionHeading';
+import { openRuleEditor, openTransactionEditor } from '@/hooks/ledger/ledgerNavigation';
 import type { MonthEntry, RecurringOverview } from '@/lib/domain/recurring/overview';
-import { openRuleSheet } from './ruleDisplay';
 import { RuleRow } from './RuleRow';
 
 type Props = {
@@ -17,8 +16,8 @@ type Props = {
 const PAID_LABELS = { standard: 'Paid', income: 'Received', transfer: 'Moved' };
 
 function openEntry({ rule, transactionId }: MonthEntry) {
-  if (transactionId === null) openRuleSheet(rule.id);
-  else router.navigate({ pathname: '/quick-entry', params: { transactionId } });
+  if (transactionId === null) openRuleEditor(rule.id);
+  else openTransactionEditor(transactionId);
 }
 
 export function MonthEntryList({ title, actions, entries, overview }: Props) {

@@ -2,9 +2,9 @@ import { Chip } from '@/components/ui/controls/Chip';
 import { SummaryBar } from '@/components/ui/layout/SummaryBar';
 import { SummaryCard } from '@/components/ui/layout/SummaryCard';
 import { useFormatters } from '@/hooks/app/useFormatters';
+import { openRuleEditor } from '@/hooks/ledger/ledgerNavigation';
 import { formatCount } from '@/lib/domain/formatCount';
 import { summarizeMonth, type MonthEntry } from '@/lib/domain/recurring/overview';
-import { openRuleSheet } from './ruleDisplay';
 
 type Props = { entries: readonly MonthEntry[] };
 
@@ -24,7 +24,7 @@ export function MonthSummaryCard({ entries }: Props) {
           accessibilityLabel="Add recurring"
           icon="add"
           isEmphasized
-          onPress={() => openRuleSheet()}
+          onPress={() => openRuleEditor()}
         />
       }
       statistics={[

@@ -8,10 +8,11 @@ import { Text } from '@/components/ui/text/Text';
 import { SPACING } from '@/constants/layout';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useFormatters } from '@/hooks/app/useFormatters';
+import { openRuleEditor } from '@/hooks/ledger/ledgerNavigation';
 import { countDaysBetween } from '@/lib/domain/dates/dates';
 import type { RecurringRule } from '@/lib/domain/ledger/recurringRule';
 import type { RecurringOverview } from '@/lib/domain/recurring/overview';
-import { getRuleDisplay, openRuleSheet } from './ruleDisplay';
+import { getRuleDisplay } from './ruleDisplay';
 
 type Props = { rule: RecurringRule; overview: RecurringOverview };
 
@@ -31,7 +32,7 @@ export function NextPaymentCard({ rule, overview }: Props) {
   return (
     <ScalePressable
       aria-label={`Next payment, ${title}, ${formatMoney(rule.amount)}, ${dateText}`}
-      onPress={() => openRuleSheet(rule.id)}
+      onPress={() => openRuleEditor(rule.id)}
     >
       <Card>
         <View style={styles.line}>

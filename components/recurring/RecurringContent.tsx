@@ -8,13 +8,13 @@ import { EmptyState } from '@/components/ui/states/EmptyState';
 import { ADD_BUTTON_CLEARANCE } from '@/constants/layout';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useFormatters } from '@/hooks/app/useFormatters';
+import { openRuleEditor } from '@/hooks/ledger/ledgerNavigation';
 import { getMonth } from '@/lib/domain/dates/months';
 import type { RecurringOverview } from '@/lib/domain/recurring/overview';
 import type { RuleSuggestion } from '@/lib/domain/recurring/suggestions';
 import { MonthEntryList } from './MonthEntryList';
 import { MonthSummaryCard } from './MonthSummaryCard';
 import { RecurringCalendar } from './RecurringCalendar';
-import { openRuleSheet } from './ruleDisplay';
 import { RuleList } from './RuleList';
 import { SuggestionList } from './SuggestionList';
 
@@ -66,7 +66,7 @@ export function RecurringContent({ overview, suggestions }: Props) {
           title="Add bills and income"
           message="Tallyfern enters each one on its date and builds your forecast from them."
         >
-          <Button label="Add recurring" icon="add" onPress={openRuleSheet} />
+          <Button label="Add recurring" icon="add" onPress={openRuleEditor} />
           {suggestions.length === 0 && (
             <Button
               label="Find them in a statement"

@@ -2,10 +2,10 @@ import { RowGroup } from '@/components/ui/layout/Card';
 import { Section } from '@/components/ui/layout/SectionHeading';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useFormatters } from '@/hooks/app/useFormatters';
+import { openRuleEditor } from '@/hooks/ledger/ledgerNavigation';
 import type { RecurringRule } from '@/lib/domain/ledger/recurringRule';
 import { groupRules, type RecurringOverview } from '@/lib/domain/recurring/overview';
 import { NextPaymentCard } from './NextPaymentCard';
-import { openRuleSheet } from './ruleDisplay';
 import { RuleRow } from './RuleRow';
 
 type Props = { overview: RecurringOverview };
@@ -31,7 +31,7 @@ export function RuleList({ overview }: Props) {
               rule={rule}
               overview={overview}
               caption={getCaption(rule)}
-              onPress={() => openRuleSheet(rule.id)}
+              onPress={() => openRuleEditor(rule.id)}
             />
           ))}
         </RowGroup>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { getCategoryDisplay } from '@/components/ledger/categoryDisplay';
 import { FREQUENCY_LABELS } from '@/components/ledger/frequencyDisplay';
 import type { IconName } from '@/components/ui/text/Icon';
@@ -22,9 +21,4 @@ export function getRuleDisplay(
     title: rule.payee || label,
     subtitle: `${FREQUENCY_LABELS[rule.frequency]} · ${accountNames.join(' to ')}`,
   };
-}
-
-/** Without `ruleId`, the sheet adds a rule. */
-export function openRuleSheet(ruleId?: string): void {
-  router.navigate({ pathname: '/rule', params: { ruleId } });
 }

@@ -7,6 +7,7 @@ import { StackScreen } from '@/components/ui/layout/StackScreen';
 import { EmptyState } from '@/components/ui/states/EmptyState';
 import { QueryBoundary } from '@/components/ui/states/QueryBoundary';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
+import { openActivity } from '@/hooks/ledger/ledgerNavigation';
 import { useCategoryReport } from '@/hooks/reports/useReports';
 import { closeScreen } from '@/hooks/ui/navigation';
 import type { DateRange } from '@/lib/domain/dates/dates';
@@ -16,7 +17,6 @@ import { CategorySummary } from './CategorySummary';
 import { LatestTransactions } from './LatestTransactions';
 import { MonthlyHistory } from './MonthlyHistory';
 import { MonthStepper } from './MonthStepper';
-import { openActivity } from './openActivity';
 import { TopPayees } from './TopPayees';
 
 type Props = { categoryId: string; initialMonth?: string };

@@ -9,11 +9,11 @@ import { MoneyText } from '@/components/ui/text/MoneyText';
 import { Text } from '@/components/ui/text/Text';
 import { SIZES, SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/app/useFormatters';
+import { openActivity } from '@/hooks/ledger/ledgerNavigation';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import type { BudgetMonth } from '@/lib/domain/budget/budgetMonth';
 import { getMonthRange } from '@/lib/domain/dates/months';
 import type { RankedCategory } from '@/lib/domain/reports/spendingReport';
-import { openActivity } from './openActivity';
 
 type Props = { budget: BudgetMonth; rankedCategories: readonly RankedCategory[] };
 

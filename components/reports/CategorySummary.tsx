@@ -6,6 +6,7 @@ import { MoneyText } from '@/components/ui/text/MoneyText';
 import { Text } from '@/components/ui/text/Text';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useFormatters } from '@/hooks/app/useFormatters';
+import { openActivity } from '@/hooks/ledger/ledgerNavigation';
 import type { Formatters } from '@/lib/domain/appEnvironment';
 import type { CategoryBudget } from '@/lib/domain/budget/budgetMonth';
 import {
@@ -22,7 +23,6 @@ import {
 } from '@/lib/domain/dates/months';
 import { negateAmount } from '@/lib/domain/money/money';
 import { getDailyAllowance, type CategoryReport } from '@/lib/domain/reports/categoryReport';
-import { openActivity } from './openActivity';
 import { OverspendingNotice } from './OverspendingNotice';
 
 type Props = { report: CategoryReport; onEdit: () => void };

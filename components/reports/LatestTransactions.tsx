@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { Chip } from '@/components/ui/controls/Chip';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Row';
@@ -6,9 +5,9 @@ import { Section } from '@/components/ui/layout/SectionHeading';
 import { DateTile } from '@/components/ui/layout/Tiles';
 import { MoneyText } from '@/components/ui/text/MoneyText';
 import { useFormatters } from '@/hooks/app/useFormatters';
+import { openActivity, openTransactionEditor } from '@/hooks/ledger/ledgerNavigation';
 import { getMonthRange } from '@/lib/domain/dates/months';
 import type { CategoryReport } from '@/lib/domain/reports/categoryReport';
-import { openActivity } from './openActivity';
 
 type Props = { report: CategoryReport };
 
@@ -37,9 +36,7 @@ export function LatestTransactions({ report: { category, month, latestTransactio
             title={payee || 'No payee'}
             subtitle={kind === 'split' ? `Split · ${accountName}` : accountName}
             trailing={<MoneyText amount={matchedAmount} isSigned />}
-            onPress={() =>
-              router.navigate({ pathname: '/quick-entry', params: { transactionId: id } })
-            }
+            onPress={() => openTransactionEditor(id)}
           />
         ))}
         {!hasTransactions && (

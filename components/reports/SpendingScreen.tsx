@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/states/EmptyState';
 import { QueryBoundary } from '@/components/ui/states/QueryBoundary';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useFormatters } from '@/hooks/app/useFormatters';
+import { openIncomeActivity, openSpendingActivity } from '@/hooks/ledger/ledgerNavigation';
 import { useSpendingReport } from '@/hooks/reports/useReports';
 import { closeScreen } from '@/hooks/ui/navigation';
 import { parseReportMonth } from '@/lib/domain/reports/reportMonths';
@@ -14,7 +15,6 @@ import { rankCategories, type SpendingReport } from '@/lib/domain/reports/spendi
 import { CategoryRanking } from './CategoryRanking';
 import { MonthlyHistory } from './MonthlyHistory';
 import { MonthStepper } from './MonthStepper';
-import { openIncomeActivity, openSpendingActivity } from './openActivity';
 import { SpendingSummary } from './SpendingSummary';
 
 type Props = { initialMonth?: string };

@@ -3,12 +3,12 @@ import { SummaryCard } from '@/components/ui/layout/SummaryCard';
 import { Badge } from '@/components/ui/text/Badge';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useFormatters } from '@/hooks/app/useFormatters';
+import { openIncomeActivity, openSpendingActivity } from '@/hooks/ledger/ledgerNavigation';
 import { getTotalSpent } from '@/lib/domain/budget/budgetMonth';
 import { getMonth, getMonthRange, shiftMonth } from '@/lib/domain/dates/months';
 import type { MinorUnits } from '@/lib/domain/money/money';
 import type { SpendingReport } from '@/lib/domain/reports/spendingReport';
 import { CumulativeChart } from './CumulativeChart';
-import { openIncomeActivity, openSpendingActivity } from './openActivity';
 
 type Props = { report: SpendingReport };
 

@@ -3,10 +3,10 @@ import { Row } from '@/components/ui/layout/Row';
 import { Section } from '@/components/ui/layout/SectionHeading';
 import { MoneyText } from '@/components/ui/text/MoneyText';
 import { useFormatters } from '@/hooks/app/useFormatters';
+import { openActivity } from '@/hooks/ledger/ledgerNavigation';
 import { formatCount } from '@/lib/domain/formatCount';
 import type { CategoryReport, PayeeSpending } from '@/lib/domain/reports/categoryReport';
 import { getHistoryRange, HISTORY_MONTH_COUNT } from '@/lib/domain/reports/reportMonths';
-import { openActivity } from './openActivity';
 
 type Props = { report: CategoryReport };
 

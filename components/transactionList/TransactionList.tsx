@@ -1,5 +1,4 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/controls/Button';
@@ -8,6 +7,7 @@ import { SectionHeading } from '@/components/ui/layout/SectionHeading';
 import { QueryBoundary } from '@/components/ui/states/QueryBoundary';
 import { ADD_BUTTON_CLEARANCE, SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/app/useFormatters';
+import { openTransactionEditor } from '@/hooks/ledger/ledgerNavigation';
 import { useCategories } from '@/hooks/ledger/useLedgerLists';
 import { useTransactionListItems } from '@/hooks/transactionList/useTransactionListItems';
 import type { TransactionSelection } from '@/hooks/transactionList/useTransactionSelection';
@@ -25,10 +25,6 @@ type Props = {
   header?: ReactElement;
   emptyState?: ReactElement;
 };
-
-function openEditor(transactionId: string) {
-  router.navigate({ pathname: '/quick-entry', params: { transactionId } });
-}
 
 function PagedList({
   filter,
@@ -58,7 +54,7 @@ function PagedList({
 
   function editCategorizingRow(transactionId: string) {
     setCategorizingRow(undefined);
-    openEditor(transactionId);
+    openTransactionEditor(transactionId);
   }
 
   function renderItem({ item }: { item: TransactionListItem }) {
@@ -82,7 +78,7 @@ function PagedList({
           isOpen={transaction.id === openRowId && !isSelecting}
           onOpen={setOpenRowId}
           onClose={closeRow}
-          onEdit={openEditor}
+          onEdit={openTransactionEditor}
           onCategorize={setCategorizingRow}
           onDelete={deleteTransactions}
           onToggleSelection={toggleSelection}

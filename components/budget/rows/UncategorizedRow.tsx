@@ -1,7 +1,7 @@
-import { openActivity } from '@/components/reports/openActivity';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Row';
 import { Text } from '@/components/ui/text/Text';
+import { openActivity } from '@/hooks/ledger/ledgerNavigation';
 import type { BudgetMonth } from '@/lib/domain/budget/budgetMonth';
 import { getMonthRange } from '@/lib/domain/dates/months';
 import { formatCount } from '@/lib/domain/formatCount';

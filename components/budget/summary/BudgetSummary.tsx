@@ -1,9 +1,9 @@
-import { openIncomeActivity, openSpendingActivity } from '@/components/reports/openActivity';
 import { Chip } from '@/components/ui/controls/Chip';
 import type { Statistic } from '@/components/ui/layout/Statistics';
 import { SummaryCard } from '@/components/ui/layout/SummaryCard';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { useFormatters } from '@/hooks/app/useFormatters';
+import { openIncomeActivity, openSpendingActivity } from '@/hooks/ledger/ledgerNavigation';
 import { getTotalSpent, type BudgetMonth } from '@/lib/domain/budget/budgetMonth';
 import { getMonthRange } from '@/lib/domain/dates/months';
 import { usesPercentages, type BudgetMethod } from '@/lib/domain/ledger/settings';

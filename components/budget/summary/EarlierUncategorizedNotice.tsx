@@ -1,7 +1,7 @@
-import { openActivity } from '@/components/reports/openActivity';
 import { Chip } from '@/components/ui/controls/Chip';
 import { Notice } from '@/components/ui/layout/Notice';
 import { useFormatters } from '@/hooks/app/useFormatters';
+import { openActivity } from '@/hooks/ledger/ledgerNavigation';
 import { useTransactionTotals } from '@/hooks/transactionList/useTransactionTotals';
 import { getMonthEnd, shiftMonth, type IsoMonth } from '@/lib/domain/dates/months';
 import { formatCount } from '@/lib/domain/formatCount';

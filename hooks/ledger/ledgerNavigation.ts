@@ -16,3 +16,12 @@ export function openSpendingActivity(range: DateRange): void {
 export function openIncomeActivity(range: DateRange): void {
   openActivity('Income', { ...range, categoryChoice: 'income' });
 }
+
+export function openTransactionEditor(transactionId: string): void {
+  router.navigate({ pathname: '/quick-entry', params: { transactionId } });
+}
+
+/** Without `ruleId`, the editor adds a rule. */
+export function openRuleEditor(ruleId?: string): void {
+  router.navigate({ pathname: '/rule', params: { ruleId } });
+}
