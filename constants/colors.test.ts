@@ -41,7 +41,7 @@ describe.each(Object.entries(THEMES))('%s theme', (_themeName, colors) => {
     expect(getContrastRatio(colors, text, surface)).toBeGreaterThanOrEqual(4.5);
   });
 
-  it.each(TONES)('gives the %s chart colour a contrast of 3 on a card', (tone) => {
+  it.each(TONES)('gives the %s chart color a contrast of 3 on a card', (tone) => {
     expect(getContrastRatio(colors, `${tone}Fill`, 'card')).toBeGreaterThanOrEqual(3);
   });
 });

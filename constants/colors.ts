@@ -1,9 +1,9 @@
 const darkColors = {
   background: '#070709',
   card: '#151517',
-  /** A control that sits on the background. */
+  /** A control on the background. */
   control: '#1B1B1D',
-  /** An icon container, or a control that sits on a card. */
+  /** An icon container, or a control on a card. */
   controlOnCard: '#28282A',
   border: 'rgba(255, 255, 255, 0.1)',
   pressedOverlay: 'rgba(255, 255, 255, 0.06)',
@@ -44,7 +44,7 @@ const darkColors = {
 export type Colors = typeof darkColors;
 export type ColorName = keyof Colors;
 
-/** A colour that carries meaning. Each has a text colour, a `Fill` and a `Tint`. */
+/** A color that carries meaning. Each has a text color, a `Fill` and a `Tint`. */
 export type Tone = 'positive' | 'negative' | 'warning';
 
 const lightColors: Colors = {

@@ -1,4 +1,4 @@
-// Reanimated skips each of these animations when the system asks for reduced motion.
+// Reanimated skips each of these animations when the reduced motion setting is on.
 
 export const DURATIONS_MS = { card: 320, sheet: 260, bar: 650, fade: 180 } as const;
 

@@ -7,7 +7,7 @@ export function getLastBackupDisplay(
   { formatDate }: Formatters,
 ): { label: string; tone: Tone } {
   if (lastBackupDate === null) return { label: 'No backup yet', tone: 'warning' };
-  // Dismissing the reminder does not make the backup any newer.
+  // Dismissing the reminder does not change the age of the backup.
   const isStale = isBackupReminderDue(
     { lastBackupDate, backupReminderBaseDate: lastBackupDate },
     today,

@@ -8,7 +8,7 @@ type Props = { title: string; children: (lists: CategoryLists) => ReactNode };
 /** Renders nothing while loading, so that the sheet in `children` opens once, at its own height. */
 export function CategoryListsLoader({ title, children }: Props) {
   const { data, isPending, refetch } = useCategoryLists();
-  // The first result is kept, so that a sheet does not react to its own save while it closes.
+  // Later results are ignored, so that a sheet does not react to its own save while it closes.
   const [lists, setLists] = useState(data);
   if (data && !lists) setLists(data);
 

@@ -9,7 +9,7 @@ import { ChartFrame } from './ChartFrame';
 import { createAmountAxis } from './chartGeometry';
 
 type Props = {
-  /** What a screen reader says about the whole chart. */
+  /** The accessibility label of the whole chart. */
   summary: string;
   months: readonly IsoMonth[];
   /** Each series has one value for each of `months`. */

@@ -51,7 +51,7 @@ function estimateTextWidth(text: string): number {
   return text.length * APPROXIMATE_CHARACTER_WIDTH;
 }
 
-/** Keeps every nth label, with the smallest n at which neighbours do not overlap. */
+/** Keeps every nth label, with the smallest n at which neighbors do not overlap. */
 function selectFittingLabels(labels: readonly AxisLabel[]): readonly AxisLabel[] {
   if (labels.length < 2) return labels;
   const spacing = (labels[labels.length - 1].x - labels[0].x) / (labels.length - 1);

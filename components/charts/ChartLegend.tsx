@@ -18,7 +18,7 @@ function LegendSymbol({ symbol, color }: Pick<LegendEntry, 'symbol' | 'color'>) 
   );
 }
 
-/** Hidden from screen readers, which get the chart's summary instead. */
+/** Hidden from screen readers, which read the chart's summary instead. */
 export function ChartLegend({ entries }: Props) {
   return (
     <View aria-hidden style={styles.legend}>

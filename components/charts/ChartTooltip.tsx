@@ -18,7 +18,7 @@ const LINE_HEIGHT = 18;
 
 const TEXT_PROPS = { maxFontSizeMultiplier: MAX_FONT_SCALES.title, numberOfLines: 1 };
 
-/** Sits beside `anchor` where the chart's width allows, and always above or below it. */
+/** Positioned beside `anchor` where the chart's width allows, and always above or below it. */
 export function ChartTooltip({ content, anchor, chartWidth }: Props) {
   const styles = useStyles();
   const isLeftOfAnchor = anchor.x > chartWidth / 2;

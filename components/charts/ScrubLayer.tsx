@@ -8,7 +8,7 @@ import { ChartTooltip } from './ChartTooltip';
 import type { ChartPoint, TooltipContent } from './chartTypes';
 
 export type ScrubProps = {
-  /** What a screen reader says about the whole chart. A change clears the selection. */
+  /** The accessibility label of the whole chart. A change clears the selection. */
   summary: string;
   /** The points at which the cursor can stop, in ascending order of `x`. */
   scrubPoints: readonly ChartPoint[];

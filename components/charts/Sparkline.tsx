@@ -10,7 +10,7 @@ type Props = { values: readonly number[]; accessibilityLabel: string };
 
 const HEIGHT = 56;
 
-/** Leaves room for the fill beneath the lowest value. */
+/** Reserves height for the fill beneath the lowest value. */
 const BOTTOM_INSET = 12;
 
 /** A trend line without axes. It is green, or neutral when the last value is negative. */

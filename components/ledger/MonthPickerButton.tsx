@@ -12,7 +12,7 @@ import { MonthPicker } from './MonthPicker';
 type Props = {
   month: IsoMonth;
   onChange: (month: IsoMonth) => void;
-  /** It sits under a tab's title. Otherwise it fills a row. */
+  /** Uses the layout for a tab's subtitle. Otherwise the button fills a row. */
   isSubtitle?: boolean;
 };
 

@@ -44,7 +44,7 @@ const NOTICES: Record<RestoreResult, ComponentProps<typeof Notice> | undefined> 
   },
 };
 
-/** The terms of the purchase, replaced by the store's answer when there is one. */
+/** The terms of the purchase, replaced by a notice when there is a `result`. */
 export function PurchaseStatus({ result, isWaiting }: Props) {
   const notice = result && !isWaiting ? NOTICES[result] : undefined;
 

@@ -7,7 +7,7 @@ import { closeScreen } from '@/hooks/ui/navigation';
 
 type DeleteButtonProps = { transactionId: string };
 
-/** Asks nothing, because the toast offers undo. */
+/** Has no confirmation dialog, because the toast offers undo. */
 export function DeleteButton({ transactionId }: DeleteButtonProps) {
   const deleteTransactions = useDeleteTransactions();
 

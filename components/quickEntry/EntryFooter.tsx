@@ -13,7 +13,7 @@ type Props = { entry: EntryForm; options: DisplayOptions };
 
 /**
  * The suggestions above the keypad. The system keyboard slides over the keypad rather than lifting
- * it, so the suggestions stay in place, and Save then moves beside them.
+ * it, so the suggestions do not move, and Save then moves beside them.
  */
 export function EntryFooter({ entry, options }: Props) {
   const { isKeyboardOpen, overlapHeight } = useKeyboardOverlap();

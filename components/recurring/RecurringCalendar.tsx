@@ -19,7 +19,7 @@ type Props = {
   onDayLayout: () => void;
 };
 
-// Each marker has its own shape, so that colour is not the only signal.
+// Each marker has its own shape, so that color is not the only signal.
 const MARKERS = {
   upcoming: { label: 'Upcoming', color: 'text', isFilled: true, borderRadius: RADII.round },
   paid: { label: 'Paid', color: 'textMuted', isFilled: false, borderRadius: RADII.round },

@@ -27,7 +27,7 @@ import { OverspendingNotice } from './OverspendingNotice';
 
 type Props = { report: CategoryReport; onEdit: () => void };
 
-/** Names the funds, because a carried-over amount makes them differ from what was assigned. */
+/** States the total, which differs from `assigned` when `carriedOver` is not zero. */
 function describeProgress(category: CategoryBudget, { formatMoney }: Formatters): string {
   if (isOverspent(category)) return 'Nothing left to spend';
   if (category.activity >= 0) return 'Nothing spent';

@@ -2,7 +2,7 @@ import { getLinkingURL } from 'expo-linking';
 import { useEffect } from 'react';
 import { useDependencies } from './useDependencies';
 
-/** Deletes the files of earlier sessions, but not one that launched the app through "Open with". */
+/** Deletes the files of earlier launches, except one that this launch received from "Open with". */
 export function useTemporaryFileCleanup(): void {
   const { files } = useDependencies();
   useEffect(() => {

@@ -17,7 +17,7 @@ export type ImportStep =
   | {
       name: 'mapping';
       draft: ImportDraft;
-      /** The review that the user came back from, kept until `draft` changes. */
+      /** The review from before the back navigation, reused until `draft` changes. */
       review?: ImportReview;
       /** Set when the mapping gave no transactions. */
       skippedRows?: readonly SkippedRow[];
@@ -100,7 +100,7 @@ export function useImportFlow({ accountId, uri }: ImportRequest) {
 
   return {
     step,
-    /** Whether leaving the mapping or review step would lose a choice that the user made. */
+    /** Whether leaving the mapping or review step would discard user input. */
     hasEdits,
     runningTask: [openTask, detectTask, prepareTask, confirmTask].find((task) => task.isRunning),
     isSaving: confirmTask.isRunning,

@@ -12,7 +12,7 @@ const usePremiumRequestStore = create<{ request?: PremiumRequest }>(() => ({}));
 
 /**
  * Opens Premium above the current route and resolves when it closes: true when the user now owns
- * Premium. A call made while another is open resolves to false, so a double tap retries only once.
+ * Premium. A call while another is open resolves to false, so a double tap retries only once.
  */
 export function requestPremium(reason: PremiumReason): Promise<boolean> {
   if (usePremiumRequestStore.getState().request) return Promise.resolve(false);

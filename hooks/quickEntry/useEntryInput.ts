@@ -5,7 +5,7 @@ import { NEXT_KEY_PROPS } from '@/constants/keyboard';
 import type { EntryFieldName } from '@/lib/domain/quickEntry/entryFields';
 import type { EntryForm } from './useEntryForm';
 
-/** Puts an input in the form's focus order, and returns its props and its error. */
+/** Registers an input in the form's focus order, and returns its props and its error. */
 export function useEntryInput(entry: EntryForm, name: EntryFieldName) {
   const { form, focusRequest } = entry;
   const isActive = entry.activeFieldName === name;

@@ -62,7 +62,7 @@ export function useEntryState(context: EntryContext, accountId: string | undefin
     setField(name, createChoiceValue(selection));
   }
 
-  /** Reads the form rather than `values`, which lacks the changes made during the current event. */
+  /** Reads the form rather than `values`, which lacks the changes of the current event. */
   function listVisibleFieldNames() {
     return listFieldNames(resolveEntry(form.getValues(), context));
   }

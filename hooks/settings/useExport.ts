@@ -11,7 +11,7 @@ export function useExport() {
     (dependencies, kind: ExportKind, control) => EXPORT_SERVICES[kind](dependencies, control),
     'The file couldn’t be created. Try again.',
   );
-  // Nothing confirms an export, because the share sheet resolves the same way when it is cancelled.
+  // Nothing confirms an export, because the share sheet resolves the same way when it is canceled.
   const startExport = (kind: ExportKind) => startTask(kind, () => undefined);
   return { startExport, cancelExport: cancelTask, progress };
 }

@@ -22,7 +22,7 @@ export function useTransactionListItems(filter: TransactionFilter) {
 
   async function loadNextPage() {
     if (!hasNextPage) return;
-    // Cancelling a refresh would leave stale rows. A call made during one only waits for it.
+    // Canceling a refetch would leave stale rows. A call during one only waits for it.
     const result = await fetchNextPage({ cancelRefetch: false });
     const hasOnlyWaited = result.isSuccess && result.data.pages.length === data?.pages.length;
     if (hasOnlyWaited) await fetchNextPage({ cancelRefetch: false });

@@ -4,7 +4,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { playHaptic } from './haptics';
 
 /**
- * Returns the function that validates `form` and saves it through `mutation`. A call made while a
+ * Returns the function that validates `form` and saves it through `mutation`. A call while a
  * save is in progress is ignored. A failed save leaves the form's values as they are.
  */
 export function useFormSubmit<Values extends FieldValues, Input, Result>(

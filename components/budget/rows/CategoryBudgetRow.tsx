@@ -38,7 +38,7 @@ export function CategoryBudgetRow({
 
   return (
     <View ref={revealsOnlyFigures ? undefined : revealedRef} collapsable={false} style={styles.row}>
-      {/* It lies behind the content, because a pressable cannot contain the row's other buttons. */}
+      {/* Rendered behind the content, because a pressable cannot contain the row's other buttons. */}
       <Pressable
         role="button"
         aria-label={`${name} details`}

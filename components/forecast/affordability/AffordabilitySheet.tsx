@@ -40,7 +40,7 @@ export function AffordabilitySheet({ forecast, initialAccountId, onClose }: Prop
   const baseline = findAccountForecast(accounts, accountId);
   const simulated = purchase ? simulatePurchase(baseline, purchase) : baseline;
   const affordability = purchase && assessAffordability(baseline, purchase);
-  // The chart must reach the date that the answer names.
+  // The range of the chart must include `decisiveDay`.
   const fitsShortRange =
     (affordability?.decisiveDay.date ?? today) <=
     getForecastRange(today, SHORT_RANGE_MONTH_COUNT).endDate;

@@ -4,7 +4,7 @@ import type { MinorUnits } from '@/lib/domain/money/money';
 
 type Props = { everydayAmount: MinorUnits };
 
-/** Says what the projection includes, because rules alone overstate future balances. */
+/** States what the projection includes, because rules alone overstate future balances. */
 export function ChartCaption({ everydayAmount }: Props) {
   const { formatCompactMoney } = useFormatters();
   const amountText =

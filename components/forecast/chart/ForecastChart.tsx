@@ -31,7 +31,7 @@ type Props = {
   baseline?: Projection;
 };
 
-/** A year with more steps than this is an unreadable sawtooth, and is drawn by month instead. */
+/** A year with more steps than this is unreadable as a step line, and is drawn by month instead. */
 const MAX_YEARLY_STEP_COUNT = 12;
 
 const EVERYDAY_LABEL = 'With everyday spending';

@@ -21,7 +21,7 @@ export function listStepBalances(projection: Projection, range: DateRange): Date
   );
 }
 
-/** The low edge also has a point on each of `markerDates`, so that no marker lies below it. */
+/** The low edge also has a point on each of `markerDates`, so that no marker is below it. */
 export function buildBandEdges(projection: Projection, markerDates: Iterable<IsoDate>) {
   const monthlyDates = listMonthlyBalances(projection).map(({ date }) => date);
   const lowDates = [...new Set([...monthlyDates, ...markerDates])].sort();
@@ -38,7 +38,7 @@ export function listWeekLabels({ startDate }: DateRange, { formatDate }: Formatt
   }));
 }
 
-/** Each label sits in the middle of its month. */
+/** Each label is centered on its month. */
 export function listMonthLabels(range: DateRange, { formatMonth }: Formatters): AxisLabel[] {
   return listMonths(getMonth(range.startDate), getMonth(range.endDate))
     .map((month) => addDays(getMonthStart(month), MID_MONTH_OFFSET))

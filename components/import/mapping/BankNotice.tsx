@@ -29,7 +29,7 @@ function describeChoice({ profiles, profileId, needsPremium }: Props) {
       };
 }
 
-/** Asks whether the mapping is saved as a new bank or replaces a saved one. */
+/** Selects whether the mapping is saved as a new bank or replaces a saved one. */
 export function BankNotice(props: Props) {
   const { profiles, profileId, onChange } = props;
   const choices = [

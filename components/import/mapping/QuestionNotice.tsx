@@ -42,7 +42,7 @@ function includesChanges(mapping: CsvMapping, changes: Partial<CsvMapping>): boo
   return fields.every((field) => mapping[field] === changes[field]);
 }
 
-/** Asks what the file does not settle, using one of its own rows. */
+/** Prompts the user to resolve an ambiguous format, with a row of the file as the example. */
 export function QuestionNotice({ question, mapping, onChange }: Props) {
   const formatters = useFormatters();
   return (

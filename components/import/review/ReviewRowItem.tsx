@@ -165,7 +165,7 @@ const styles = StyleSheet.create({
     rowGap: 2,
   },
   link: { textDecorationLine: 'underline' },
-  // The checkbox lies above the row instead of inside it, because pressables must not nest.
+  // The checkbox overlays the row as its sibling, because pressables must not nest.
   checkbox: {
     position: 'absolute',
     zIndex: 1,

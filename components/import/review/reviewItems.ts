@@ -12,7 +12,7 @@ export function isReviewRow(item: ReviewItem | undefined): item is ReviewRow {
   return item !== undefined && 'bankRow' in item;
 }
 
-/** No edit changes a row's section, so a row never moves from under the user's finger. */
+/** No edit changes a row's section, so a tap never moves a row. */
 function getSectionName({ status, match }: ReviewRow): ReviewSection['name'] {
   if (status !== 'new') return 'duplicates';
   return match?.transactionId ? 'matches' : 'new';

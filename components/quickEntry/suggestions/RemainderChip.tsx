@@ -5,7 +5,7 @@ import { toTypedAmount } from '@/lib/domain/money/typedAmount';
 
 type Props = { entry: EntryForm; partIndex: number };
 
-/** Offers the amount that makes the parts total the transaction's. */
+/** Offers the amount of the part at `partIndex` that reduces the remainder to zero. */
 export function RemainderChip({ entry, partIndex }: Props) {
   const { formatTypedMoney, amountNotation } = useFormatters();
   const { amount, partAmounts, remainder } = entry.resolved;

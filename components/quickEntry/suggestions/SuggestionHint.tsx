@@ -3,7 +3,7 @@ import { Text } from '@/components/ui/text/Text';
 
 type Props = { text: string };
 
-/** Takes the place of the chips when there is nothing to suggest. */
+/** Replaces the chips when there is nothing to suggest. */
 export function SuggestionHint({ text }: Props) {
   return (
     <Text variant="label" color="textMuted" style={styles.hint}>

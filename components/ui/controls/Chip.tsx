@@ -12,7 +12,7 @@ import { ScalePressable } from './ScalePressable';
 type Props = {
   label: string;
   onPress: () => void;
-  /** Makes the chip one of a set of choices. The selected one is inverted. */
+  /** When defined, the chip has the radio role. A selected chip is inverted. */
   isSelected?: boolean;
   /** Inverts an action chip or an active filter. */
   isEmphasized?: boolean;

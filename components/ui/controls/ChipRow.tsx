@@ -10,7 +10,7 @@ import { SIZES, SPACING } from '@/constants/layout';
 
 type Props = { children: ReactNode };
 
-/** A selected chip passes its layout, and the row scrolls it to the centre. */
+/** A selected chip passes its layout, and the row scrolls it to the center. */
 export const SelectedChipContext = createContext<((layout: LayoutRectangle) => void) | undefined>(
   undefined,
 );

@@ -14,7 +14,7 @@ type Props = {
   month: IsoMonth;
   selectedDate: IsoDate | null;
   onSelectDate: (date: IsoDate) => void;
-  /** Returns what a day shows under its number, and the words that a screen reader adds. */
+  /** Returns the content under a day's number, and the suffix of its accessibility label. */
   getDayMarker?: (date: IsoDate) => { content: ReactNode; description: string } | undefined;
 };
 

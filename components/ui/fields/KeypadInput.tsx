@@ -55,6 +55,6 @@ export function KeypadInput({
 }
 
 const styles = StyleSheet.create({
-  // With tiny text, a tap anywhere puts the caret after the last digit.
+  // With tiny text, a tap anywhere positions the caret after the last digit.
   input: { minHeight: 0, color: 'transparent', fontSize: 1 },
 });

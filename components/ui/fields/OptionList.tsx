@@ -13,7 +13,7 @@ export type Option<Value> = {
   icon?: IconName;
   /** Shown instead of an icon. */
   leading?: ReactNode;
-  /** Further words that a search matches. */
+  /** Additional terms that a search matches. */
   keywords?: string;
 };
 

@@ -28,7 +28,7 @@ export function TextField({
   const revealField = use(FocusedFieldContext);
   const [isFocused, setIsFocused] = useState(false);
 
-  // An error makes the field taller, which can move its end out of view.
+  // An error increases the height of the field, which can move its end out of view.
   function revealIfFocused() {
     if (isFocused) revealField?.(fieldRef.current);
   }

@@ -18,7 +18,7 @@ type Props = KeypadInputProps & {
   isPositive?: boolean;
   /** Shows the caret, while the keypad edits this field. */
   isActive?: boolean;
-  /** "large" is centred and shrinks to fit. "row" is as wide as its text. */
+  /** "large" is centered and shrinks to fit. "row" is as wide as its text. */
   size?: 'large' | 'row';
 };
 

@@ -17,7 +17,7 @@ type Props = {
   actions?: ReactNode;
 };
 
-/** A card that states something or asks a question, with its next actions. */
+/** A card with a message or a prompt, and its actions. */
 export function Notice({ title, message, tone, icon, actions }: Props) {
   const colors = useColors();
   const tint = tone && colors[`${tone}Tint`];

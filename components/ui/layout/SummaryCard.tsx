@@ -32,7 +32,7 @@ type Props = {
   statistics?: readonly Statistic[];
 };
 
-/** A longer amount would have to shrink to leave room for the action. */
+/** A longer amount would have to shrink to fit beside the action. */
 const MAX_AMOUNT_LENGTH_BESIDE_ACTION = 12;
 
 export function SummaryCard({

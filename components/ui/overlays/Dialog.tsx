@@ -12,7 +12,7 @@ import { ModalOverlay } from './Overlay';
 
 type DialogProps = { label: string; onClose: () => void; children: ReactNode };
 
-/** A centred card above the current screen. Visible while mounted. */
+/** A centered card above the current screen. Visible while mounted. */
 export function Dialog({ label, onClose, children }: DialogProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();

@@ -6,7 +6,7 @@ import { ModalOverlay, Overlay } from './Overlay';
 import { SheetPanel, type SheetContentProps } from './SheetPanel';
 
 type Props = SheetContentProps & {
-  /** Makes every way of dismissing the sheet ask first. */
+  /** Requires a confirmation before any dismissal of the sheet. */
   hasUnsavedInput?: boolean;
 };
 

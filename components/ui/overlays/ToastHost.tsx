@@ -12,7 +12,7 @@ import { Text } from '../text/Text';
 
 type Props = {
   style?: StyleProp<ViewStyle>;
-  /** Omits the toasts that were already showing when this host mounted. */
+  /** Omits the toasts that were already visible when this host mounted. */
   omitsEarlierToasts?: boolean;
 };
 
