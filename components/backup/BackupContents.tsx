@@ -9,7 +9,7 @@ import { useCurrencyFormatters } from '@/hooks/app/useCurrencyFormatters';
 import { FormattersContext } from '@/hooks/app/useFormatters';
 import type { BackupSummary } from '@/lib/domain/backup/backupContents';
 import { formatInteger } from '@/lib/domain/formatCount';
-import { sumAmounts } from '@/lib/domain/money/money';
+import { sumField } from '@/lib/domain/money/money';
 
 type Props = { summary: BackupSummary };
 
@@ -33,7 +33,7 @@ export function BackupContents({ summary }: Props) {
       />
       <SummaryCard
         label="Net balance"
-        amount={sumAmounts(activeAccounts.map(({ balance }) => balance))}
+        amount={sumField(activeAccounts, 'balance')}
         statistics={[
           { label: 'Transactions', value: formatInteger(summary.transactionCount) },
           { label: 'Categories', value: formatInteger(summary.categoryCount) },

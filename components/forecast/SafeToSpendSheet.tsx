@@ -7,7 +7,7 @@ import {
   type AccountSurplus,
   type SafeToSpend,
 } from '@/lib/domain/forecast/safeToSpend';
-import { negateAmount, sumAmounts } from '@/lib/domain/money/money';
+import { negateAmount, sumField } from '@/lib/domain/money/money';
 
 type Props = { safeToSpend: SafeToSpend; onClose: () => void };
 
@@ -43,7 +43,7 @@ function AccountCalculation({ surplus, total }: AccountCalculationProps) {
 
 export function SafeToSpendSheet({ safeToSpend: { amount, surpluses }, onClose }: Props) {
   const isSingleAccount = surpluses.length === 1;
-  const totalSurplus = sumAmounts(surpluses.map(({ surplus }) => surplus));
+  const totalSurplus = sumField(surpluses, 'surplus');
   const total: CalculationTerm =
     totalSurplus < 0
       ? { label: 'Nothing to spare', amount: totalSurplus, color: 'negative' }

@@ -10,12 +10,5 @@ export function SettingsRow({ value, trailing, ...rowProps }: Props) {
       {value}
     </Text>
   );
-  return (
-    <Row
-      hasChevron
-
-      trailing={trailing || valueText}
-      {...rowProps}
-    />
-  );
+  return <Row hasChevron trailing={trailing || valueText} {...rowProps} />;
 }

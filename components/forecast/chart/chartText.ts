@@ -5,7 +5,7 @@ import type { ForecastItem } from '@/lib/domain/forecast/forecastItem';
 import { findLowestBalance, type Projection } from '@/lib/domain/forecast/projection';
 import type { Shortfall } from '@/lib/domain/forecast/shortfalls';
 import { formatCount } from '@/lib/domain/formatCount';
-import { sumAmounts } from '@/lib/domain/money/money';
+import { sortByMagnitude, sumAmounts } from '@/lib/domain/money/money';
 import { getItemTitle } from '../itemDisplay';
 
 const MAX_ITEM_LINE_COUNT = 3;
@@ -16,9 +16,10 @@ export function listItemLines(
   accounts: readonly AccountForecast[],
   { formatSignedMoney }: Formatters,
 ): TooltipLine[] {
-  const lines = items
-    .map((item) => ({ label: getItemTitle(item, accounts), amount: item.amount }))
-    .sort((first, second) => Math.abs(second.amount) - Math.abs(first.amount));
+  const lines = sortByMagnitude(items).map((item) => ({
+    label: getItemTitle(item, accounts),
+    amount: item.amount,
+  }));
   if (lines.length > MAX_ITEM_LINE_COUNT) {
     const remainingAmounts = lines.splice(MAX_ITEM_LINE_COUNT - 1).map(({ amount }) => amount);
     lines.push({ label: `${remainingAmounts.length} more`, amount: sumAmounts(remainingAmounts) });
