@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { Chip } from '@/components/ui/controls/Chip';
 import { Notice } from '@/components/ui/layout/Notice';
-import { useSuggestions } from '@/hooks/recurring/useRecurringQueries';
+import { useRuleSuggestions } from '@/hooks/recurring/useRecurringQueries';
 import { formatCount } from '@/lib/domain/formatCount';
 
 export function NoRulesNotice() {
-  const suggestionCount = useSuggestions().data?.length ?? 0;
+  const suggestionCount = useRuleSuggestions().data?.length ?? 0;
   const action =
     suggestionCount > 0
       ? { label: `Review ${formatCount(suggestionCount, 'suggestion')}`, href: '/recurring' }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { RowGroup } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Row';
 import { Section } from '@/components/ui/layout/SectionHeading';
-import { useSuggestions } from '@/hooks/recurring/useRecurringQueries';
+import { useRuleSuggestions } from '@/hooks/recurring/useRecurringQueries';
 import { useTransactionTotals } from '@/hooks/transactionList/useTransactionTotals';
 import { formatCount } from '@/lib/domain/formatCount';
 
@@ -12,7 +12,7 @@ type Props = { accountId: string };
 export function NextSteps({ accountId }: Props) {
   const filter = { accountId, categoryChoice: 'uncategorized' };
   const uncategorizedCount = useTransactionTotals(filter).data?.transactionCount ?? 0;
-  const { data: suggestions = [] } = useSuggestions();
+  const { data: suggestions = [] } = useRuleSuggestions();
   const hasSuggestion = suggestions.some((suggestion) => suggestion.accountId === accountId);
   if (uncategorizedCount === 0 && !hasSuggestion) return null;
   return (

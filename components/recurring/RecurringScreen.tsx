@@ -5,7 +5,7 @@ import { TabScreen } from '@/components/ui/layout/TabScreen';
 import { QueryBoundary } from '@/components/ui/states/QueryBoundary';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
 import { setSelectedMonth } from '@/hooks/budget/budgetStore';
-import { useRecurringOverview, useSuggestions } from '@/hooks/recurring/useRecurringQueries';
+import { useRecurringOverview, useRuleSuggestions } from '@/hooks/recurring/useRecurringQueries';
 import { getMonth, type IsoMonth } from '@/lib/domain/dates/months';
 import { RecurringContent } from './RecurringContent';
 
@@ -16,7 +16,7 @@ export function RecurringScreen() {
   const [selectedMonth, setSelectedMonth] = useState<IsoMonth | null>(null);
   const month = selectedMonth ?? currentMonth;
   const overviewQuery = useRecurringOverview(month);
-  const suggestionsQuery = useSuggestions();
+  const suggestionsQuery = useRuleSuggestions();
   const hasMonthControls = overviewQuery.data?.rules.length !== 0;
 
   function selectMonth(nextMonth: IsoMonth) {

@@ -14,7 +14,7 @@ export function useRecurringOverview(month: IsoMonth) {
   );
 }
 
-export function useSuggestions() {
+export function useRuleSuggestions() {
   return useServiceQuery(['ruleSuggestions'], listSuggestions);
 }
 
