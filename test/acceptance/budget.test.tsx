@@ -88,6 +88,21 @@ it('undoes an auto-assignment', async () => {
   expect(await findButton('Assigned to Rent, $0.00')).toBeOnTheScreen();
 });
 
+it('undoes an auto-assignment that was confirmed with a double tap', async () => {
+  const { dependencies } = await createBudgetLedger();
+  await seedCategory(dependencies, { name: 'Rent', targetAmount: 900_00 });
+  renderApp(dependencies, '/budget');
+  await pressButton('Auto-assign');
+  const assignButton = await findButton('Assign to 1 category');
+  fireEvent.press(assignButton);
+  fireEvent.press(assignButton);
+  await findButton('Assigned to Rent, $900.00');
+
+  await pressButton('Undo');
+
+  expect(await findButton('Assigned to Rent, $0.00')).toBeOnTheScreen();
+});
+
 it('covers overspending from another category', async () => {
   const { dependencies, accountId, categoryId } = await createBudgetLedger();
   const funId = await seedCategory(dependencies, { name: 'Fun' });

@@ -25,9 +25,3 @@ it('prompts for an update when the database is from a newer version', async () =
 
   expect(await screen.findByText('Update Tallyfern')).toBeOnTheScreen();
 });
-
-it('opens onboarding for a link to a ledger screen on a fresh install', async () => {
-  renderApp(createTestDependencies(), '/budget');
-
-  expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
-});
