@@ -4,7 +4,6 @@ import { MonthPickerButton } from '@/components/ledger/MonthPickerButton';
 import { TabScreen } from '@/components/ui/layout/TabScreen';
 import { QueryBoundary } from '@/components/ui/states/QueryBoundary';
 import { useAppEnvironment } from '@/hooks/app/useAppEnvironment';
-import { setSelectedMonth } from '@/hooks/budget/budgetStore';
 import { useRecurringOverview, useRuleSuggestions } from '@/hooks/recurring/useRecurringQueries';
 import { getMonth, type IsoMonth } from '@/lib/domain/dates/months';
 import { RecurringContent } from './RecurringContent';
