@@ -15,14 +15,14 @@ const PRIVACY_FACTS = [
     subtitle: 'No sign-in, no server, no tracking and no ads.',
   },
   {
+    icon: 'cloud-offline-outline',
+    title: 'No cloud backup',
+    subtitle: 'Save your own in Settings, in case you lose your phone.',
+  },
+  {
     icon: 'document-text-outline',
     title: 'No bank passwords',
     subtitle: 'Import a CSV file, or type as you spend.',
-  },
-  {
-    icon: 'cloud-offline-outline',
-    title: 'No cloud backup either',
-    subtitle: 'Save your own backup in Settings, in case you lose your phone.',
   },
 ] as const;
 
@@ -38,7 +38,7 @@ export function PrivacyStep() {
         <Headline
           firstLine="Your money,"
           secondLine="yours alone."
-          description="Budget each month, see a year ahead, and know before an account runs low."
+          description="Budget each month, and know before an account runs low."
         />
         <RowGroup style={styles.facts}>
           {PRIVACY_FACTS.map(({ icon, title, subtitle }) => (

@@ -15,7 +15,7 @@ export function EmptyTransactions({ filter, onClearFilter }: Props) {
       <EmptyState
         icon="receipt-outline"
         title="No transactions yet"
-        message="Add one in seconds, or bring them all in from your bank’s CSV file."
+        message="Add one in seconds, or import your bank’s CSV file."
       >
         <Button
           label="Add a transaction"

@@ -68,6 +68,8 @@ test('a first import is accessible', async ({ page, captureState }) => {
 
   await getButton(page, 'Close').click();
   await page.getByLabel('Bank name').fill('');
+  await getButton(page, /^Review \d+/).click();
+  await expect(page.getByText('Enter a name.')).toBeInViewport();
   await captureState('import-mapping-name-error');
 
   await page.getByLabel('Bank name').fill('Harbor Bank');
