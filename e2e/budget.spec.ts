@@ -1,12 +1,11 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { getButton, test } from './support/fixtures';
+import { getBoundingBox, LONG_PRESS_DELAY_MS } from './support/ledgerActions';
 
 const STARTER_BUDGET_URL = '/budget?sample=starter&today=2027-01-09';
-const LONG_PRESS_MS = 800;
 
 async function getCenter(locator: Locator) {
-  const box = await locator.boundingBox();
-  if (!box) throw new Error(`locator ${locator} is not visible`);
+  const box = await getBoundingBox(locator);
   return { x: box.x + box.width / 2, y: box.y + box.height / 2, height: box.height };
 }
 
@@ -17,7 +16,7 @@ async function dragBelow(page: Page, source: Locator, target: Locator) {
   const end = await getCenter(target);
   await page.mouse.move(start.x, start.y - start.height / 4);
   await page.mouse.down();
-  await page.waitForTimeout(LONG_PRESS_MS);
+  await page.waitForTimeout(LONG_PRESS_DELAY_MS);
   await page.mouse.move(end.x, end.y + end.height / 4, { steps: 12 });
   // The list reorders on a later animation frame, and an earlier release cancels the move.
   await expect.poll(async () => (await getCenter(target)).y).toBeLessThan(end.y - 1);
@@ -39,7 +38,7 @@ test('the edited row stays visible on a small phone while Enter moves down', asy
   await page.goto(STARTER_BUDGET_URL);
 
   await getButton(page, /^Assigned to Transport/).click();
-  // A negative amount overspends the row, which makes it taller after the focus has moved on.
+  // A negative amount overspends the row, which increases its height after the focus has moved.
   for (const name of ['Transport', 'Health', 'Insurance', 'Eating out'])
     await page.getByRole('textbox', { name: `Assigned to ${name}` }).pressSequentially('-5\n');
   await getButton(page, 'Cover overspending in Eating out').waitFor();

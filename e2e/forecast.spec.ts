@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { test } from './support/fixtures';
+import { getBoundingBox } from './support/ledgerActions';
 
 const DRAG_STEP_COUNT = 10;
 
@@ -10,8 +11,7 @@ test.beforeEach(({ page }) => page.goto('/forecast?sample=household&today=2027-0
 /** Drags a finger from the center of the chart, and leaves it on the screen. */
 async function dragOnChart(page: Page, offset: { x: number; y: number }) {
   await page.getByText('Dec', { exact: true }).waitFor(); // The labels appear once the chart is measured.
-  const box = await page.getByRole('slider').boundingBox();
-  if (!box) throw new Error('the chart has no bounding box');
+  const box = await getBoundingBox(page.getByRole('slider'));
   const session = await page.context().newCDPSession(page);
   for (let step = 0; step <= DRAG_STEP_COUNT; step += 1) {
     const x = box.x + box.width / 2 + (offset.x * step) / DRAG_STEP_COUNT;

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { getButton, openTab, test } from './support/fixtures';
+import { chooseStatement } from './support/formActions';
 import { getRow } from './support/ledgerActions';
 
 const STATEMENT_CSV = `Date,Description,Amount
@@ -23,14 +24,7 @@ async function addCheckingAccount(page: Page, openingBalance: string) {
 
 async function importStatement(page: Page, csvText: string) {
   await getButton(page, 'Import a statement').click();
-  const chooserPromise = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose a CSV file').click();
-  const chooser = await chooserPromise;
-  await chooser.setFiles({
-    name: 'statement.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(csvText),
-  });
+  await chooseStatement(page, csvText);
   await getButton(page, /^Review \d/).click();
   await getButton(page, /^Import \d/).click();
   await getButton(page, 'Done').click();
@@ -70,7 +64,7 @@ test('check 1: onboarding leads to the empty Accounts screen without an external
   expect([...requestedOrigins]).toEqual([baseURL]);
 });
 
-test('a new user’s statement, budget and forecast are there after a reload', async ({ page }) => {
+test('a new user’s statement, budget and forecast persist after a reload', async ({ page }) => {
   await page.goto('/?today=2027-01-09');
   await completeOnboarding(page);
   await addCheckingAccount(page, '1000');

@@ -1,14 +1,9 @@
 import { expect, type Page } from '@playwright/test';
-import { enterFields, getField } from './support/entryActions';
+import { enterFields, getField, openQuickEntry } from './support/entryActions';
 import { getButton, openTab, test } from './support/fixtures';
 import { getRow } from './support/ledgerActions';
 
 const FIELD_LABELS = ['Amount', 'Payee', 'Category', 'Date', 'Account', 'Memo'];
-
-async function openQuickEntry(page: Page) {
-  await page.goto('/quick-entry?sample=household&today=2027-01-09');
-  await getField(page, 'Amount').waitFor();
-}
 
 async function openTransactions(page: Page) {
   await getButton(page, 'Close').click();
@@ -16,7 +11,7 @@ async function openTransactions(page: Page) {
 }
 
 test('consecutive expenses are entered with only the keyboard', async ({ page }) => {
-  await openQuickEntry(page);
+  await openQuickEntry(page, 'sample=household');
 
   await enterFields(page, ['45.50', 'mega', 'shop', 'y', 'wal', 'Lamp']);
   await expect(page.getByLabel('Saved Megamart, −$45.50')).toBeVisible();
@@ -29,7 +24,7 @@ test('consecutive expenses are entered with only the keyboard', async ({ page })
 });
 
 test('Next gives a blank split part the remainder', async ({ page }) => {
-  await openQuickEntry(page);
+  await openQuickEntry(page, 'sample=household');
 
   await enterFields(page, ['30', 'Kiosk', 'split', 'gro', '7,85', 'fun', '']);
 
@@ -38,7 +33,7 @@ test('Next gives a blank split part the remainder', async ({ page }) => {
 
 test('a small phone keeps the focused field and Save in view', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await openQuickEntry(page);
+  await openQuickEntry(page, 'sample=household');
 
   for (const label of FIELD_LABELS) {
     await expect(getField(page, label)).toBeFocused();

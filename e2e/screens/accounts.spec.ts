@@ -1,4 +1,5 @@
 import { getButton } from '../support/fixtures';
+import { saveCheckingAccount } from '../support/formActions';
 import { getRow } from '../support/ledgerActions';
 import { test } from '../support/screenTest';
 
@@ -61,9 +62,7 @@ test('the accounts of a household are accessible', async ({ page, captureState }
 
 test('checking against the bank is accessible', async ({ page, captureState }) => {
   await page.goto('/account?sample=starter&today=2027-01-09');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Checking');
-  await page.getByRole('textbox', { name: 'Opening balance' }).fill('2400');
-  await getButton(page, 'Save account').click();
+  await saveCheckingAccount(page, '2400');
   await getRow(page, 'Checking').click();
   await getButton(page, 'Check against my bank').click();
   await captureState('accounts-reconcile');
@@ -76,7 +75,7 @@ test('checking against the bank is accessible', async ({ page, captureState }) =
   await captureState('accounts-reconcile-match');
 });
 
-test('accounts hold long names and large amounts @layout', async ({ page, captureState }) => {
+test('accounts fit long names and large amounts @layout', async ({ page, captureState }) => {
   await page.goto('/?sample=extreme&today=2027-01-09');
   await getButton(page, 'Add account').waitFor();
   await captureState('accounts-extreme');
@@ -98,7 +97,7 @@ test('accounts hold long names and large amounts @layout', async ({ page, captur
 test.describe('on a German device', () => {
   test.use({ locale: 'de-DE' });
 
-  test('accounts hold yen amounts @layout', async ({ page, captureState }) => {
+  test('accounts fit yen amounts @layout', async ({ page, captureState }) => {
     await page.goto('/?sample=household&currency=JPY&today=2027-01-09');
     await getButton(page, 'Add account').waitFor();
     await captureState('accounts-german-yen');

@@ -1,4 +1,5 @@
 import { getButton } from '../support/fixtures';
+import { addCategory } from '../support/formActions';
 import { test } from '../support/screenTest';
 
 test('categories and their editor are accessible', async ({ page, captureState }) => {
@@ -58,11 +59,7 @@ test('the first category @layout', async ({ page, captureState }) => {
 
 test('the free limit @layout', async ({ page, captureState }) => {
   await page.goto('/categories?sample=starter&today=2027-01-09');
-  for (const name of ['Pets', 'Gifts', 'Books']) {
-    await getButton(page, 'Add category').click();
-    await page.getByLabel('Name').fill(name);
-    await getButton(page, 'Save category').click();
-  }
+  for (const name of ['Pets', 'Gifts', 'Books']) await addCategory(page, name);
   await getButton(page, 'Add category').click();
   await captureState('categories-limit');
 });

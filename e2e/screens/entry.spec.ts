@@ -1,17 +1,8 @@
-import type { Page } from '@playwright/test';
-import { enterFields, getField } from '../support/entryActions';
+import { enterFields, getField, openQuickEntry } from '../support/entryActions';
 import { getButton } from '../support/fixtures';
+import { chooseOption } from '../support/formActions';
 import { getRow } from '../support/ledgerActions';
 import { test } from '../support/screenTest';
-
-async function openQuickEntry(page: Page, parameters: string) {
-  await page.goto(`/quick-entry?today=2027-01-09&${parameters}`);
-  await getField(page, 'Amount').waitFor();
-}
-
-function chooseOption(page: Page, name: string) {
-  return page.getByRole('radio', { name }).last().click();
-}
 
 test('Quick Entry is accessible', async ({ page, captureState }) => {
   await openQuickEntry(page, 'sample=household');
@@ -83,7 +74,7 @@ test('Quick Entry without an account leads to adding one', async ({ page, captur
   await captureState('entry-not-found');
 });
 
-test('Quick Entry holds long names and large amounts @layout', async ({ page, captureState }) => {
+test('Quick Entry fits long names and large amounts @layout', async ({ page, captureState }) => {
   await openQuickEntry(page, 'sample=extreme');
   await page.keyboard.type('987654321.99');
   await chooseOption(page, 'Bean Cart');
@@ -96,7 +87,7 @@ test('Quick Entry holds long names and large amounts @layout', async ({ page, ca
   await captureState('entry-extreme-split');
 });
 
-test.describe(() => {
+test.describe('in German', () => {
   test.use({ locale: 'de-DE' });
 
   test('Quick Entry suggests for each field in German @layout', async ({ page, captureState }) => {

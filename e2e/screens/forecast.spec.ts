@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { getButton } from '../support/fixtures';
+import { saveCheckingAccount } from '../support/formActions';
 import { test } from '../support/screenTest';
 
 async function openForecast(page: Page, parameters: string) {
@@ -37,10 +38,7 @@ async function addWeeklyRule(
 
 async function addAccount(page: Page, balance: string, minimum: string) {
   await getButton(page, 'Add an account').click();
-  await page.getByLabel('Name').fill('Checking');
-  await page.getByLabel('Opening balance', { exact: true }).fill(balance);
-  await page.getByLabel('Minimum balance', { exact: true }).fill(minimum);
-  await getButton(page, 'Save account').click();
+  await saveCheckingAccount(page, balance, minimum);
   await page.getByRole('slider').waitFor();
 }
 
@@ -55,7 +53,7 @@ test('the forecast is accessible without accounts and without rules', async ({
   await captureState('forecast-state-no-rules');
 });
 
-test('the chart holds a negative balance @layout', async ({ page, captureState }) => {
+test('the chart fits a negative balance @layout', async ({ page, captureState }) => {
   await openForecast(page, 'sample=starter');
   await addAccount(page, '-120', '200');
   await captureState('forecast-state-negative-flat');
@@ -68,7 +66,7 @@ test('the chart holds a negative balance @layout', async ({ page, captureState }
   await captureState('forecast-state-negative-1-month');
 });
 
-test('the chart holds a shortfall in every week @layout', async ({ page, captureState }) => {
+test('the chart fits a shortfall in every week @layout', async ({ page, captureState }) => {
   await openForecast(page, 'sample=starter');
   await addAccount(page, '450', '200');
   await addWeeklyRule(page, { type: 'Expense', payee: 'Rent', amount: '350', date: 'January 11' });
@@ -135,7 +133,7 @@ test('the forecast sheets are accessible', async ({ page, captureState }) => {
   await captureState('forecast-afford-past-date');
 });
 
-test('the forecast holds long names and nine-digit amounts @layout', async ({
+test('the forecast fits long names and nine-digit amounts @layout', async ({
   page,
   captureState,
 }) => {

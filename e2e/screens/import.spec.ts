@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { getButton } from '../support/fixtures';
+import { chooseStatement } from '../support/formActions';
 import { test } from '../support/screenTest';
 
 const HOUSEHOLD_QUERY = '?sample=household&today=2027-01-09';
@@ -20,15 +21,7 @@ const STATEMENT_CSV = `Posted,Description,Amount,Running balance
 01/07/2027,GARAGE SALE DEPOSIT,120.00,1583.32
 01/08/2027,CARD CREDIT MOVED,23.99,1607.31`;
 
-async function chooseFile(page: Page, content: string | Buffer, name = 'statement-january.csv') {
-  const chooserPromise = page.waitForEvent('filechooser');
-  await getButton(page, /^Choose (a CSV|another) file/).click();
-  await (
-    await chooserPromise
-  ).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
-}
-
-async function chooseOption(page: Page, fieldName: string, optionName: string) {
+async function changeMapping(page: Page, fieldName: string, optionName: string) {
   await getButton(page, fieldName).click();
   await page.getByRole('radio', { name: optionName }).click();
 }
@@ -55,10 +48,10 @@ test('a first import is accessible', async ({ page, captureState }) => {
   await getButton(page, 'Choose a CSV file').waitFor();
   await captureState('import-file');
 
-  await chooseFile(page, '%PDF-1.7', 'statement.pdf');
+  await chooseStatement(page, '%PDF-1.7', 'statement.pdf');
   await captureState('import-file-error');
 
-  await chooseFile(page, STATEMENT_CSV);
+  await chooseStatement(page, STATEMENT_CSV);
   await getButton(page, 'More options').waitFor();
   await captureState('import-mapping');
 
@@ -145,28 +138,28 @@ test('later imports, saved banks and the history are accessible', async ({
 
 test('the questions and warnings are accessible', async ({ page, captureState }) => {
   await page.goto(`/import${HOUSEHOLD_QUERY}`);
-  await chooseFile(page, AMBIGUOUS_CSV);
+  await chooseStatement(page, AMBIGUOUS_CSV);
   await page.getByText('Which date is 01/02/2027?').waitFor();
   await captureState('import-question');
 
-  await chooseOption(page, 'Amount, Amount', 'Description');
+  await changeMapping(page, 'Amount, Amount', 'Description');
   await getButton(page, /^Review \d+/).click();
   await page.getByText('No transactions found').waitFor();
   await captureState('import-mapping-no-transactions');
 
   await getButton(page, 'Close').click();
-  await chooseOption(page, 'Amount, Description', 'Amount');
-  await chooseOption(page, 'Spending, Has a minus sign', 'Is positive');
+  await changeMapping(page, 'Amount, Description', 'Amount');
+  await changeMapping(page, 'Spending, Has a minus sign', 'Is positive');
   await showReview(page);
   await captureState('import-review-signs');
 
   await getButton(page, 'Check the columns').click();
-  await chooseOption(page, 'Spending, Is positive', 'Has a minus sign');
+  await changeMapping(page, 'Spending, Is positive', 'Has a minus sign');
 
   await showReview(page);
   await confirmImport(page);
   await startNextImport(page);
-  await chooseFile(
+  await chooseStatement(
     page,
     Buffer.from('Datum;Empfänger;Betrag\n28.12.2026;Bäckerei;-3,20', 'latin1'),
   );
@@ -177,10 +170,10 @@ test('the questions and warnings are accessible', async ({ page, captureState })
   await captureState('import-question-encoding');
 });
 
-test('a large import shows progress and can be cancelled', async ({ page, captureState }) => {
+test('a large import shows progress and can be canceled', async ({ page, captureState }) => {
   const lines = Array.from({ length: 60_000 }, (_, index) => `2026-12-15,MEGAMART #${index},-1.25`);
   await page.goto(`/import${HOUSEHOLD_QUERY}`);
-  await chooseFile(page, ['Date,Description,Amount', ...lines].join('\n'));
+  await chooseStatement(page, ['Date,Description,Amount', ...lines].join('\n'));
   await showReview(page);
 
   await getButton(page, /^Import \d+/).click();
@@ -205,12 +198,12 @@ test('the empty states are accessible', async ({ page, captureState }) => {
   await captureState('import-no-account');
 });
 
-test.describe(() => {
+test.describe('in German', () => {
   test.use({ locale: 'de-DE' });
 
   test('long names and amounts fit @layout', async ({ page, captureState }) => {
     await page.goto('/import?sample=extreme&today=2027-01-09');
-    await chooseFile(
+    await chooseStatement(
       page,
       `Booking date of the transaction,Name of the other party,Amount in account currency,Balance
 2027-01-07,INTERNATIONAL WIDGET MANUFACTURING COMPANY OF SPRINGFIELD,123456789.12,223456789.12

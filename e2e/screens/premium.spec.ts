@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { getButton } from '../support/fixtures';
+import { addCategory } from '../support/formActions';
 import { test } from '../support/screenTest';
 
 const PREMIUM_URL = '/premium?sample=starter&today=2027-01-09';
@@ -60,11 +61,7 @@ test('the lock screen is accessible', async ({ page, captureState }) => {
 test('Premium opens above the sheet of a 16th category @layout', async ({ page, captureState }) => {
   const longName = 'Weekend trips and other small adventures';
   await page.goto('/categories?sample=starter&today=2027-01-09');
-  for (const name of ['Books', 'Garden', 'Tools', longName]) {
-    await getButton(page, /^Add (a )?category/).click();
-    await page.getByLabel('Name').fill(name);
-    await getButton(page, 'Save category').click();
-  }
+  for (const name of ['Books', 'Garden', 'Tools', longName]) await addCategory(page, name);
   await getButton(page, 'Unlock for $14.99').waitFor();
   await captureState('premium-category-limit');
 

@@ -1,14 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 import { getButton, openTab } from '../support/fixtures';
+import { chooseOption, saveCheckingAccount } from '../support/formActions';
 import { test } from '../support/screenTest';
 
 async function openRecurring(page: Page, parameters: string) {
   await page.goto(`/recurring?today=2027-01-09&${parameters}`);
   await getButton(page, 'Add recurring').waitFor();
-}
-
-function selectOption(page: Page, name: string | RegExp) {
-  return page.getByRole('radio', { name, exact: true }).last().click();
 }
 
 test('the recurring list, suggestions and calendar are accessible', async ({
@@ -23,12 +20,12 @@ test('the recurring list, suggestions and calendar are accessible', async ({
   await getButton(page, 'Add Orbit Mobile').click();
   await expect(getButton(page, /1 suggestion/)).toBeVisible();
 
-  await selectOption(page, 'Calendar');
+  await chooseOption(page, 'Calendar', { exact: true });
   await captureState('recurring-calendar');
-  await selectOption(page, /^January 14, 2027/);
+  await chooseOption(page, /^January 14, 2027/);
   await captureState('recurring-calendar-day');
 
-  await selectOption(page, 'List');
+  await chooseOption(page, 'List', { exact: true });
   await getButton(page, 'Previous month').click();
   await page.getByRole('heading', { name: 'All of December' }).waitFor();
   await captureState('recurring-list-past-month');
@@ -66,9 +63,7 @@ test('the first rule of an empty ledger is accessible', async ({ page, captureSt
   await getButton(page, 'Add an account').waitFor();
   await captureState('recurring-form-no-account');
   await getButton(page, 'Add an account').click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Checking');
-  await page.getByRole('textbox', { name: 'Opening balance' }).fill('2400');
-  await getButton(page, 'Save account').click();
+  await saveCheckingAccount(page, '2400');
   await expect(getButton(page, 'Save account')).toBeHidden();
   await captureState('recurring-form');
 
@@ -79,21 +74,21 @@ test('the first rule of an empty ledger is accessible', async ({ page, captureSt
   await page.getByRole('textbox', { name: 'Amount' }).fill('1450');
   await getButton(page, /^Starts/).click();
   await getButton(page, 'Previous month').click();
-  await selectOption(page, 'December 1, 2026');
+  await chooseOption(page, 'December 1, 2026', { exact: true });
   await page.getByText('No change').scrollIntoViewIfNeeded();
   await captureState('recurring-form-past-start');
 
-  await selectOption(page, 'Transfer');
+  await chooseOption(page, 'Transfer', { exact: true });
   await captureState('recurring-form-transfer');
 
   await getButton(page, /^Ends/).click();
-  await selectOption(page, 'January 5, 2027');
+  await chooseOption(page, 'January 5, 2027', { exact: true });
   await getButton(page, 'Save and add 2 transactions').click();
   await page.getByRole('heading', { name: 'Ended' }).waitFor();
   await captureState('recurring-list-ended');
 });
 
-test('recurring screens hold long names and large amounts @layout', async ({
+test('recurring screens fit long names and large amounts @layout', async ({
   page,
   captureState,
 }) => {
@@ -109,7 +104,10 @@ test('recurring screens hold long names and large amounts @layout', async ({
   await captureState('recurring-extreme-form');
 });
 
-test('suggestions lead a ledger that has no rules @layout', async ({ page, captureState }) => {
+test('suggestions are expanded in a ledger without rules @layout', async ({
+  page,
+  captureState,
+}) => {
   await openRecurring(page, 'sample=household');
   const ruleButtons = getButton(page, /^Next payment| · /);
   for (let ruleCount = await ruleButtons.count(); ruleCount > 0; ruleCount -= 1) {
@@ -147,9 +145,9 @@ test('rules that fail to load @layout', async ({ page, captureState }) => {
 test.describe('in German', () => {
   test.use({ locale: 'de-DE' });
 
-  test('the calendar holds JPY @layout', async ({ page, captureState }) => {
+  test('the calendar fits JPY @layout', async ({ page, captureState }) => {
     await openRecurring(page, 'sample=household&currency=JPY');
-    await selectOption(page, 'Calendar');
+    await chooseOption(page, 'Calendar', { exact: true });
     await captureState('recurring-german-calendar');
   });
 });

@@ -46,7 +46,7 @@ test('category detail is accessible', async ({ page, captureState }) => {
   await captureState('reports-category-missing');
 });
 
-test('reports hold an empty ledger @layout', async ({ page, captureState }) => {
+test('reports fit an empty ledger @layout', async ({ page, captureState }) => {
   await openGroceriesDetail(page, 'sample=starter');
   await captureState('reports-starter-category');
 
@@ -55,7 +55,7 @@ test('reports hold an empty ledger @layout', async ({ page, captureState }) => {
   await captureState('reports-starter-spending');
 });
 
-test('reports hold long names and large amounts @layout', async ({ page, captureState }) => {
+test('reports fit long names and large amounts @layout', async ({ page, captureState }) => {
   await openGroceriesDetail(page, 'sample=extreme');
   await captureState('reports-extreme-category');
   await getButton(page, 'See all').scrollIntoViewIfNeeded();
@@ -92,7 +92,7 @@ test('reports that fail to load @layout', async ({ page, captureState }) => {
 test.describe('in German', () => {
   test.use({ locale: 'de-DE' });
 
-  test('reports hold JPY @layout', async ({ page, captureState }) => {
+  test('reports fit JPY @layout', async ({ page, captureState }) => {
     await openGroceriesDetail(page, 'sample=household&currency=JPY');
     await captureState('reports-german-category');
 

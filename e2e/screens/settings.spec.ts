@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import { buildBackupFile, HEADER_LENGTH, invertByte } from '@/test/backupFiles';
 import { getButton } from '../support/fixtures';
+import { chooseFile } from '../support/formActions';
 import { test } from '../support/screenTest';
 
 const SETTINGS_URL = '/settings?today=2027-01-09';
@@ -10,17 +11,16 @@ const OTHER_RECOVERY_CODE = '008J-4CT4-ANK7-F24S-NAXW-SQFE-ZY20-EXCV';
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
 async function downloadFile(page: Page, buttonName: string | RegExp) {
-  const download = page.waitForEvent('download');
+  const downloadPromise = page.waitForEvent('download');
   await getButton(page, buttonName).click();
-  return readFile(await (await download).path());
+  const download = await downloadPromise;
+  return readFile(await download.path());
 }
 
-async function chooseFile(page: Page, bytes: Uint8Array) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, /^Choose (a backup|another) file/).click();
+function chooseBackup(page: Page, bytes: Uint8Array) {
   const name = 'tallyfern-backup-2027-01-09.tallyfern';
   const file = { name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) };
-  await (await fileChooser).setFiles(file);
+  return chooseFile(page, /^Choose (a backup|another) file/, file);
 }
 
 async function chooseCurrency(page: Page, currency: string) {
@@ -87,7 +87,7 @@ test('an encrypted backup restores the ledger after an erase', async ({ page, ca
   await getButton(page, 'Restore from a backup').click();
   await captureState('settings-restore');
 
-  await chooseFile(page, backupFile);
+  await chooseBackup(page, backupFile);
   await submitCode(page, OTHER_RECOVERY_CODE);
   await page.getByText('belongs to a different backup').waitFor();
   await captureState('settings-restore-code');
@@ -99,7 +99,7 @@ test('an encrypted backup restores the ledger after an erase', async ({ page, ca
   await expect(accountRow).toHaveText(expectedText, { useInnerText: true });
 });
 
-test('restore names each problem, and asks before it replaces a ledger', async ({
+test('restore names each problem, and replaces a ledger only after confirmation', async ({
   page,
   captureState,
 }) => {
@@ -119,12 +119,12 @@ test('restore names each problem, and asks before it replaces a ledger', async (
     'That backup is incomplete': backupFile.subarray(0, -1),
   };
   for (const [title, bytes] of Object.entries(filesByTitle)) {
-    await chooseFile(page, bytes);
+    await chooseBackup(page, bytes);
     await expect(page.getByRole('heading', { name: title })).toBeVisible();
   }
   await captureState('settings-restore-refused');
 
-  await chooseFile(page, backupFile);
+  await chooseBackup(page, backupFile);
   await getButton(page, 'Restore this backup').click();
   await captureState('settings-restore-replace');
   await getButton(page, 'Replace and restore').click();
@@ -143,7 +143,7 @@ test('long names and large amounts fit @layout', async ({ page, captureState }) 
   await getButton(page, /^Export all data/).scrollIntoViewIfNeeded();
   await captureState('settings-main-backed-up');
   await getButton(page, /^Restore/).click();
-  await chooseFile(page, backupFile);
+  await chooseBackup(page, backupFile);
   await getButton(page, 'Restore this backup').waitFor();
   await captureState('settings-extreme-review');
 });

@@ -64,7 +64,7 @@ test('the row actions are accessible', async ({ page, captureState }) => {
   await captureState('transactions-all-categorized');
 });
 
-test('rows hold long names and large amounts @layout', async ({ page, captureState }) => {
+test('rows fit long names and large amounts @layout', async ({ page, captureState }) => {
   await page.goto('/transactions?sample=extreme&today=2027-01-09');
   await getButton(page, /^Megamart/)
     .first()

@@ -14,3 +14,8 @@ export async function enterFields(page: Page, texts: string[]) {
     await page.keyboard.press('Enter', { delay: KEY_DELAY_MS });
   }
 }
+
+export async function openQuickEntry(page: Page, parameters: string) {
+  await page.goto(`/quick-entry?today=2027-01-09&${parameters}`);
+  await getField(page, 'Amount').waitFor();
+}
