@@ -2,7 +2,8 @@ import { useExclusiveMutation } from '@/hooks/app/useExclusiveMutation';
 import { useServiceMutation } from '@/hooks/app/useServiceMutation';
 import { showToast, showUndoToast } from '@/hooks/ui/toastStore';
 import type { AssignmentResult } from '@/lib/domain/budget/assignment';
-import { assignAmounts, moveMoney } from '@/lib/services/budget/assignAmounts';
+import { assignAmounts } from '@/lib/services/budget/assignAmounts';
+import { moveMoney } from '@/lib/services/budget/moveMoney';
 import { startBudgetingFrom } from '@/lib/services/budget/startBudgeting';
 import { setStartingBalanceBudgeted } from '@/lib/services/budget/startingBalances';
 

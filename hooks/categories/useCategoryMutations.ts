@@ -1,6 +1,7 @@
 import { useExclusiveMutation } from '@/hooks/app/useExclusiveMutation';
 import { useServiceMutation } from '@/hooks/app/useServiceMutation';
-import { deleteCategory, mergeCategory } from '@/lib/services/categories/deleteCategory';
+import { deleteCategory } from '@/lib/services/categories/deleteCategory';
+import { mergeCategory } from '@/lib/services/categories/mergeCategory';
 import { reorderCategories } from '@/lib/services/categories/reorderCategories';
 import { saveGroupLayout } from '@/lib/services/categories/saveGroupLayout';
 

@@ -1,4 +1,4 @@
-// The process that the crash test kills. It imports a statement and prints each phase that it enters.
+// The process that the crash test kills. It imports a statement and prints each phase.
 import { hash } from 'node:crypto';
 import { readFileSync, writeSync } from 'node:fs';
 import { interceptStatements } from '@/test/database/faults';

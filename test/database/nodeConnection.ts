@@ -29,7 +29,7 @@ async function callDriver<Result>(callback: () => Result): Promise<Result> {
 
 export function openNodeConnection(filePath = ':memory:'): NodeConnection {
   const driver = new BetterSqlite(filePath);
-  driver.pragma('foreign_keys = OFF'); // The expo-sqlite default, so that the app's PRAGMA is tested.
+  driver.pragma('foreign_keys = OFF'); // As in expo-sqlite, so that the app's PRAGMA is tested.
   return {
     execAsync: (sql) => callDriver(() => void driver.exec(sql)),
     runAsync: (sql, parameters) =>

@@ -2,6 +2,17 @@ import * as fc from 'fast-check';
 import { getLastDay, shiftDate } from './calendar';
 import type { Simulation } from './simulation';
 
+export type Random = {
+  /** Includes both limits. */
+  pickInteger: (min: number, max: number) => number;
+  pickBoolean: () => boolean;
+  pickItem: <Item>(items: readonly Item[]) => Item;
+  /** Returns minor units of the current currency, never zero. */
+  pickAmount: () => number;
+  pickDate: () => string;
+  pickPayee: () => string;
+};
+
 // Few distinct values, so that identical rows, matches and opposite amounts are common.
 const COMMON_THOUSANDTHS = [400, 2_800, 4_500, 35_000, 300_000];
 const PAYEES = ['METRO', 'BEAN CART', 'CITY POWER', 'ACME'];
@@ -30,14 +41,3 @@ export function createRandom(simulation: Simulation, seed: number): Random {
     },
   };
 }
-
-export type Random = {
-  /** Includes both limits. */
-  pickInteger: (min: number, max: number) => number;
-  pickBoolean: () => boolean;
-  pickItem: <Item>(items: readonly Item[]) => Item;
-  /** Returns minor units of the current currency, never zero. */
-  pickAmount: () => number;
-  pickDate: () => string;
-  pickPayee: () => string;
-};

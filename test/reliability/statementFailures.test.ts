@@ -1,7 +1,7 @@
 import { deleteAccount } from '@/lib/services/accounts/deleteAccount';
 import { saveAccount } from '@/lib/services/accounts/saveAccount';
 import { restoreBackup } from '@/lib/services/backup/restoreBackup';
-import { mergeCategory } from '@/lib/services/categories/deleteCategory';
+import { mergeCategory } from '@/lib/services/categories/mergeCategory';
 import { undoImport } from '@/lib/services/import/importHistory';
 import { listAccounts } from '@/lib/services/ledger/ledgerLists';
 import { createDueTransactions } from '@/lib/services/recurring/createDueTransactions';

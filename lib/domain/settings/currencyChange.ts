@@ -25,7 +25,7 @@ function divideToNonZero(amount: MinorUnits, divisor: number): MinorUnits {
 }
 
 /**
- * Divides the parts of one split so that they total its rounded amount. The largest parts absorb the
+ * Divides the parts of a split so that they total its rounded amount. The largest parts absorb the
  * difference. Each part retains its sign and at least one minor unit, even if the total then grows.
  */
 export function divideSplitParts(parts: readonly SplitPart[], divisor: number): SplitPart[] {

@@ -8,7 +8,7 @@ import type { TaskControl } from '../tasks/scheduler';
 import { replaceLedger } from './replaceLedger';
 
 /**
- * Replaces the ledger with the `contents` of a valid backup, and preserves the device's own settings.
+ * Replaces the ledger with the `contents` of a valid backup, and preserves the device's settings.
  * Creates the occurrences that have come due since the backup, and returns their count.
  */
 export function restoreBackup(

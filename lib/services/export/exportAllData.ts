@@ -23,6 +23,7 @@ import type { DecimalSeparator } from '@/lib/domain/money/typedAmount';
 import type { Dependencies } from '../dependencies';
 import { createRowProgress } from '../tasks/createRowProgress';
 import type { TaskControl } from '../tasks/scheduler';
+import { shareExport } from './shareExport';
 
 type ExportedColumn = { name: string; type: ColumnType; index: number };
 
@@ -73,14 +74,15 @@ async function buildArchive(
 }
 
 /** Opens the share sheet with a ZIP archive of one CSV file per table. */
-export async function exportAllData(
-  { database, clock, files, getLocale }: Dependencies,
+export function exportAllData(
+  dependencies: Dependencies,
   control: TaskControl = {},
 ): Promise<void> {
-  const bytes = await database.runExclusive((connection) =>
-    buildArchive(connection, getLocale().decimalSeparator, control),
-  );
-  const fileName = `tallyfern-data-${clock.getToday()}.zip`;
-  control.onBeforeShare?.();
-  await files.shareFile({ fileName, mimeType: 'application/zip', bytes });
+  const format = {
+    baseName: 'data',
+    extension: 'zip',
+    mimeType: 'application/zip',
+    buildFile: buildArchive,
+  };
+  return shareExport(dependencies, format, control);
 }

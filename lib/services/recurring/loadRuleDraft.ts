@@ -45,7 +45,6 @@ async function loadTransactionDraft(
   today: IsoDate,
 ): Promise<RuleDraft> {
   const { id, accountId, date, amount, payee, memo, linkedTransactionId } = transaction;
-
   const series = (await loadSuggestions(connection, today)).find(({ transactionIds }) =>
     transactionIds.some((seriesId) => seriesId === id || seriesId === linkedTransactionId),
   );

@@ -14,9 +14,8 @@ function getIdIfExists(id: string | null, existingIds: ReadonlySet<string>): str
 }
 
 /**
- * Undoes a deletion. Whatever was deleted since has the effect that it would have had on the rows:
- * they stay deleted with their account, and lose their category, rule, import or link. A repeated call, as
- * after a double tap, does nothing.
+ * Undoes a deletion. Skips the rows of an account that was deleted since, and clears each reference
+ * to a deleted category, rule, import or linked row. A repeated call does nothing.
  */
 export function restoreTransactions(
   dependencies: Dependencies,

@@ -4,10 +4,12 @@ import {
   toFiftyThirtyTwentyDrafts,
 } from '@/lib/domain/categories/groupLayout';
 import { BUDGET_METHODS } from '@/lib/domain/ledger/settings';
-import { assignAmounts, moveMoney } from '@/lib/services/budget/assignAmounts';
+import { assignAmounts } from '@/lib/services/budget/assignAmounts';
+import { moveMoney } from '@/lib/services/budget/moveMoney';
 import { startBudgetingFrom } from '@/lib/services/budget/startBudgeting';
 import { setStartingBalanceBudgeted } from '@/lib/services/budget/startingBalances';
-import { deleteCategory, mergeCategory } from '@/lib/services/categories/deleteCategory';
+import { deleteCategory } from '@/lib/services/categories/deleteCategory';
+import { mergeCategory } from '@/lib/services/categories/mergeCategory';
 import { saveCategory } from '@/lib/services/categories/saveCategory';
 import { saveGroupLayout } from '@/lib/services/categories/saveGroupLayout';
 import { listCategories, listCategoryGroups } from '@/lib/services/ledger/ledgerLists';

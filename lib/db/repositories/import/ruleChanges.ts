@@ -28,7 +28,7 @@ export async function applyRuleChange(
 }
 
 /**
- * An occurrence remains when it has become due, when its rule has advanced, or when another account's
+ * An occurrence remains if it has become due, if its rule has advanced, or if another account's
  * import has matched its other side. Rewinding the rule would then create it twice.
  */
 const REVERSIBLE_CHANGES = `
