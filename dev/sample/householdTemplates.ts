@@ -30,7 +30,7 @@ export const ACCOUNT_TEMPLATES: Record<AccountKey, AccountTemplate> = {
   checking: { name: 'Checking', type: 'checking', openingBalance: 2350_00, minThreshold: 500_00 },
   savings: { name: 'Savings', type: 'savings', openingBalance: 4200_00, minThreshold: 1000_00 },
   wallet: { name: 'Wallet', type: 'cash', openingBalance: 80_00, minThreshold: null },
-  card: { name: 'Everyday Visa', type: 'credit', openingBalance: -1240_00, minThreshold: null },
+  card: { name: 'Everyday Visa', type: 'credit', openingBalance: -2040_00, minThreshold: null },
 };
 
 // prettier-ignore
