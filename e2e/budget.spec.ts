@@ -3,6 +3,8 @@ import { getButton, test } from './support/fixtures';
 import { getBoundingBox, LONG_PRESS_DELAY_MS } from './support/ledgerActions';
 
 const STARTER_BUDGET_URL = '/budget?sample=starter&today=2027-01-09';
+/** react-native-sortables ignores a press until 100 ms after it has measured a new list. */
+const LIST_LAYOUT_DELAY_MS = 1500;
 
 async function getCenter(locator: Locator) {
   const box = await getBoundingBox(locator);
@@ -12,6 +14,7 @@ async function getCenter(locator: Locator) {
 /** Holds the upper part of `source` and releases it over the lower part of `target`. */
 async function dragBelow(page: Page, source: Locator, target: Locator) {
   await source.hover({ position: { x: 10, y: 10 } });
+  await page.waitForTimeout(LIST_LAYOUT_DELAY_MS);
   const start = await getCenter(source);
   const end = await getCenter(target);
   await page.mouse.move(start.x, start.y - start.height / 4);
