@@ -1,7 +1,7 @@
-import { useRef } from 'react';
 import { useServiceMutation } from '@/hooks/app/useServiceMutation';
 import { requestPremium } from '@/hooks/premium/requestPremium';
 import { playHaptic } from '@/hooks/ui/haptics';
+import { useActionLock } from '@/hooks/ui/useActionLock';
 import type { CategoryInput } from '@/lib/domain/categories/categoryInput';
 import { saveCategory } from '@/lib/services/categories/saveCategory';
 
@@ -11,7 +11,7 @@ import { saveCategory } from '@/lib/services/categories/saveCategory';
  */
 export function useSaveCategory() {
   const { mutateAsync } = useServiceMutation(saveCategory);
-  const isSavingRef = useRef(false);
+  const { acquireLock, releaseLock } = useActionLock();
 
   async function saveWithinLimit(input: CategoryInput) {
     const result = await mutateAsync(input);
@@ -21,11 +21,10 @@ export function useSaveCategory() {
   }
 
   return async function submitCategory(input: CategoryInput): Promise<string | undefined> {
-    if (isSavingRef.current) return undefined;
-    isSavingRef.current = true;
+    if (!acquireLock()) return undefined;
     // useServiceMutation has already reported a rejection in a toast.
     const result = await saveWithinLimit(input).catch(() => undefined);
-    isSavingRef.current = false;
+    releaseLock();
     if (result?.status !== 'saved') return undefined;
     playHaptic('save');
     return result.categoryId;

@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useServiceMutation } from '@/hooks/app/useServiceMutation';
 import { useServiceQuery } from '@/hooks/app/useServiceQuery';
 import { playHaptic } from '@/hooks/ui/haptics';
+import { useActionLock } from '@/hooks/ui/useActionLock';
 import type { RestoreResult } from '@/lib/domain/premium/billingResults';
 import { purchasePremium, restorePremium } from '@/lib/services/premium/purchasePremium';
 
@@ -13,14 +14,13 @@ export function usePremiumOffer() {
   const purchaseMutation = useServiceMutation<RestoreResult>(purchasePremium, SAVE_ERROR_MESSAGE);
   const restoreMutation = useServiceMutation(restorePremium, SAVE_ERROR_MESSAGE);
   const [latestResult, setLatestResult] = useState<RestoreResult>();
-  const isRequestActiveRef = useRef(false);
+  const { acquireLock, releaseLock } = useActionLock();
 
   function startRequest(mutation: typeof restoreMutation) {
-    if (isRequestActiveRef.current) return; // A double tap arrives before the buttons disable.
-    isRequestActiveRef.current = true;
+    if (!acquireLock()) return;
     mutation.mutate(undefined, {
       onSettled: (result) => {
-        isRequestActiveRef.current = false;
+        releaseLock();
         setLatestResult(result);
         if (result === 'success') playHaptic('save');
       },

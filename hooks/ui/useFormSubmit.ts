@@ -1,7 +1,7 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { playHaptic } from './haptics';
+import { useActionLock } from './useActionLock';
 
 /**
  * Returns the function that validates `form` and saves it through `mutation`. A call while a
@@ -12,11 +12,7 @@ export function useFormSubmit<Values extends FieldValues, Input, Result>(
   mutation: Pick<UseMutationResult<Result, Error, NoInfer<Input>>, 'mutate'>,
   onSaved: (result: Result, input: Input) => void,
 ): () => void {
-  const isSubmittingRef = useRef(false);
-
-  function endSubmission() {
-    isSubmittingRef.current = false;
-  }
+  const { acquireLock, releaseLock } = useActionLock();
 
   function saveInput(input: Input) {
     mutation.mutate(input, {
@@ -24,13 +20,12 @@ export function useFormSubmit<Values extends FieldValues, Input, Result>(
         playHaptic('save');
         onSaved(result, input);
       },
-      onSettled: endSubmission,
+      onSettled: releaseLock,
     });
   }
 
   return function submitForm() {
-    if (isSubmittingRef.current) return;
-    isSubmittingRef.current = true;
-    void form.handleSubmit(saveInput, endSubmission)();
+    if (!acquireLock()) return;
+    void form.handleSubmit(saveInput, releaseLock)();
   };
 }
